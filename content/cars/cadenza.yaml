@@ -1,0 +1,205 @@
+format: 1
+section: CARS
+figures:
+  map:
+    caption: The cadenza is judged by what it does for the notes around it, and that effect rests on trust.
+    alt: Argument map. Familiar works sound inevitable. An audibly improvised cadenza shows other paths, so the score sounds chosen again. Real risk sustains the effect, while seamless imitation hides it.
+    dot: |
+      digraph { a [label="Familiar works sound\ninevitable (¶3, ¶6)", fillcolor="@grayWash"]; r [label="Real risk keeps\nlisteners' trust (¶5)", fillcolor="@greenWash"]; b [label="Evident improvising\nshows other paths (¶3)"]; c [label="Thesis: the score\nsounds chosen again", fillcolor="@blueWash"]; x [label="Reverence ended it (¶2)\nand now hides it (¶4)", fillcolor="@orangeWash"];
+      a -> b [label=" remedy"]; r -> b [label=" sustains"]; b -> c [label=" so"]; b -> x [dir=back, style=dashed, label=" blocks"]; }
+  paths:
+    caption: Hearing where a theme might have gone turns the written route into a choice.
+    alt: Above, a theme runs along one straight line to its ending. Below, the same line has dashed branches opened by improvisation.
+    svg: |
+      <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 220">
+      <g font-size="12" text-anchor="middle">
+      <text x="170" y="18" font-weight="600">Score alone: "it had to go this way"</text>
+      <path d="M40 50H300M40 160H300" stroke="@blue" stroke-width="3"/>
+      <g fill="@blue"><circle cx="40" cy="50" r="6"/><circle cx="300" cy="50" r="6"/><circle cx="40" cy="160" r="6"/><circle cx="300" cy="160" r="6"/></g>
+      <text x="40" y="73">theme</text><text x="290" y="73">written ending</text>
+      <text x="170" y="106" font-weight="600">After improvising: "this way was chosen"</text>
+      <path d="M80 160Q120 160 150 124M130 160Q170 160 200 192M190 160Q230 160 260 124" fill="none" stroke="@orange" stroke-width="2" stroke-dasharray="5 4"/>
+      <text x="200" y="210">routes the soloist tries</text>
+      </g>
+      </svg>
+  order:
+    caption: The author reverses the usual order of cause and effect.
+    alt: Two timelines. In the usual account skill is lost and then cadenzas are prepared. In the author's, reverence leads to prepared cadenzas, and skill is lost last.
+    svg: |
+      <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 190">
+      <g font-size="12" text-anchor="middle">
+      <text x="170" y="16" font-weight="600">Usual account</text><text x="170" y="106" font-weight="600">Author's account</text>
+      <path d="M15 38H325l-8 -5m8 5l-8 5M15 128H325l-8 -5m8 5l-8 5" fill="none" stroke="@muted" stroke-width="2"/>
+      <circle cx="60" cy="38" r="7" fill="@orange"/><circle cx="170" cy="38" r="7" fill="@blue"/><circle cx="60" cy="128" r="7" fill="@green"/><circle cx="170" cy="128" r="7" fill="@blue"/><circle cx="280" cy="128" r="7" fill="@orange"/>
+      <text x="60" y="62">Skill is lost</text><text x="170" y="62">Cadenzas are</text><text x="170" y="77">prepared</text><text x="60" y="152">Concertos</text><text x="60" y="167">are revered</text><text x="170" y="152">Cadenzas are</text><text x="170" y="167">prepared</text><text x="280" y="152">Skill is lost</text>
+      </g>
+      </svg>
+passages:
+  - id: cars-cadenza
+    body: |
+      Near the end of a concerto's first movement, the orchestra arrives at a chord that plainly cannot be the last, and stops. In the eighteenth century the score often stopped too. A small sign over the chord told the soloist to go on alone, inventing as she pleased, until a trill summoned the others back. This interval, the cadenza, survives in our concert halls, but it is now usually filled with notes that were printed long ago and practiced for months. We have kept the window and bricked it up.
+
+      The usual explanation is that performers lost the knack. This seems to me to have the order of events backward. Pianists were still improvising brilliantly in drawing rooms for decades after they had begun bringing prepared cadenzas to the platform. What had changed was the standing of the concerto. Once it had been an occasion, like a dinner; now it was a masterpiece, and to put one's passing thoughts in the middle of a masterpiece seemed an impertinence. Conservatories, which are practical institutions, eventually stopped teaching what the most important stages had stopped requesting. Reverence came first, and incapacity followed at a respectful distance.
+
+      Defenders of the prepared cadenza answer that it is simply better music, and I do not dispute it. A month at the desk will generally beat two minutes at the keyboard. Transcribe a successful improvisation and you will find it marking time, repeating a figure while the mind hunts for an exit. But the defense supposes that the cadenza's job is to be two more minutes of good music, of which the concerto already has plenty. Its real service is to the music around it. A familiar work comes to sound inevitable, and we cannot admire a decision that we no longer recognize as one. When a player takes up the composer's themes and, visibly unsure, leads them somewhere else, we learn that they could have gone somewhere else. The orchestra returns, and for a while the written notes sound chosen again.
+
+      It might be thought that I should welcome the specialists who have lately revived the practice. To a degree I do. Yet the most scrupulous of them permit themselves no harmony that the composer could not have used, and count it the highest praise that a listener could not tell where the score left off. Their skill is astonishing, and it is spent on concealing the one thing I want disclosed. Here is the old reverence, which has merely learned to think on its feet. I would rather hear a clumsier player who let the seam show.
+
+      There is an awkward objection. A good actor could memorize a cadenza, hesitations and all, and an audience that believed it spontaneous would receive the whole benefit I have described. I admit this, for one evening. But audiences compare notes, and recordings circulate. The counterfeit spends a trust that only real risk can replenish; if it became the rule, listeners would soon hear each hesitation as one more rehearsed effect. For this reason the occasional disaster, the soloist stranded in a remote key while the conductor studies his shoes, is not altogether a loss. It vouches for all the other nights.
+
+      I do not ask that the printed cadenzas be burned. For a concerto that nobody knows, they will do very well. It is the works we love best, and can hum from end to end, that need someone to stand up in the middle of them and not know what comes next.
+    questions:
+      - id: cars-cadenza-1
+        topic: Humanities
+        skill: 1
+        stem: Which of the following best states the central claim of the passage?
+        choices:
+          A: Improvised cadenzas have a vitality that makes them finer music than prepared ones.
+          B: Improvised cadenzas let audiences hear a concerto as its composer meant it to be heard.
+          C: Improvised cadenzas are the fairest test of a soloist's musical skill.
+          D: Improvised cadenzas renew an audience's sense of the composer's choices.
+        answer: D
+        explanation:
+          takeaway: A main idea includes the author's reason for a position. Several choices may share the position and supply the wrong reason.
+          reasoning: |
+            All four choices favor improvisation, so the task is to find why this author does. Paragraph 3 first gives away the obvious reason, agreeing that a prepared cadenza is generally better music. It then names the cadenza's "real service," which is to the surrounding score.
+
+            ![](fig:map)
+
+            A well-known work sounds as if it could not have been otherwise. Hearing its themes led elsewhere reminds listeners that the composer made decisions. The later paragraphs all depend on this claim: seamless imitation hides the effect, fakery wears it out, and familiar works need it most.
+          wrong:
+            A: This assumes that favoring improvisation means thinking it better music. Paragraph 3 concedes the opposite.
+            B: The history in paragraph 1 is background. The author never rests the case on the composer's wishes.
+            C: "Skill is not the measure: the author prefers a clumsier player who lets the seam show."
+          skill: Look for the claim that the other paragraphs depend on. It often comes just after a concession.
+          evidence:
+            - Its real service is to the music around it.
+            - for a while the written notes sound chosen again
+      - id: cars-cadenza-2
+        topic: Humanities
+        skill: 2
+        stem: "The author mentions improvisation in drawing rooms (paragraph 2) in order to show that:"
+        choices:
+          A: the ability to improvise outlasted its use in concertos.
+          B: private audiences were more discerning than public ones.
+          C: improvisation is best suited to informal occasions.
+          D: conservatories had misjudged what their students needed.
+        answer: A
+        explanation:
+          takeaway: A cause must come before its effect. Showing that the supposed cause came later defeats the explanation.
+          reasoning: |
+            The usual explanation says that performers stopped improvising cadenzas because they no longer could. The author replies that this has "the order of events backward," and the drawing rooms are the evidence for that reply.
+
+            ![](fig:order)
+
+            If pianists improvised brilliantly in private for decades after they began preparing their cadenzas, then the skill was still there when the public practice faded. Its loss cannot have been the cause. That clears the way for the author's own sequence, in which reverence for the masterpiece ended the demand, teaching stopped, and only then did the ability disappear.
+          wrong:
+            B: The two settings are compared to establish a date. Nothing is said about whose taste was better.
+            C: This is close to the reverent attitude that the author opposes. The author wants improvisation on the platform.
+            D: Conservatories are called practical. They responded accurately to what the major stages wanted.
+          skill: To find an example's job, read the claim immediately before it and ask how the example proves it.
+          evidence:
+            - This seems to me to have the order of events backward.
+            - Reverence came first, and incapacity followed at a respectful distance.
+      - id: cars-cadenza-3
+        topic: Humanities
+        skill: 1
+        stem: 'In saying that the old reverence "has merely learned to think on its feet" (paragraph 4), the author means that some specialists:'
+        choices:
+          A: improvise while still effacing themselves before the composer.
+          B: pass off memorized cadenzas as inventions of the moment.
+          C: have found new arguments for playing the printed cadenzas.
+          D: adapt the composer's harmonies to the tastes of a modern audience.
+        answer: A
+        explanation:
+          takeaway: A figurative phrase often joins two ideas from earlier in the passage. Translate each half before choosing.
+          reasoning: |
+            "The old reverence" points back to paragraph 2, where performers felt that putting their own thoughts into a masterpiece was an impertinence. To "think on its feet" is to invent on the spot. Put together, the phrase says that the method has changed while the attitude has not.
+
+            ![](fig:map)
+
+            The specialists do improvise, but they aim to sound so much like the composer that nobody notices. They are therefore still keeping themselves out of the work. That is why the author welcomes them only to a degree: an improvisation that no one detects cannot show that the music might have gone differently.
+          wrong:
+            B: That is the actor of paragraph 5. The specialists really do improvise.
+            C: This takes "think on its feet" to mean debating. The specialists have revived improvisation.
+            D: They do the reverse, allowing no harmony that the composer could not have used.
+          skill: This asks for meaning in context. The word "old" tells you to retrieve an idea introduced earlier.
+          evidence:
+            - count it the highest praise that a listener could not tell where the score left off
+      - id: cars-cadenza-4
+        topic: Humanities
+        skill: 3
+        stem: Which of the following practices would serve a purpose most like the one the author assigns to the cadenza?
+        choices:
+          A: A museum repairs a famous fresco so that the new paint cannot be told from the old.
+          B: A theater inserts a comic interlude so that the audience can rest before a tragedy's last act.
+          C: A teacher has students propose other endings for a famous poem before rereading it.
+          D: A publisher adds a newly found chapter, as polished as the rest, to a famous novel.
+        answer: C
+        explanation:
+          takeaway: To match an analogy, state the function in general terms first, then ignore surface likeness.
+          reasoning: |
+            Stripped of music, the cadenza's purpose is this: show people other directions that a familiar work could have taken, so that they return to the original and see it as a set of decisions. A match needs a familiar work, visible alternatives, and a return.
+
+            ![](fig:paths)
+
+            The poetry exercise has all three. The students' endings will probably be worse than the poet's, just as an improvisation is generally worse than a composed passage, but that does not matter. Having seen that the poem could have ended otherwise, they can admire the ending that the poet picked.
+          wrong:
+            A: This matches the specialists, whose hidden seam defeats the purpose.
+            B: This shares the cadenza's position near the end, but offers relief and reveals no alternatives.
+            D: This supplies more good material, the job that the author says the cadenza does not have.
+          skill: You carry a relationship from the passage into a new field. Match what the practice does for its audience.
+          evidence:
+            - we cannot admire a decision that we no longer recognize as one
+            - we learn that they could have gone somewhere else
+      - id: cars-cadenza-5
+        topic: Humanities
+        skill: 3
+        stem: Which finding would most weaken the author's reply to the "awkward objection" in paragraph 5?
+        choices:
+          A: First-time listeners can seldom distinguish rehearsed hesitations from real ones.
+          B: Listeners who have seen a soloist break down are more absorbed by her later cadenzas.
+          C: Soloists who fake spontaneity are usually exposed within a season by recordings.
+          D: Listeners who know that hesitations are staged still hear the score afresh.
+        answer: D
+        explanation:
+          takeaway: To weaken a reply, attack what it adds to the debate. Confirming a point that it concedes does no damage.
+          reasoning: |
+            The objection is that faked spontaneity would deliver the same benefit as the real thing. The author's reply has two steps: fakes will be found out, and once listeners stop believing in the hesitations, the benefit will vanish. Real risk is therefore needed to keep trust alive.
+
+            ![](fig:map)
+
+            If listeners who know that the hesitations are staged still hear the written music afresh, the second step fails. The benefit would not depend on trust at all, so exposure would cost nothing, and a rehearsed cadenza could do the job night after night without anyone taking a risk.
+          wrong:
+            A: The author already admits that a counterfeit can work for one evening.
+            B: This supports the claim that a disaster vouches for other nights.
+            C: The reply predicts exactly this, since audiences compare notes and recordings circulate.
+          skill: Break the reply into its steps, then test each new finding against them.
+          evidence:
+            - The counterfeit spends a trust that only real risk can replenish
+      - id: cars-cadenza-6
+        topic: Humanities
+        skill: 2
+        stem: The author's remark that printed cadenzas "will do very well" for an unknown concerto relies on which assumption?
+        choices:
+          A: Unknown concertos are seldom good enough to repay a soloist's risk.
+          B: Music heard for the first time does not yet seem bound to go as it does.
+          C: Soloists cannot improvise well on themes that they have only lately learned.
+          D: Audiences are less forgiving of mistakes in a work that is new to them.
+        answer: B
+        explanation:
+          takeaway: When an author exempts a case from a remedy, the likely assumption is that the problem is absent there.
+          reasoning: |
+            Improvisation is offered as the cure for one ailment: a familiar work "comes to sound inevitable." The last paragraph then divides concertos by how well the audience knows them. Those we can hum need an improviser, and those nobody knows can do without one.
+
+            ![](fig:paths)
+
+            That division makes sense only if an unfamiliar work does not suffer from the ailment. Try denying it: if a concerto sounded inevitable even on first hearing, it would need its other possible routes shown just as much as an old favorite does, and the author would have no ground for the exception.
+          wrong:
+            A: This swaps familiarity for quality. The author does not say that obscure works are worse.
+            C: The argument turns on what listeners know, and it tolerates clumsy playing.
+            D: Nothing links tolerance of mistakes to novelty. The issue is whether the remedy is needed.
+          skill: Test an assumption by negating it. If the author's remark no longer follows, the assumption was needed.
+          evidence:
+            - A familiar work comes to sound inevitable
+            - For a concerto that nobody knows, they will do very well.
