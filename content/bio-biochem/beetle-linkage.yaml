@@ -107,7 +107,7 @@ passages:
   body: |
     Beetles that infest stored grain are commonly controlled by fumigation. In one species, resistance to a fumigant is conferred by a dominant autosomal allele, *R*. Beetles with the genotype *rr* die at the standard dose. Because testing for resistance kills susceptible animals, researchers sought a visible marker that could be used to follow the allele in breeding experiments. They examined an autosomal gene for body color, at which the brown allele (*B*) is completely dominant to the black allele (*b*).
 
-    In Study 1, true-breeding resistant brown beetles were crossed with susceptible black beetles. Females of the F₁ generation were then mated with susceptible black males. The researchers recorded the color of 1,000 offspring and exposed each to the fumigant (Table 1).
+    In Study 1, true-breeding resistant brown beetles were crossed with susceptible black beetles. Females of the F₁ generation were then mated with susceptible black males. The researchers recorded the color of 1,000 offspring and exposed each to the fumigant (Table 1). Sons and daughters appeared in similar numbers in every class, and body color had no effect on survival to adulthood.
 
     | Offspring phenotype | Number |
     | --- | --: |

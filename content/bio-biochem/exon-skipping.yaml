@@ -2,7 +2,7 @@ format: 1
 section: BioBiochem
 figures:
   gene:
-    caption: Figure 1 The ANK-R pre-mRNA, with exon lengths in nucleotides (introns not to scale)
+    caption: Figure 1 The MZP pre-mRNA, with exon lengths in nucleotides (introns not to scale)
     alt: Four exons of 150, 120, 100 and 230 nucleotides. The start codon is in exon 1, the variant in exon 3, and the stop codon near the end of exon 4.
     svg: |
       <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 100">
@@ -152,13 +152,13 @@ passages:
   body: |
     Substitutions that leave a codon’s meaning unchanged are often dismissed as harmless. However, exons also contain short sequences that recruit regulatory proteins to the pre-mRNA, and these proteins influence whether nearby splice sites are used.
 
-    Researchers studied a recessive muscle disorder in which a membrane-anchoring protein, ANK-R, is nearly absent. Affected individuals were homozygous for a single substitution in exon 3 that changes a GAA codon to GAG. Both codons specify glutamate. No other differences were found in the gene or its promoter. The structure of the pre-mRNA is shown in Figure 1.
+    Researchers studied a recessive muscle disorder in which a membrane-anchoring protein, MZP, is nearly absent. Affected individuals were homozygous for a single substitution in exon 3 that changes a GAA codon to GAG. Both codons specify glutamate. No other differences were found in the gene or its promoter. The structure of the pre-mRNA is shown in Figure 1.
 
     ![](fig:gene)
 
-    In Experiment 1, RNA from cultured muscle cells was reverse transcribed. The resulting cDNA was amplified by PCR with primers matching the first nucleotides of exon 1 and the last nucleotides of exon 4. Cells from unaffected donors yielded a single product of 600 base pairs (bp). Cells from patients yielded a faint 600 bp product and a more prominent 500 bp product. A separate quantitative assay showed that the total amount of ANK-R mRNA in patient cells was about 40% of that in donor cells.
+    In Experiment 1, RNA from cultured muscle cells was reverse transcribed. The resulting cDNA was amplified by PCR with primers matching the first nucleotides of exon 1 and the last nucleotides of exon 4. Cells from unaffected donors yielded a single product of 600 base pairs (bp). Cells from patients yielded a faint 600 bp product and a more prominent 500 bp product. A separate quantitative assay showed that the total amount of MZP mRNA in patient cells was about 40% of that in donor cells.
 
-    In Experiment 2, short synthetic RNAs containing the normal or variant region of exon 3 were attached to beads and incubated with nuclear extract. One nuclear protein, designated S, was recovered with the normal RNA but not with the variant RNA. Patient and donor cells contained equal amounts of S. When S was depleted from donor cells, the procedure used in Experiment 1 yielded mainly the 500 bp product.
+    In Experiment 2, short synthetic RNAs containing the normal or variant region of exon 3 were attached to beads and incubated with nuclear extract. One nuclear protein, designated S, was recovered with the normal RNA but not with the variant RNA. Patient and donor cells contained equal amounts of S. When S was depleted from donor cells, the procedure used in Experiment 1 yielded mainly the 500 bp product. Depleting an unrelated nuclear protein by the same method had no effect on the size of the product. The researchers are now considering treatments that would act on the RNA without editing the gene.
   questions:
   - id: bb-exon-skipping-1
     topic: 1B
@@ -189,7 +189,7 @@ passages:
   - id: bb-exon-skipping-2
     topic: 1B
     skill: 2
-    stem: 'Compared with normal ANK-R, a protein translated from the shorter mRNA would most likely have:'
+    stem: 'Compared with normal MZP, a protein translated from the shorter mRNA would most likely have:'
     choices:
       A: a different N-terminal sequence and the same C-terminal sequence.
       B: the same N-terminal sequence and a different C-terminal sequence.
@@ -214,7 +214,7 @@ passages:
   - id: bb-exon-skipping-3
     topic: 1B
     skill: 3
-    stem: Which procedure would best determine whether faster degradation contributes to the low level of ANK-R mRNA in patient cells?
+    stem: Which procedure would best determine whether faster degradation contributes to the low level of MZP mRNA in patient cells?
     choices:
       A: Inhibit RNA polymerase II, then track the mRNA in patient and donor cells.
       B: Inhibit RNA polymerase I, then track the mRNA in patient and donor cells.
@@ -228,7 +228,7 @@ passages:
 
         ![](fig:decay)
 
-        RNA polymerase II transcribes protein-coding genes. Once it is inhibited, no new ANK-R message appears, and the rate at which the existing message disappears gives its half-life. A shorter half-life in patient cells than in donor cells would show faster degradation. Equal half-lives would point to reduced production instead.
+        RNA polymerase II transcribes protein-coding genes. Once it is inhibited, no new MZP message appears, and the rate at which the existing message disappears gives its half-life. A shorter half-life in patient cells than in donor cells would show faster degradation. Equal half-lives would point to reduced production instead.
       wrong:
         B: Polymerase I makes ribosomal RNA. New mRNA would still be made and would mask its decay.
         C: This tests the degradation of protein, not of mRNA.
@@ -239,7 +239,7 @@ passages:
   - id: bb-exon-skipping-4
     topic: 1B
     skill: 1
-    stem: The complex that removes introns from the ANK-R pre-mRNA recognizes splice sites using which type of RNA?
+    stem: The complex that removes introns from the MZP pre-mRNA recognizes splice sites using which type of RNA?
     choices:
       A: Small nucleolar RNA
       B: Small nuclear RNA
@@ -264,7 +264,7 @@ passages:
   - id: bb-exon-skipping-5
     topic: 1B
     skill: 2
-    stem: Which treatment would most likely increase the amount of normal ANK-R protein in patient cells?
+    stem: Which treatment would most likely increase the amount of normal MZP protein in patient cells?
     choices:
       A: Depleting S with a small interfering RNA directed at its message
       B: Tethering S to exon 3 through a different RNA-binding domain

@@ -93,7 +93,7 @@ passages:
 
     **Table 1** Enzyme distribution and uptake of tagged hydrolase
 
-    The total amount of β-glucuronidase, counting cells and medium together, was similar in all three cultures. Enzyme collected from each culture had normal catalytic activity when assayed at pH 4.5.
+    The total amount of β-glucuronidase, counting cells and medium together, was similar in all three cultures. Enzyme collected from each culture had normal catalytic activity when assayed at pH 4.5. Electron microscopy showed that, apart from the enlarged lysosomes, the organelles of both mutant lines were normal in number and appearance. Both lines also secreted collagen at the usual rate.
   questions:
   - id: bb-lysosomal-sorting-1
     topic: 2A

@@ -136,7 +136,7 @@ passages:
 
     **Table 1** Renal and cardiovascular measurements
 
-    No participant developed hypoglycemia between sessions. The researchers suggested that long-term treatment might protect the kidney by reducing mechanical stress on the glomerular capillaries.
+    No participant developed hypoglycemia between sessions. All participants followed a diet with a fixed sodium content, and none was taking a diuretic or any other medication for blood pressure. The researchers suggested that long-term treatment might protect the kidney by reducing mechanical stress on the glomerular capillaries.
   questions:
   - id: bb-renal-glucose-1
     topic: 3B

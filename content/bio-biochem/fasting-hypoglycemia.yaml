@@ -1,0 +1,207 @@
+format: 1
+section: BioBiochem
+figures:
+  fast:
+    caption: Figure 1 Plasma glucose during a supervised fast
+    alt: Reference glucose falls from 5.0 to 4.0 millimolar over 18 hours. The patient matches it for 8 hours, then falls to 2.3 at 18 hours.
+    vegaLite:
+      encoding:
+        x: {field: x, type: quantitative, title: Hours since last meal, scale: {domain: [0, 18], nice: false, zero: false}}
+        y: {field: v, type: quantitative, title: Plasma glucose (mM), scale: {domain: [0, 6], nice: false, zero: false}}
+      layer:
+      - data: {values: [{x: [0, 4, 8, 12, 18], v: [5, 4.8, 4.6, 4.3, 4]}]}
+        transform:
+        - {flatten: [x, v]}
+        mark: {type: line, color: '@blue', clip: true, strokeDash: [5, 4], interpolate: linear}
+      - data: {values: [{x: [0, 4, 8, 12, 15, 18], v: [5.1, 4.8, 4.5, 3.7, 3, 2.3]}]}
+        transform:
+        - {flatten: [x, v]}
+        mark: {type: line, color: '@orange', clip: true, interpolate: linear}
+      - {data: {values: [{x: 15, v: 4.7}]}, mark: {type: text, text: Reference, color: '@blue', fontSize: 12}}
+      - {data: {values: [{x: 13, v: 2.6}]}, mark: {type: text, text: Patient, color: '@orange', fontSize: 12}}
+  fat:
+    caption: Material builds up before a block and runs short after it.
+    alt: Triacylglycerol yields fatty acids, which are high. Beta oxidation is blocked, so acetyl-CoA and ketone bodies are low.
+    dot: |
+      digraph {
+        a [label="Stored fat"]; b [label="Fatty acids: high" fillcolor="@orangeWash"]; c [label="C8 acyl groups\nin matrix: high" fillcolor="@orangeWash"]; d [label="Acetyl-CoA: low" fillcolor="@blueWash"]; e [label="Ketones: low" fillcolor="@blueWash"]
+        {rank=same; a -> b}
+        b -> c [label=" import, first cycles"]; c -> d [label=" blocked" color="@red" fontcolor="@red" style=dashed]
+        {rank=same; d -> e}
+      }
+  fork:
+    caption: Acetyl-CoA from fat steers pyruvate toward glucose and away from oxidation.
+    alt: Pyruvate goes either through pyruvate carboxylase to oxaloacetate and glucose, or through pyruvate dehydrogenase to oxidation. Acetyl-CoA activates the first and inhibits the second.
+    dot: |
+      digraph {
+        c [label="Carboxylase:\nacetyl-CoA activates" fillcolor="@greenWash"]; d [label="Dehydrogenase:\nacetyl-CoA inhibits" fillcolor="@redWash"]
+        Pyruvate -> c -> Oxaloacetate -> Glucose; Pyruvate -> d -> Oxidation [style=dashed]
+      }
+  cuts:
+    caption: Four two-carbon pieces need only three cuts.
+    alt: An eight-carbon chain is cut in three places to give four acetyl-CoA. Each cut produces one NADH and one FADH₂.
+    svg: |
+      <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 135">
+        <path d="M30 70H310" fill="none" stroke="@ink" stroke-width="1.5"/>
+        <circle cx="30" cy="70" r="13" fill="@greenWash" stroke="@green"/>
+        <text x="30" y="74" text-anchor="middle" font-size="12">C</text>
+        <circle cx="70" cy="70" r="13" fill="@greenWash" stroke="@green"/>
+        <text x="70" y="74" text-anchor="middle" font-size="12">C</text>
+        <circle cx="110" cy="70" r="13" fill="@blueWash" stroke="@blue"/>
+        <text x="110" y="74" text-anchor="middle" font-size="12">C</text>
+        <circle cx="150" cy="70" r="13" fill="@blueWash" stroke="@blue"/>
+        <text x="150" y="74" text-anchor="middle" font-size="12">C</text>
+        <circle cx="190" cy="70" r="13" fill="@greenWash" stroke="@green"/>
+        <text x="190" y="74" text-anchor="middle" font-size="12">C</text>
+        <circle cx="230" cy="70" r="13" fill="@greenWash" stroke="@green"/>
+        <text x="230" y="74" text-anchor="middle" font-size="12">C</text>
+        <circle cx="270" cy="70" r="13" fill="@blueWash" stroke="@blue"/>
+        <text x="270" y="74" text-anchor="middle" font-size="12">C</text>
+        <circle cx="310" cy="70" r="13" fill="@blueWash" stroke="@blue"/>
+        <text x="310" y="74" text-anchor="middle" font-size="12">C</text>
+        <path d="M90 44V96" fill="none" stroke="@red" stroke-width="2" stroke-dasharray="4 3"/>
+        <text x="90" y="18" text-anchor="middle" font-size="12">NADH</text>
+        <text x="90" y="34" text-anchor="middle" font-size="12">FADH₂</text>
+        <path d="M170 44V96" fill="none" stroke="@red" stroke-width="2" stroke-dasharray="4 3"/>
+        <text x="170" y="18" text-anchor="middle" font-size="12">NADH</text>
+        <text x="170" y="34" text-anchor="middle" font-size="12">FADH₂</text>
+        <path d="M250 44V96" fill="none" stroke="@red" stroke-width="2" stroke-dasharray="4 3"/>
+        <text x="250" y="18" text-anchor="middle" font-size="12">NADH</text>
+        <text x="250" y="34" text-anchor="middle" font-size="12">FADH₂</text>
+        <text x="50" y="116" text-anchor="middle" font-size="12">Acetyl-CoA</text>
+        <text x="130" y="116" text-anchor="middle" font-size="12">Acetyl-CoA</text>
+        <text x="210" y="116" text-anchor="middle" font-size="12">Acetyl-CoA</text>
+        <text x="290" y="116" text-anchor="middle" font-size="12">Acetyl-CoA</text>
+      </svg>
+  cascade:
+    caption: One kinase signal turns glycogen breakdown on and glycogen synthesis off.
+    alt: Glucagon raises cAMP and activates protein kinase A, which activates phosphorylase kinase and then phosphorylase, and inhibits glycogen synthase.
+    dot: |
+      digraph {
+        g [label="Glucagon receptor → G protein"]; c [label="Adenylyl cyclase → cAMP"]; k [label="Protein kinase A"]; p [label="Phosphorylase\nkinase"]; q [label="Phosphorylase on" fillcolor="@greenWash"]; s [label="Glycogen\nsynthase off" fillcolor="@redWash"]
+        g -> c -> k -> p -> q; k -> s [arrowhead=tee]
+      }
+passages:
+- id: bb-fasting-hypoglycemia
+  body: |
+    Between meals, the liver maintains plasma glucose first by breaking down glycogen and then, increasingly, by gluconeogenesis. As a fast continues, adipose tissue releases fatty acids, most of which have 16 or 18 carbons. These enter liver mitochondria by way of the carnitine shuttle and are shortened by β-oxidation. The first reaction of each cycle is catalyzed by one of several acyl-CoA dehydrogenases, each specific for a range of chain lengths. Much of the resulting acetyl-CoA is converted to ketone bodies, which reduce the brain’s need for glucose.
+
+    A three-year-old child was evaluated after two episodes of extreme lethargy. Both had occurred during minor illnesses in which the child ate very little. Growth and development were normal, and the child had no symptoms when eating regularly. Physicians monitored plasma glucose during a closely supervised fast and compared it with reference values for healthy children of the same age (Figure 1).
+
+    ![](fig:fast)
+
+    At 18 hours, a blood sample was collected and the fast was ended with intravenous glucose. Results from the sample are shown in Table 1. Acyl groups that accumulate in mitochondria can be transferred to carnitine and exported, so plasma acylcarnitines reflect the intermediates present in the matrix.
+
+    | Substance | Patient | Fasting reference |
+    | --- | --: | --: |
+    | Free fatty acids (mM) | 2.6 | 0.8–1.6 |
+    | Ketone bodies (mM) | 0.2 | 1.0–3.0 |
+    | 8-carbon acylcarnitine (µM) | 9.0 | below 0.3 |
+    | Insulin (pM) | 5 | below 20 |
+
+    **Table 1** Plasma measurements at 18 hours
+
+    On a different day, glucagon was injected three hours after a meal. The child’s plasma glucose rose promptly and by a normal amount. The family was advised to avoid long intervals between meals and to seek care whenever illness prevented the child from eating.
+  questions:
+  - id: bb-fasting-hypoglycemia-1
+    topic: 1D
+    skill: 2
+    stem: The findings are most consistent with a defect in which process?
+    choices:
+      A: Oxidation of medium-chain acyl-CoA
+      B: Import of long-chain acyl groups
+      C: Hydrolysis of stored triacylglycerol
+      D: Use of ketone bodies by the brain
+    answer: A
+    explanation:
+      takeaway: A metabolic block lies between the last intermediate that accumulates and the first product that is missing.
+      reasoning: |
+        Follow the fuel from adipose tissue to ketone bodies. Free fatty acids are high, so fat is being mobilized. Eight-carbon acyl groups are at least 30 times the reference limit, so long chains are entering mitochondria and completing their first few rounds of β-oxidation.
+
+        ![](fig:fat)
+
+        The process then stalls. Ketone bodies are low despite abundant starting material, showing that too little acetyl-CoA is produced. The defect must be in the enzyme that handles chains of about eight carbons. Glucose stays normal for the first eight hours because glycogen covers that period.
+      wrong:
+        B: Without import, fatty acids would not be shortened, and eight-carbon intermediates would not accumulate.
+        C: Free fatty acids are above the reference range, so lipolysis is working.
+        D: Impaired use would make ketone bodies accumulate. They are low.
+      skill: Bracket the faulty step using what is high and what is low.
+      evidence:
+      - Table 1
+      - each specific for a range of chain lengths
+  - id: bb-fasting-hypoglycemia-2
+    topic: 1D
+    skill: 2
+    stem: The patient’s plasma glucose after 12 hours is partly explained by reduced allosteric activation of which liver enzyme?
+    choices:
+      A: Pyruvate dehydrogenase
+      B: Pyruvate kinase
+      C: Acetyl-CoA carboxylase
+      D: Pyruvate carboxylase
+    answer: D
+    explanation:
+      takeaway: Fatty acid oxidation supports gluconeogenesis by supplying ATP and acetyl-CoA, the activator of pyruvate carboxylase.
+      reasoning: |
+        The patient’s glucose departs from the reference curve as glycogen runs low and gluconeogenesis should take over. That pathway begins when pyruvate carboxylase converts pyruvate to oxaloacetate, and the enzyme is nearly inactive unless acetyl-CoA is bound to it.
+
+        ![](fig:fork)
+
+        In a healthy fasting liver, β-oxidation keeps acetyl-CoA high, signaling that pyruvate is not needed as fuel and can be used to make glucose. In this patient acetyl-CoA is scarce, so the signal is missing. Glucose production falls just when tissues, lacking ketone bodies, depend on it most.
+      wrong:
+        A: Acetyl-CoA inhibits this complex, and its reaction does not lead to glucose.
+        B: This enzyme is glycolytic. Lower activity would favor glucose production.
+        C: This enzyme begins fatty acid synthesis, is activated by citrate, and is normally off during a fast.
+      skill: Use the timing to identify the failing pathway, then link it to the missing metabolite.
+      evidence:
+      - Figure 1
+      - then, increasingly, by gluconeogenesis
+  - id: bb-fasting-hypoglycemia-3
+    topic: 1D
+    skill: 1
+    stem: 'In a healthy liver, complete β-oxidation of one saturated eight-carbon acyl-CoA directly produces:'
+    choices:
+      A: 3 acetyl-CoA, 3 NADH, and 3 FADH₂.
+      B: 4 acetyl-CoA, 4 NADH, and 4 FADH₂.
+      C: 4 acetyl-CoA, 6 NADH, and 0 FADH₂.
+      D: 4 acetyl-CoA, 3 NADH, and 3 FADH₂.
+    answer: D
+    explanation:
+      takeaway: A saturated acyl-CoA with n carbons (n even) yields n/2 acetyl-CoA in n/2 − 1 cycles, each making one NADH and one FADH₂.
+      reasoning: |
+        Each cycle of β-oxidation has four steps: oxidation by FAD, hydration, oxidation by NAD⁺, and cleavage by coenzyme A. One cycle therefore yields one FADH₂, one NADH, one acetyl-CoA, and an acyl-CoA that is two carbons shorter.
+
+        ![](fig:cuts)
+
+        An eight-carbon chain goes from eight to six, from six to four, and finally from four to two molecules of acetyl-CoA. The number of cycles is 8 ÷ 2 − 1 = 3. The products are four acetyl-CoA, three NADH, and three FADH₂, before any contribution from the citric acid cycle.
+      wrong:
+        A: This counts one acetyl-CoA per cycle, but the last cycle yields two.
+        B: This assumes four cycles. The final two carbons are already acetyl-CoA and need no further cycle.
+        C: This assigns both oxidations in each cycle to NAD⁺. Acyl-CoA dehydrogenase uses FAD.
+      skill: Recall the products of one cycle, and count cuts rather than pieces.
+      evidence:
+      - are shortened by β-oxidation
+  - id: bb-fasting-hypoglycemia-4
+    topic: 3A
+    skill: 1
+    stem: 'The injected hormone raised the child’s plasma glucose by binding to a liver receptor that:'
+    choices:
+      A: phosphorylates its own tyrosine residues.
+      B: activates a G protein, increasing cyclic AMP.
+      C: enters the nucleus and binds to specific genes.
+      D: opens a channel, allowing glucose to leave.
+    answer: B
+    explanation:
+      takeaway: Glucagon is a peptide hormone that acts through a G protein–coupled receptor, cyclic AMP, and protein kinase A.
+      reasoning: |
+        As a peptide, glucagon cannot cross the plasma membrane. It binds a G protein–coupled receptor on the surface of liver cells. The activated G protein stimulates adenylyl cyclase, and the resulting cyclic AMP activates protein kinase A.
+
+        ![](fig:cascade)
+
+        Protein kinase A switches on phosphorylase kinase, which switches on glycogen phosphorylase, while glycogen synthase is switched off. Because the cascade modifies enzymes that already exist and amplifies the signal at each step, glucose rises within minutes. The child’s normal response shows that glycogen storage and breakdown are intact.
+      wrong:
+        A: This describes the insulin receptor, whose signal promotes glucose storage.
+        C: This describes receptors for steroids such as cortisol, which act over hours.
+        D: Glucose leaves through the carrier GLUT2, which is not a hormone receptor.
+      skill: Connect a hormone’s chemical class and speed to its signaling mechanism.
+      evidence:
+      - glucagon was injected three hours after a meal

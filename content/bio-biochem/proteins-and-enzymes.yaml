@@ -1,0 +1,186 @@
+format: 1
+section: BioBiochem
+figures:
+  residue-a:
+    alt: An amino acid with a five-membered ring containing nitrogen.
+    smiles: OC(=O)[C@@H]1CCCN1
+  residue-b:
+    alt: An amino acid with a methyl side chain.
+    smiles: C[C@H](N)C(=O)O
+  residue-c:
+    alt: An amino acid with a branched four-carbon side chain.
+    smiles: CC(C)C[C@H](N)C(=O)O
+  residue-d:
+    alt: An amino acid with a thioether side chain.
+    smiles: CSCC[C@H](N)C(=O)O
+  backbone:
+    caption: Within a chain, alanine keeps an N–H to donate a hydrogen bond. Proline’s ring nitrogen has none.
+    alt: Acetylated alanine has a hydrogen on its amide nitrogen. In acetylated proline the nitrogen is bonded to three carbons.
+    smiles:
+    - {smiles: 'CC(=O)N[C@@H](C)C(=O)O', label: 'Ala amide: has N–H'}
+    - {smiles: 'CC(=O)N1CCC[C@H]1C(=O)O', label: 'Pro amide: no N–H'}
+  parallel:
+    caption: 'Both intercepts move, but the slope Kₘ/Vₘₐₓ does not: the mark of uncompetitive inhibition.'
+    alt: Two parallel lines on a double-reciprocal plot. The inhibited line is higher and crosses the horizontal axis farther to the left.
+    vegaLite:
+      encoding:
+        x: {field: x, type: quantitative, title: '1/[S] (mM⁻¹)', scale: {domain: [-2, 3], nice: false, zero: false}}
+        y: {field: v, type: quantitative, title: 1/v (s/µM), scale: {domain: [0, 5], nice: false, zero: false}}
+      layer:
+      - data: {values: [{x: [0, 0], v: [0, 5]}]}
+        transform:
+        - {flatten: [x, v]}
+        mark: {type: line, color: '@muted', clip: true, strokeDash: [5, 4], interpolate: linear}
+      - data: {values: [{x: [-1, 3], v: [0, 4]}]}
+        transform:
+        - {flatten: [x, v]}
+        mark: {type: line, color: '@blue', clip: true, interpolate: linear}
+      - data: {values: [{x: [-2, 3], v: [0, 5]}]}
+        transform:
+        - {flatten: [x, v]}
+        mark: {type: line, color: '@orange', clip: true, interpolate: linear}
+      - {data: {values: [{x: 2.1, v: 2}]}, mark: {type: text, text: No inhibitor, color: '@blue', fontSize: 12}}
+      - {data: {values: [{x: 1, v: 4.1}]}, mark: {type: text, text: With inhibitor, color: '@orange', fontSize: 12}}
+  oxygen:
+    caption: Without 2,3-BPG binding, hemoglobin stays more saturated at tissue oxygen pressures.
+    alt: The variant saturation curve lies left of the normal curve. Both are nearly full at 100 mmHg, but at 30 mmHg the variant holds much more oxygen.
+    vegaLite:
+      encoding:
+        x: {field: x, type: quantitative, title: O₂ pressure (mmHg), scale: {domain: [0, 100], nice: false, zero: false}}
+        y: {field: v, type: quantitative, title: Saturation (%), scale: {domain: [0, 105], nice: false, zero: false}}
+      layer:
+      - data: {sequence: {start: 0, stop: 100.5, step: 1.0, as: x}}
+        transform:
+        - {calculate: '100*pow(datum.x,2.7)/(pow(26,2.7)+pow(datum.x,2.7))', as: v}
+        mark: {type: line, color: '@blue', clip: true}
+      - data: {sequence: {start: 0, stop: 100.5, step: 1.0, as: x}}
+        transform:
+        - {calculate: '100*pow(datum.x,2.7)/(pow(15,2.7)+pow(datum.x,2.7))', as: v}
+        mark: {type: line, color: '@orange', clip: true}
+      - data: {values: [{x: [30, 30], v: [0, 105]}]}
+        transform:
+        - {flatten: [x, v]}
+        mark: {type: line, color: '@muted', clip: true, strokeDash: [5, 4], interpolate: linear}
+      - {data: {values: [{x: 12, v: 85}]}, mark: {type: text, text: Variant, color: '@orange', fontSize: 12}}
+      - {data: {values: [{x: 52, v: 68}]}, mark: {type: text, text: Normal, color: '@blue', fontSize: 12}}
+      - {data: {values: [{x: 41, v: 12}]}, mark: {type: text, text: Tissue, color: '@muted', fontSize: 12}}
+  charge:
+    caption: At pH 7, three positive side chains and one negative leave +2. The two ends cancel.
+    alt: The peptide Lys-Asp-Gly-Arg-Lys with charges plus one, minus one, zero, plus one and plus one, a positive amino terminus and a negative carboxyl terminus.
+    svg: |
+      <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 115">
+        <path d="M42 66H296" fill="none" stroke="@ink" stroke-width="1.5"/>
+        <text x="22" y="70" text-anchor="middle" fill="@blue" font-size="12">H₃N⁺</text>
+        <text x="318" y="70" text-anchor="middle" fill="@red" font-size="12">COO⁻</text>
+        <circle cx="74" cy="66" r="19" fill="@blueWash" stroke="@blue"/>
+        <text x="74" y="70" text-anchor="middle" font-size="12">Lys</text>
+        <text x="74" y="32" text-anchor="middle" font-weight="600" font-size="12">+1</text>
+        <circle cx="122" cy="66" r="19" fill="@redWash" stroke="@red"/>
+        <text x="122" y="70" text-anchor="middle" font-size="12">Asp</text>
+        <text x="122" y="32" text-anchor="middle" font-weight="600" font-size="12">−1</text>
+        <circle cx="170" cy="66" r="19" fill="@grayWash" stroke="@muted"/>
+        <text x="170" y="70" text-anchor="middle" font-size="12">Gly</text>
+        <text x="170" y="32" text-anchor="middle" font-weight="600" font-size="12">0</text>
+        <circle cx="218" cy="66" r="19" fill="@blueWash" stroke="@blue"/>
+        <text x="218" y="70" text-anchor="middle" font-size="12">Arg</text>
+        <text x="218" y="32" text-anchor="middle" font-weight="600" font-size="12">+1</text>
+        <circle cx="266" cy="66" r="19" fill="@blueWash" stroke="@blue"/>
+        <text x="266" y="70" text-anchor="middle" font-size="12">Lys</text>
+        <text x="266" y="32" text-anchor="middle" font-weight="600" font-size="12">+1</text>
+        <text x="22" y="32" text-anchor="middle" font-weight="600" font-size="12">+1</text>
+        <text x="318" y="32" text-anchor="middle" font-weight="600" font-size="12">−1</text>
+        <text x="170" y="108" text-anchor="middle" font-weight="600" font-size="12">Net charge: +4 − 2 = +2</text>
+      </svg>
+questions:
+- id: bb-proteins-and-enzymes-1
+  topic: 1A
+  skill: 1
+  stem: Substituting which amino acid into the middle of an α-helix would most likely disrupt the helix?
+  choices:
+    A: '![](fig:residue-a)'
+    B: '![](fig:residue-b)'
+    C: '![](fig:residue-c)'
+    D: '![](fig:residue-d)'
+  answer: A
+  explanation:
+    takeaway: Proline breaks α-helices because its ring restricts the backbone and leaves no N–H for hydrogen bonding.
+    reasoning: |
+      An α-helix is held together by hydrogen bonds between the carbonyl oxygen of one residue and the backbone N–H four residues later. Side chains point outward, so most amino acids can be accommodated.
+
+      ![](fig:backbone)
+
+      Proline is the exception. Its side chain loops back and bonds to its own nitrogen, forming a five-membered ring. Once that nitrogen is in a peptide bond, it has no hydrogen to donate. The ring also restricts backbone rotation and crowds the preceding turn. A proline in the middle of a helix therefore kinks or ends it.
+    wrong:
+      B: This is alanine, which strongly favors helices. It is easily confused with glycine, which is too flexible.
+      C: This is leucine. Its bulky side chain points outward and fits well in a helix.
+      D: This is methionine. Its sulfur cannot form a disulfide, and its flexible side chain suits a helix.
+    skill: Recognize an amino acid from its structure and recall its effect on folding.
+- id: bb-proteins-and-enzymes-2
+  topic: 1A
+  skill: 2
+  stem: 'A reversible inhibitor lowers both the apparent Kₘ and the Vₘₐₓ of an enzyme by half. Compared with the uninhibited line on a Lineweaver–Burk plot, the inhibited line has:'
+  choices:
+    A: a steeper slope and the same y-intercept.
+    B: a steeper slope and the same x-intercept.
+    C: the same slope and a lower y-intercept.
+    D: the same slope and a higher y-intercept.
+  answer: D
+  explanation:
+    takeaway: An uncompetitive inhibitor lowers Kₘ and Vₘₐₓ by the same factor, giving parallel Lineweaver–Burk lines.
+    reasoning: |
+      A Lineweaver–Burk plot shows 1/v against 1/[S]. Its slope is Kₘ/Vₘₐₓ, its y-intercept is 1/Vₘₐₓ, and its x-intercept is −1/Kₘ. Halving both constants leaves their ratio, the slope, unchanged. Halving Vₘₐₓ doubles the y-intercept, so the new line lies above the old one and parallel to it.
+
+      ![](fig:parallel)
+
+      This pattern identifies an uncompetitive inhibitor, which binds only the enzyme–substrate complex. Trapping that complex lowers the maximum rate. It also pulls the binding equilibrium toward the bound state, which lowers the apparent Kₘ by the same factor.
+    wrong:
+      A: This is competitive inhibition, in which Kₘ rises and Vₘₐₓ is unchanged.
+      B: This is pure noncompetitive inhibition, in which only Vₘₐₓ falls.
+      C: The intercept is the reciprocal of Vₘₐₓ, so it rises when Vₘₐₓ falls.
+    skill: Express each feature of the graph in terms of the constants, then change the constants.
+- id: bb-proteins-and-enzymes-3
+  topic: 1A
+  skill: 2
+  stem: 'In a hemoglobin variant, a lysine in the site that binds 2,3-bisphosphoglycerate is replaced by methionine. Compared with normal red cells, cells containing the variant most likely have:'
+  choices:
+    A: higher O₂ affinity and release more O₂ in tissues.
+    B: higher O₂ affinity and release less O₂ in tissues.
+    C: lower O₂ affinity and release more O₂ in tissues.
+    D: lower O₂ affinity and release less O₂ in tissues.
+  answer: B
+  explanation:
+    takeaway: 2,3-BPG stabilizes hemoglobin’s low-affinity T state. Weaker 2,3-BPG binding shifts the oxygen curve left and reduces unloading.
+    reasoning: |
+      2,3-Bisphosphoglycerate is strongly negative. It binds a pocket lined with positive side chains in the center of deoxygenated hemoglobin and stabilizes the T state, encouraging oxygen to leave. Replacing a positive lysine with neutral methionine weakens that interaction.
+
+      ![](fig:oxygen)
+
+      With less 2,3-BPG bound, the equilibrium shifts toward the high-affinity R state and the saturation curve moves left. Loading in the lungs barely improves, because it was already almost complete. At the lower oxygen pressure of the tissues, however, the variant keeps more of its oxygen, so less is delivered.
+    wrong:
+      A: Hemoglobin is already nearly saturated in the lungs. Tighter binding mainly reduces unloading.
+      C: This is the effect of more 2,3-BPG binding, but losing a positive charge weakens that binding.
+      D: This treats 2,3-BPG as helping oxygen bind. It stabilizes the low-affinity state.
+    skill: Go from a change in charge to ligand binding, then to conformation and function.
+- id: bb-proteins-and-enzymes-4
+  topic: 1A
+  skill: 1
+  stem: What is the approximate net charge of the unmodified peptide KDGRK at pH 7?
+  choices:
+    A: '+2'
+    B: '+1'
+    C: '+3'
+    D: '+4'
+  answer: A
+  explanation:
+    takeaway: At pH 7, count +1 for each Lys, Arg, and free N terminus, and −1 for each Asp, Glu, and free C terminus.
+    reasoning: |
+      The letters stand for lysine, aspartate, glycine, arginine, and lysine. Amino and carboxyl groups that are joined in peptide bonds carry no charge, so only the two ends and the ionizable side chains matter.
+
+      ![](fig:charge)
+
+      At pH 7, groups with a higher pKₐ remain protonated: the N terminus, both lysines, and arginine contribute +4. Groups with a lower pKₐ have lost their protons: aspartate and the C terminus contribute −2. Glycine has no ionizable side chain. The net charge is +4 − 2 = +2.
+    wrong:
+      B: This counts the negative C terminus but leaves out the positive N terminus.
+      C: This counts the three basic side chains but treats aspartate as neutral.
+      D: This is the charge in strong acid, where both carboxyl groups are protonated.
+    skill: Translate the one-letter codes and recall each group’s charge at neutral pH.

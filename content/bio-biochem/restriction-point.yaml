@@ -1,0 +1,248 @@
+format: 1
+section: BioBiochem
+figures:
+  profile-a:
+    alt: A tall peak at 2C and a very small peak at 4C.
+    vegaLite:
+      height: 110
+      encoding:
+        x: {field: x, type: quantitative, title: DNA per cell (C), scale: {domain: [0, 5], nice: false, zero: false}, axis: {values: [0, 1, 2, 3, 4, 5]}}
+        y: {field: v, type: quantitative, title: Relative cell count, scale: {domain: [0, 1.25], nice: false, zero: false}, axis: {labels: false, ticks: false}}
+      layer:
+      - data: {sequence: {start: 0, stop: 5.025, step: 0.05, as: x}}
+        transform:
+        - {calculate: '1*exp(-pow((datum.x-2)/0.15,2))+0.07*exp(-pow((datum.x-4)/0.2,2))+0.01/(1+pow(datum.x-3,20))', as: v}
+        mark: {type: line, color: '@blue', clip: true}
+  profile-b:
+    alt: A very small peak at 2C and a tall peak at 4C.
+    vegaLite:
+      height: 110
+      encoding:
+        x: {field: x, type: quantitative, title: DNA per cell (C), scale: {domain: [0, 5], nice: false, zero: false}, axis: {values: [0, 1, 2, 3, 4, 5]}}
+        y: {field: v, type: quantitative, title: Relative cell count, scale: {domain: [0, 1.25], nice: false, zero: false}, axis: {labels: false, ticks: false}}
+      layer:
+      - data: {sequence: {start: 0, stop: 5.025, step: 0.05, as: x}}
+        transform:
+        - {calculate: '0.07*exp(-pow((datum.x-2)/0.15,2))+1*exp(-pow((datum.x-4)/0.2,2))+0.01/(1+pow(datum.x-3,20))', as: v}
+        mark: {type: line, color: '@blue', clip: true}
+  profile-c:
+    alt: A broad plateau between 2C and 4C.
+    vegaLite:
+      height: 110
+      encoding:
+        x: {field: x, type: quantitative, title: DNA per cell (C), scale: {domain: [0, 5], nice: false, zero: false}, axis: {values: [0, 1, 2, 3, 4, 5]}}
+        y: {field: v, type: quantitative, title: Relative cell count, scale: {domain: [0, 1.25], nice: false, zero: false}, axis: {labels: false, ticks: false}}
+      layer:
+      - data: {sequence: {start: 0, stop: 5.025, step: 0.05, as: x}}
+        transform:
+        - {calculate: '0*exp(-pow((datum.x-2)/0.15,2))+0*exp(-pow((datum.x-4)/0.2,2))+0.6/(1+pow(datum.x-3,20))', as: v}
+        mark: {type: line, color: '@blue', clip: true}
+  profile-d:
+    alt: Peaks of similar size at 2C and 4C with a low plateau between.
+    vegaLite:
+      height: 110
+      encoding:
+        x: {field: x, type: quantitative, title: DNA per cell (C), scale: {domain: [0, 5], nice: false, zero: false}, axis: {values: [0, 1, 2, 3, 4, 5]}}
+        y: {field: v, type: quantitative, title: Relative cell count, scale: {domain: [0, 1.25], nice: false, zero: false}, axis: {labels: false, ticks: false}}
+      layer:
+      - data: {sequence: {start: 0, stop: 5.025, step: 0.05, as: x}}
+        transform:
+        - {calculate: '0.6*exp(-pow((datum.x-2)/0.15,2))+0.55*exp(-pow((datum.x-4)/0.2,2))+0.1/(1+pow(datum.x-3,20))', as: v}
+        mark: {type: line, color: '@blue', clip: true}
+  dna-content:
+    caption: DNA content places a cell in the cycle. A G₁ arrest drains the S and G₂/M regions into the 2C peak.
+    alt: A typical growing culture has a tall G1 peak at 2C, a low S plateau, and a smaller G2 and M peak at 4C.
+    vegaLite:
+      encoding:
+        x: {field: x, type: quantitative, title: DNA per cell (C), scale: {domain: [0, 5], nice: false, zero: false}, axis: {values: [0, 1, 2, 3, 4, 5]}}
+        y: {field: v, type: quantitative, title: Relative cell count, scale: {domain: [0, 1.25], nice: false, zero: false}, axis: {labels: false, ticks: false}}
+      layer:
+      - data: {sequence: {start: 0, stop: 5.025, step: 0.05, as: x}}
+        transform:
+        - {calculate: '0.9*exp(-pow((datum.x-2)/0.15,2))+0.3*exp(-pow((datum.x-4)/0.2,2))+0.15/(1+pow(datum.x-3,20))', as: v}
+        mark: {type: line, color: '@blue', clip: true}
+      - {data: {values: [{x: 2, v: 1.1}]}, mark: {type: text, text: G₁, color: '@ink', fontSize: 12}}
+      - {data: {values: [{x: 3, v: 0.28}]}, mark: {type: text, text: S, color: '@ink', fontSize: 12}}
+      - {data: {values: [{x: 4, v: 0.5}]}, mark: {type: text, text: G₂/M, color: '@ink', fontSize: 12}}
+  brake:
+    caption: Flat ends mean inhibition. Without Rb, nothing links the drug to E2F.
+    alt: Drug P inhibits cyclin D–CDK4, which inhibits Rb, which inhibits E2F. E2F promotes S phase.
+    dot: |
+      digraph {
+        p [label="Drug P" fillcolor="@orangeWash"]; k [label="Cyclin D–CDK4" fillcolor="@greenWash"]; r [label="Rb (the brake)" fillcolor="@redWash"]; s [label="S phase"]
+        {rank=same; p -> k [arrowhead=tee]}
+        k -> r [arrowhead=tee]; r -> E2F [arrowhead=tee]
+        {rank=same; E2F -> s}
+      }
+  hits:
+    caption: One working copy is enough to restrain division, so a tumor suppressor must lose both.
+    alt: A cell with two working copies and a cell with one both have a working brake. A cell with neither has lost it.
+    svg: |
+      <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 135">
+        <circle cx="50" cy="50" r="40" fill="@grayWash" stroke="@muted"/>
+        <rect x="28" y="26" width="18" height="48" rx="8" fill="@greenWash" stroke="@green"/>
+        <text x="37" y="54" text-anchor="middle" font-size="12">+</text>
+        <rect x="54" y="26" width="18" height="48" rx="8" fill="@greenWash" stroke="@green"/>
+        <text x="63" y="54" text-anchor="middle" font-size="12">+</text>
+        <text x="50" y="108" text-anchor="middle" font-weight="600" font-size="12">Two copies</text>
+        <text x="50" y="126" text-anchor="middle" font-size="12">Brake works</text>
+        <circle cx="170" cy="50" r="40" fill="@grayWash" stroke="@muted"/>
+        <rect x="148" y="26" width="18" height="48" rx="8" fill="@redWash" stroke="@red"/>
+        <text x="157" y="54" text-anchor="middle" font-size="12">−</text>
+        <rect x="174" y="26" width="18" height="48" rx="8" fill="@greenWash" stroke="@green"/>
+        <text x="183" y="54" text-anchor="middle" font-size="12">+</text>
+        <text x="170" y="108" text-anchor="middle" font-weight="600" font-size="12">First hit</text>
+        <text x="170" y="126" text-anchor="middle" font-size="12">Brake works</text>
+        <circle cx="290" cy="50" r="40" fill="@grayWash" stroke="@muted"/>
+        <rect x="268" y="26" width="18" height="48" rx="8" fill="@redWash" stroke="@red"/>
+        <text x="277" y="54" text-anchor="middle" font-size="12">−</text>
+        <rect x="294" y="26" width="18" height="48" rx="8" fill="@redWash" stroke="@red"/>
+        <text x="303" y="54" text-anchor="middle" font-size="12">−</text>
+        <text x="290" y="108" text-anchor="middle" font-weight="600" font-size="12">Second hit</text>
+        <text x="290" y="126" text-anchor="middle" font-size="12">Brake lost</text>
+        <path d="M96 50L124 50M118 47L124 50L118 53" fill="none" stroke="@ink" stroke-width="1.5"/>
+        <path d="M216 50L244 50M238 47L244 50L238 53" fill="none" stroke="@ink" stroke-width="1.5"/>
+      </svg>
+  cyclin:
+    caption: The kinase is always present. Its activity follows the rise and destruction of its cyclin.
+    alt: Over two 24-hour cycles, CDK stays level while mitotic cyclin rises gradually and falls abruptly at each mitosis.
+    vegaLite:
+      encoding:
+        x: {field: x, type: quantitative, title: Time (h), scale: {domain: [0, 48], nice: false, zero: false}}
+        y: {field: v, type: quantitative, title: Relative protein level, scale: {domain: [0, 1.4], nice: false, zero: false}}
+      layer:
+      - data: {values: [{x: [0, 48], v: [1.15, 1.15]}]}
+        transform:
+        - {flatten: [x, v]}
+        mark: {type: line, color: '@muted', clip: true, strokeDash: [5, 4], interpolate: monotone}
+      - data: {values: [{x: [0, 10, 18, 23, 24, 34, 42, 47, 48], v: [0.05, 0.08, 0.6, 1, 0.05, 0.08, 0.6, 1, 0.05]}]}
+        transform:
+        - {flatten: [x, v]}
+        mark: {type: line, color: '@blue', clip: true, interpolate: monotone}
+      - {data: {values: [{x: 24, v: 1.27}]}, mark: {type: text, text: CDK, color: '@muted', fontSize: 12}}
+      - {data: {values: [{x: 10, v: 0.72}]}, mark: {type: text, text: Mitotic cyclin, color: '@blue', fontSize: 12}}
+      - {data: {values: [{x: 31, v: 0.62}]}, mark: {type: text, text: Degraded, color: '@red', fontSize: 12}}
+passages:
+- id: bb-restriction-point
+  body: |
+    Mammalian cells commit to a round of division at a stage of G₁ called the restriction point. Before this point, the retinoblastoma protein (Rb) binds E2F transcription factors and prevents them from activating genes needed for DNA replication. Growth factors stimulate the production of cyclin D, which activates cyclin-dependent kinase 4 (CDK4). Phosphorylation of Rb, begun by this kinase, releases E2F. From then on, the cell can complete the cycle without further stimulation. A small protein called p16 restrains the pathway by binding and inhibiting CDK4.
+
+    Most cancers have a defect somewhere in this pathway, but the defects differ from one tumor to another. Researchers asked whether those differences affect the response to drug P, a selective inhibitor of CDK4. They grew normal epithelial cells and two tumor lines in medium containing growth factors, with or without P. All three cell types were diploid and divided about once every 24 hours when untreated.
+
+    After 48 hours, the cells were fixed, treated with RNase, and stained with a dye whose fluorescence is proportional to DNA content. Flow cytometry was used to assign 10,000 cells from each culture to phases of the cycle (Table 1). DNA content was expressed in units of C, the amount in one unreplicated haploid genome.
+
+    | Culture | G₁ (%) | S (%) | G₂/M (%) |
+    | --- | --: | --: | --: |
+    | Normal | 55 | 30 | 15 |
+    | Normal + P | 92 | 3 | 5 |
+    | Tumor 1 | 45 | 37 | 18 |
+    | Tumor 1 + P | 90 | 4 | 6 |
+    | Tumor 2 | 43 | 39 | 18 |
+    | Tumor 2 + P | 44 | 38 | 18 |
+
+    **Table 1** Distribution of cells among phases
+
+    Tumor 2 continued to multiply at its usual rate during treatment. Biochemical assays confirmed that P entered the cells and fully inhibited CDK4 in all three cell types. Fewer than 2% of the cells died in any culture.
+  questions:
+  - id: bb-restriction-point-1
+    topic: 2C
+    skill: 4
+    stem: Which flow cytometry profile best represents tumor 1 after treatment with P?
+    choices:
+      A: '![](fig:profile-a)'
+      B: '![](fig:profile-b)'
+      C: '![](fig:profile-c)'
+      D: '![](fig:profile-d)'
+    answer: A
+    explanation:
+      takeaway: A diploid cell has 2C of DNA in G₁, between 2C and 4C in S, and 4C in G₂ and mitosis.
+      reasoning: |
+        Flow cytometry counts cells according to how much DNA each contains. A diploid cell in G₁ has two unreplicated sets of chromosomes, or 2C. During S phase the amount climbs steadily, reaching 4C when every chromosome has two chromatids. It stays there until the cell divides.
+
+        ![](fig:dna-content)
+
+        After treatment, 90% of tumor 1 cells are in G₁, 4% are in S, and 6% are in G₂ or M. The profile should have one dominant peak at 2C, almost nothing in the middle, and a very small peak at 4C.
+      wrong:
+        B: A main peak at 4C represents cells that have already replicated their DNA, as in a G₂ or M arrest.
+        C: Values between 2C and 4C represent cells stalled during replication. P keeps cells from starting it.
+        D: This shows about as many cells after replication as before it, but only 6% were in G₂/M.
+      skill: Translate a row of percentages into the distribution that produced it.
+      evidence:
+      - Table 1
+      - the amount in one unreplicated haploid genome
+  - id: bb-restriction-point-2
+    topic: 2C
+    skill: 2
+    stem: Which defect would best explain the response of tumor 2 to P?
+    choices:
+      A: Deletion of both copies of the p16 gene
+      B: Deletion of both copies of the Rb gene
+      C: Amplification of the gene for cyclin D
+      D: Loss of the DNA-binding domain of E2F
+    answer: B
+    explanation:
+      takeaway: A drug that blocks one step of a pathway fails when the pathway is switched on downstream of that step.
+      reasoning: |
+        P stops division indirectly. By inhibiting CDK4, it leaves Rb unphosphorylated, and unphosphorylated Rb holds E2F inactive. The arrest therefore depends on the cell having functional Rb.
+
+        ![](fig:brake)
+
+        Tumor 2 keeps entering S phase even though its CDK4 is fully inhibited, so its defect must lie after the kinase and must leave E2F active. Deleting Rb does exactly that. Changes before the kinase, such as extra cyclin D or missing p16, can drive a tumor, but they still need CDK4 activity. They would better describe tumor 1.
+      wrong:
+        A: Losing p16 frees CDK4, but the drug inhibits CDK4 directly, so these cells would still arrest.
+        C: Extra cyclin D acts through CDK4, which was fully inhibited.
+        D: Without active E2F, cells would have trouble entering S phase, with or without the drug.
+      skill: Order the pathway, then locate the defect relative to the drug’s target.
+      evidence:
+      - Table 1
+      - fully inhibited CDK4 in all three cell types
+  - id: bb-restriction-point-3
+    topic: 2C
+    skill: 1
+    stem: 'The gene for p16 is best classified as a:'
+    choices:
+      A: proto-oncogene that promotes cancer when overexpressed.
+      B: proto-oncogene that promotes cancer when inactivated.
+      C: tumor suppressor gene that promotes cancer when overexpressed.
+      D: tumor suppressor gene that promotes cancer when inactivated.
+    answer: D
+    explanation:
+      takeaway: Tumor suppressors restrain division and contribute to cancer when lost. Proto-oncogenes drive division and contribute when overactive.
+      reasoning: |
+        Cancer genes are classified by what their normal products do. A proto-oncogene encourages growth, and a mutation that increases its activity turns it into an oncogene. A tumor suppressor gene limits growth or protects the genome, so the danger comes from losing it.
+
+        ![](fig:hits)
+
+        Because p16 inhibits CDK4, it keeps Rb active and holds the cell before the restriction point. It is a tumor suppressor. One working allele generally supplies enough of such a protein, so tumors typically have both alleles deleted, mutated, or silenced.
+      wrong:
+        A: That describes a driver of division, such as cyclin D. Extra p16 would slow the cycle.
+        B: Proto-oncogenes contribute to cancer by gaining activity, not by losing it.
+        C: The class is right, but more of a CDK inhibitor would strengthen the restraint.
+      skill: Classify a gene from the normal function of its product.
+      evidence:
+      - p16 restrains the pathway by binding and inhibiting CDK4
+  - id: bb-restriction-point-4
+    topic: 2C
+    skill: 1
+    stem: 'A different cyclin–CDK complex drives the untreated cells into mitosis. Its activity normally falls at the end of mitosis mainly because:'
+    choices:
+      A: the kinase is ubiquitinated and degraded.
+      B: the cyclin is exported from the cell.
+      C: the cyclin is ubiquitinated and degraded.
+      D: the kinase is diluted by cytokinesis.
+    answer: C
+    explanation:
+      takeaway: CDK levels stay steady through the cell cycle. Activity oscillates because cyclins are made and then destroyed.
+      reasoning: |
+        A cyclin-dependent kinase is inactive without its cyclin. Cells keep a fairly constant supply of the kinase and control its timing by changing the amount of cyclin. Mitotic cyclin accumulates through S and G₂ until the complex triggers mitosis.
+
+        ![](fig:cyclin)
+
+        Once all chromosomes are attached to the spindle, the anaphase-promoting complex tags the cyclin with ubiquitin, and proteasomes destroy it. Kinase activity collapses, allowing the chromosomes to decondense and the nuclear envelope to form again. Because proteolysis cannot be reversed, this step also keeps the cycle moving in one direction.
+      wrong:
+        A: The amount of CDK remains nearly constant. Its partner is the subunit that is destroyed.
+        B: Cyclins are intracellular proteins and are not secreted.
+        D: Division halves both the amount of kinase and the volume, leaving its concentration unchanged.
+      skill: Recall which partner in the complex changes in abundance, and how.
+      evidence:
+      - cyclin D, which activates cyclin-dependent kinase 4
