@@ -1,0 +1,195 @@
+format: 1
+section: CARS
+figures:
+  map:
+    caption: The author replaces the charge of deception with two functions, both of which depend on having neighbors.
+    alt: Argument map. The critics' charge of swindle fails because no one was deceived. The fronts were a pledge to stay and a shared wall for the street, and so a joint promise of a city. Modern copies make no such promise.
+    dot: |
+      digraph { a [label="Critics: a swindle.\nBut no one was fooled (¶2)", fillcolor="@grayWash"]; b [label="Costly and useless:\na pledge to stay (¶3)", fillcolor="@greenWash"]; c [label="Alike and aligned:\na shared street (¶4)", fillcolor="@greenWash"]; d [label="Thesis: neighbors' promise\nof a future city", fillcolor="@blueWash"]; e [label="Failure does not\nmake it a lie (¶5)"]; f [label="Modern copies\npromise nothing (¶6)", fillcolor="@orangeWash"];
+      a -> b; a -> c; b -> d; c -> d; d -> e [label="defense  "]; d -> f [label=" limit"]; }
+  hostage:
+    caption: Spending shows commitment when it would be lost by leaving.
+    alt: A wagon of goods, whose value leaves with its owner, beside a shed with a tall false front, whose value is lost if the owner leaves.
+    svg: |
+      <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 200">
+      <g font-size="12" text-anchor="middle">
+      <g font-weight="600"><text x="85" y="16">Money in stock</text><text x="255" y="16">Money in a false front</text></g>
+      <path d="M10 140H330" stroke="@muted"/><path d="M40 92h36v28H40zM78 92h36v28H78zM58 66h36v24H58z" fill="@orangeWash" stroke="@orange"/>
+      <g fill="none" stroke="@ink" stroke-width="2"><path d="M32 121H122M128 100h26l-7 -5m7 5l-7 5"/><circle cx="52" cy="131" r="9"/><circle cx="102" cy="131" r="9"/></g>
+      <path d="M215 42h80v98h-80zM209 33h92v9h-92z" fill="@blueWash" stroke="@blue" stroke-width="2"/><path d="M215 102L255 76L295 102" fill="none" stroke="@muted" stroke-dasharray="4 3"/><path d="M246 110h18v30h-18zM246 50h18v18h-18z" fill="@paper" stroke="@blue"/>
+      <text x="85" y="162">Leaves with its owner,</text><text x="85" y="179">so it proves nothing</text><text x="255" y="162">Lost if he leaves,</text><text x="255" y="179">so neighbors believe him</text>
+      </g>
+      </svg>
+  survival:
+    caption: Success destroyed the fronts, so those that remain overstate how often the promise failed.
+    alt: Flow diagram. Fronts in towns that prospered were replaced in brick and cannot be seen today. Fronts in towns that stalled were left standing and make up today's sample.
+    dot: |
+      digraph { a [label="Towns that built false fronts"]; b [label="Rebuilt in brick", fillcolor="@greenWash"]; c [label="Fronts left standing", fillcolor="@orangeWash"]; d [label="Missing from\ntoday's sample", fillcolor="@grayWash"]; e [label="Most of\ntoday's sample", fillcolor="@blueWash"]; a -> b [label="prospered  "]; a -> c [label=" stalled"]; b -> d; c -> e; }
+passages:
+  - id: cars-false-fronts
+    body: |
+      Walk around to the side of the old hardware store in almost any former mining town of the American West, and you will catch it in a lie. From the street it is a square, two-story building with a handsome cornice. From the alley it is a low shed with a pitched roof, to one end of which someone has nailed a wall twice as tall as necessary. Sometimes the wall has an upstairs window, and through the window you can see the sky.
+
+      Critics raised on the doctrine that a building's outside should declare its inside have found in the false front a convenient ancestor for everything they dislike about commercial life. Here, they say, is architecture as swindle. But it is a strange swindle that can be exposed by taking six steps to the left. The lots were often far apart, and a traveler coming down from the pass saw the backs of the buildings for half an hour before he saw the fronts. Every customer, moreover, had either built such a wall or held the ladder. If we are to speak of deception we must produce someone who was deceived.
+
+      I think we have mistaken the tense. The false front did not say that this was a city; it said that this was going to be one. In a camp six months old, the great question was whether anybody meant to stay, and each person's answer depended on the others'. A tent could be struck overnight. A cornice, sawn from lumber hauled over a mountain at ruinous expense, kept off no rain and could be resold to no one if the town should fail. Just for that reason it was worth looking at. The merchant who put the same money into extra stock might be the better provided, but stock can be loaded on a wagon. His neighbor with the useless wall had given a hostage.
+
+      This also explains a sameness that would be puzzling in mere advertisement. An advertiser wants to differ from the shop next door. These builders kept to a common line and, roughly, a common height, as though each were supplying one panel of a larger work. And so they were: between two rows of flat fronts, a strip of mud in an enormous landscape became a street, a sort of room with the lid off. The doctrine of honest expression assumes that a wall belongs to the building behind it. It may belong with equal right to the space before it.
+
+      Of course most of the promises were broken. The ore gave out, and some who talked loudest of the future were selling lots in it. But a promise that fails is not thereby shown to have been a lie. Where the towns did prosper, the wooden fronts were pulled down within a generation and replaced by brick buildings with real second floors, of very much the outline that had been sketched in pine. We are left with a biased collection: the form survives chiefly in the places where it did not come true.
+
+      I cannot extend this defense to the shopping village off the interstate, whose false fronts are copied, quite accurately, from old photographs. They fool no one either. But they were put up all at once by a single owner, who needed no assurance from his neighbors, having none; and they refer to a past, which asks nothing of anybody. The original builders would have been baffled by the compliment. They were trying as hard as they could to look like Cincinnati.
+    questions:
+      - id: cars-false-fronts-1
+        topic: Humanities
+        skill: 1
+        stem: 'By saying "we have mistaken the tense" (paragraph 3), the author means that false fronts have been:'
+        choices:
+          A: judged by present standards when they should be judged by those of their day.
+          B: treated as lasting structures when they were meant to be moved on short notice.
+          C: read as descriptions when they should be read as statements of intent.
+          D: admired as innovations when they were really imitations of an older style.
+        answer: C
+        explanation:
+          takeaway: A claim about the present can be a lie, while the same image offered as a claim about the future is a promise.
+          reasoning: |
+            The critics take the false front to be saying, in the present tense, that a substantial building stands here. Read that way it is plainly untrue. The sentence after the quoted phrase supplies the correction: the front did not say that this was a city, but that it "was going to be one."
+
+            ![](fig:map)
+
+            Moving from present to future changes the kind of statement being made. The front becomes a declaration that its owner means to stay and build. That is why the author goes on to speak of hostages and promises, and can later argue that a promise that fails need not have been a lie.
+          wrong:
+            A: This is a common complaint about critics, but the tense in question is that of the building's own message.
+            B: Tents and stock could be moved. The front mattered because it could not.
+            D: The critics do not admire them, and looking backward is the mark of the modern copies.
+          skill: When a paragraph opens with a cryptic sentence, expect the next sentence to translate it.
+          evidence:
+            - The false front did not say that this was a city; it said that this was going to be one.
+      - id: cars-false-fronts-2
+        topic: Humanities
+        skill: 2
+        stem: "The author's reply to the critics in paragraph 2 depends on the premise that:"
+        choices:
+          A: a misleading appearance is no fraud if its audience knows the truth.
+          B: a building's exterior ought to reveal the arrangement of its interior.
+          C: a dishonest practice is excusable if competitors all engage in it.
+          D: travelers were more observant than the residents of the towns.
+        answer: A
+        explanation:
+          takeaway: When several details all establish one fact, the premise is whatever links that fact to the conclusion.
+          reasoning: |
+            Paragraph 2 offers three details. The trick could be seen from a few steps away, travelers saw the backs of the buildings first, and customers had helped to put up such walls. All three establish the same fact, that everyone knew what lay behind the fronts.
+
+            ![](fig:map)
+
+            The conclusion is that the fronts were no swindle. To get there the author needs the principle that a swindle requires a victim who believes it, and the paragraph's last sentence says nearly that. A critic who held that a false appearance is dishonest whether or not anyone is taken in could accept every detail and remain unmoved.
+          wrong:
+            B: This is the critics' doctrine, which the author questions in paragraph 4.
+            C: The customers' own building is cited to show what they knew. The author denies that there was dishonesty to excuse.
+            D: Both groups are said to have known the truth, and they are not ranked.
+          skill: Separate the evidence from the conclusion and name the general rule that connects them.
+          evidence:
+            - If we are to speak of deception we must produce someone who was deceived.
+      - id: cars-false-fronts-3
+        topic: Humanities
+        skill: 3
+        stem: Which of the following is most like the merchant who "had given a hostage" (paragraph 3)?
+        choices:
+          A: A contractor who rents a luxury car so that clients will think he is wealthy
+          B: A musician who reassures wavering bandmates by getting a tattoo of the band's name
+          C: A caterer who impresses her new partners by buying ovens that hold their resale value
+          D: A shopkeeper who calms her lenders by insuring the premises against fire
+        answer: B
+        explanation:
+          takeaway: A commitment is believable when it is visible to others and would be wasted if the person walked away.
+          reasoning: |
+            In the mining camp, each settler's willingness to stay depended on whether the others would. The cornice answered the question because it was costly, had no practical use, and could not be recovered if the town failed. Only someone who meant to remain would pay for it, and everyone could see that he had.
+
+            ![](fig:hostage)
+
+            The tattoo has the same structure. The band's members are each unsure whether the others are committed, and one of them takes a visible, useless, and irreversible step that will be worthless if the group breaks up. Its lack of any other value is what makes it informative.
+          wrong:
+            A: This depends on fooling someone, and a rented car can be handed back.
+            C: This is the merchant with extra stock. A useful, resalable purchase leaves her free to go.
+            D: Insurance reduces what she would lose from a failure. A hostage increases it.
+          skill: List the features that make the passage's example work, and choose the case that has them all.
+          evidence:
+            - kept off no rain and could be resold to no one if the town should fail
+            - stock can be loaded on a wagon
+      - id: cars-false-fronts-4
+        topic: Humanities
+        skill: 3
+        stem: "A survey finds that nearly all original false fronts still standing are in towns that dwindled after a brief boom. The author would most likely say that this finding:"
+        choices:
+          A: shows that the expense of the fronts helped to ruin the towns.
+          B: is to be expected, since towns that thrived replaced their fronts.
+          C: suggests that most fronts were put up by dishonest land speculators.
+          D: is surprising, since the fronts should have persuaded settlers to stay.
+        answer: B
+        explanation:
+          takeaway: What survives is not always a fair sample of what existed. Ask what removed the rest.
+          reasoning: |
+            The survey might seem to embarrass the author, since it links false fronts with failure. But paragraph 5 anticipates it. In towns that prospered, the wooden fronts were pulled down within a generation and replaced by real two-story buildings. Only where growth stopped was there no reason to rebuild.
+
+            ![](fig:survival)
+
+            The fronts that remain are therefore "a biased collection," found chiefly where the promise did not come true. A survey of standing examples would give this result whether or not the fronts helped their towns, so the author would accept the finding and deny that it says anything against the builders.
+          wrong:
+            A: This reads a cause into a sample that was selected by the outcome.
+            C: The author admits that some promoters were selling lots, but denies that failure proves a lie.
+            D: The author predicts this very pattern and never claims that a pledge could outlast the ore.
+          skill: Before deciding that new evidence hurts an argument, check whether the author has already predicted it.
+          evidence:
+            - the form survives chiefly in the places where it did not come true
+      - id: cars-false-fronts-5
+        topic: Humanities
+        skill: 2
+        stem: Which observation does the author offer as evidence that false fronts were more than a means of competing for customers?
+        choices:
+          A: They were built to about the same height and line.
+          B: They sometimes had windows with no room behind them.
+          C: They could be seen by travelers from a long way off.
+          D: They were later copied accurately from photographs.
+        answer: A
+        explanation:
+          takeaway: Evidence counts against an explanation when that explanation predicts the opposite.
+          reasoning: |
+            If the fronts were only advertisements, each merchant would have tried to stand out, since "an advertiser wants to differ from the shop next door." We would expect a jumble of heights and positions. The author observes the reverse: builders kept to a common line and roughly a common height.
+
+            ![](fig:map)
+
+            That sameness is puzzling as competition but natural as cooperation. Each front was one panel of a larger work, the wall of a street that made the camp feel like a town. The other observations all appear in the passage in some form, but each is attached to a different step of the argument.
+          wrong:
+            B: This detail in paragraph 1 illustrates the apparent lie. It would suit an advertisement equally well.
+            C: Travelers saw the backs first, a point used against the charge of deception.
+            D: The copies mark the limit of the author's defense and say nothing of the first builders' motives.
+          skill: Several choices may be mentioned in the passage. Match the evidence to the particular claim in the question.
+          evidence:
+            - This also explains a sameness that would be puzzling in mere advertisement.
+            - These builders kept to a common line and, roughly, a common height
+      - id: cars-false-fronts-6
+        topic: Humanities
+        skill: 1
+        stem: "According to the passage, the fronts of the modern shopping village differ from the originals in all of the following respects EXCEPT:"
+        choices:
+          A: the number of owners who put them up.
+          B: the direction in time to which they point.
+          C: the assurance that they give to neighbors.
+          D: the likelihood that they will fool a visitor.
+        answer: D
+        explanation:
+          takeaway: In an EXCEPT question about differences, the answer is the feature that the two things share.
+          reasoning: |
+            The last paragraph says of the modern fronts, "They fool no one either." The word "either" recalls paragraph 2, where the author argued that the originals deceived nobody. On this point old and new are alike.
+
+            ![](fig:hostage)
+
+            The differences follow the word "But." The copies were put up at once by one owner, they carry no assurance between neighbors, and they refer to a past instead of a future. This shows what the author really values. Being undeceptive is not enough to earn the defense. The originals deserved it because each was a costly pledge made to other people who were deciding whether to stay.
+          wrong:
+            A: "This is a stated difference: the village had a single owner, and the old street had many."
+            B: "This is a stated difference: the copies refer to a past, and the originals to a future."
+            C: "This is a stated difference: the modern owner has no neighbors with whom to trade assurances."
+          skill: Check each choice against the text, watching small words such as "either" that mark a likeness.
+          evidence:
+            - They fool no one either.
+            - they were put up all at once by a single owner, who needed no assurance from his neighbors

@@ -1,0 +1,190 @@
+format: 1
+section: CARS
+figures:
+  map:
+    caption: The author defends the edge of a story, while agreeing that who stands there should change.
+    alt: Argument map. Against the view that small parts are injustices, a glimpse shows a world beyond the plot and trains us to credit unseen lives. Novels therefore need an edge. The objection that the same people are always at the edge calls for changing places.
+    dot: |
+      digraph { a [label="Retellers: a small part\nis an injustice (¶1)", fillcolor="@grayWash"]; b [label="A glimpse gives a\nbook an outside (¶2)"]; c [label="It trains us to credit\nunseen lives (¶3)"]; d [label="Thesis: novels need minor figures\nwith lives beyond the plot (¶4)", fillcolor="@blueWash"]; e [label="Objection: it is always\nthe cook who is minor (¶5)", fillcolor="@orangeWash"]; f [label="Change who is at the edge,\nbut keep an edge (¶5, ¶6)", fillcolor="@greenWash"];
+      a -> b [label="but  "]; a -> c; b -> d; c -> d; d -> e [style=dashed]; e -> f [label=" granted, so"]; }
+  edge:
+    caption: Two parts can be equally small. Only one suggests a life that continues outside the book.
+    alt: A frame marks what the novel shows. The heroine's large circle and a letter carrier's tiny circle lie wholly inside it. The cab driver's circle is as large as the heroine's, but only a sliver falls inside the frame.
+    svg: |
+      <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 200">
+      <g font-size="12" text-anchor="middle">
+      <rect x="8" y="28" width="222" height="160" rx="6" fill="none" stroke="@ink" stroke-width="2"/><text x="119" y="18" font-weight="600">What the novel shows</text>
+      <circle cx="70" cy="92" r="52" fill="@blueWash" stroke="@blue" stroke-width="2"/><text x="70" y="96">Heroine</text>
+      <circle cx="160" cy="130" r="13" fill="@orangeWash" stroke="@orange" stroke-width="2"/><text x="160" y="160">Letter bringer:</text><text x="160" y="176">only a function</text>
+      <circle cx="270" cy="92" r="52" fill="none" stroke="@green" stroke-width="2" stroke-dasharray="5 4"/><path d="M230 58.8A52 52 0 0 0 230 125.2z" fill="@green"/><text x="275" y="82">Cab driver:</text><text x="275" y="98">a whole life,</text><text x="275" y="114">glimpsed</text>
+      </g>
+      </svg>
+passages:
+  - id: cars-minor-characters
+    body: |
+      There is now a flourishing kind of novel that takes a servant, a first wife, or a discarded suitor from some classic and retells the story from that person's side. The enterprise is generally described in the language of justice. The old author, it is said, lavished an inner life on one young lady while the cook got eleven lines; the new author restores what was withheld. Some of these books are excellent. But I distrust the theory, which supposes that a minor character is a major character to whom something has been done.
+
+      Think of how such a figure actually strikes us. The heroine, on the worst night of her life, takes a cab, and the driver remarks that he would not ordinarily be out so late, only they have had the doctor in again at home. Nothing comes of this. We never learn who is ill. Yet for a moment the whole novel tilts, and we perceive that the catastrophe we have been following for three hundred pages is, to someone a yard away, a fare. The effect depends entirely on our not following him home. Give the driver his chapter and he becomes one more person whom we understand, and the book, though longer, has lost its outside.
+
+      It is often claimed that fiction educates us morally by admitting us to other minds. So it may; but consider what an odd preparation this is for life, where we are never admitted to any. A reader might become exquisitely responsive to everyone whose thoughts had been laid before her in good prose, and be left with the impression that people are owed consideration once they have proved interesting. Nearly all those whom we can help or injure will remain, to us, cab drivers. What we need is practice in crediting a life that we are not going to be shown, and this the minor character alone can give.
+
+      I do not say that every small part gives it. There are novels in which the servants exist only to bring in letters, and seem to be stored in a cupboard between deliveries. The test is not the number of lines but whether any of them is unnecessary: whether the figure is permitted some scrap of concern for which the plot has no use. A careless author makes a character who is exhausted by his function. A great one, in no more space, makes a character who appears to have been interrupted.
+
+      The retellers have a reply, and it is a strong one. Obscurity, they point out, has not been handed round by lot. If it is always the cook who is glimpsed and always the lady who is known, then readers learn something besides the mystery of other people; they learn which people it is normal to leave mysterious. I accept this. It is an excellent reason for writing novels about cooks. But it is a reason for changing who stands at the edge, and cannot be a reason for having no edge, since the cook's novel will have a boy who delivers the fish. And here I find many retellings oddly less generous than their originals. So anxious are they to vindicate the new heroine that everyone else is put to work on her case, and the lady, who once had a soul, now has only the duty of being obtuse.
+
+      I should like to read a retelling in which the lady passes through the kitchen once, on some errand, with her eyes red; and the cook notices, and wonders, and has the sauce to think of.
+    questions:
+      - id: cars-minor-characters-1
+        topic: Humanities
+        skill: 1
+        stem: 'A book that "has lost its outside" (paragraph 2) is one that no longer:'
+        choices:
+          A: describes the public events of the period in which it is set.
+          B: suggests that there are lives going on beyond the story it tells.
+          C: keeps to a plot compact enough for its readers to follow with ease.
+          D: allows its readers to see the heroine's faults for themselves.
+        answer: B
+        explanation:
+          takeaway: An abstract phrase at the end of an example usually names the effect that the example has just shown.
+          reasoning: |
+            The cab driver mentions an illness at home, and nothing comes of it. For a moment the reader sees that the heroine's catastrophe is only a fare to someone with troubles of his own. The novel seems to be surrounded by other lives that it does not contain. That surrounding world is its "outside."
+
+            ![](fig:edge)
+
+            The author says that the effect "depends entirely on our not following him home." If the driver gets a chapter, his life is brought inside the book and he becomes another person whom we understand. Nothing is then left to point beyond the story's limits.
+          wrong:
+            A: This takes "outside" to mean historical background. The driver's trouble is entirely private.
+            C: The book does grow longer, but the author's worry is not length or confusion.
+            D: The driver puts her troubles in proportion. He reveals no fault in her.
+          skill: Interpret the metaphor by asking what was present before the change that the author describes and absent after it.
+          evidence:
+            - The effect depends entirely on our not following him home.
+      - id: cars-minor-characters-2
+        topic: Humanities
+        skill: 3
+        stem: Which of the following minor characters in a detective novel would best pass the test proposed in paragraph 4?
+        choices:
+          A: A clerk who hands over a file while glancing at a child's shoe on her desk, which is never explained
+          B: A porter who seems oddly nervous about his umbrella, which later proves to be the murder weapon
+          C: A landlady who appears in nearly every chapter, always to announce the detective's latest visitor
+          D: A constable whose unhappy marriage is recounted from his own point of view in a lengthy digression
+        answer: A
+        explanation:
+          takeaway: For this author, a minor character succeeds through a hint of private concern that the story neither uses nor explains.
+          reasoning: |
+            The test is whether a character is allowed "some scrap of concern for which the plot has no use." Two things are required. The concern must be unnecessary to the story, and it must remain a scrap, since paragraph 2 says that the effect is lost if we follow the character home.
+
+            ![](fig:edge)
+
+            The clerk performs her function by handing over the file, but her attention is on something that belongs to her own life and is never explained. Like the cab driver with the doctor at home, she seems to have been interrupted in the middle of another story, which the reader must credit without being shown.
+          wrong:
+            B: The detail looks stray at first, but the plot turns out to have a use for it.
+            C: The test is not the number of lines. All of hers serve a function.
+            D: This gives the driver his chapter. A life fully shown no longer has to be taken on trust.
+          skill: Apply a stated criterion to new cases, and notice those that meet only half of it.
+          evidence:
+            - whether the figure is permitted some scrap of concern for which the plot has no use
+            - Give the driver his chapter and he becomes one more person whom we understand
+      - id: cars-minor-characters-3
+        topic: Humanities
+        skill: 2
+        stem: "The author responds to the retellers' reply in paragraph 5 by:"
+        choices:
+          A: disputing its account of which characters the classics neglect.
+          B: withdrawing the earlier claim that minor characters have a moral use.
+          C: granting its complaint while limiting what follows from it.
+          D: arguing that questions of fairness have no place in judging novels.
+        answer: C
+        explanation:
+          takeaway: An author can accept an objection as true and still deny that it reaches the thesis.
+          reasoning: |
+            The retellers say that the same kinds of people are always left at the margins, and that this teaches readers whom it is normal to ignore. The author calls the reply strong and accepts it. The next move is a distinction between two conclusions that might be drawn.
+
+            ![](fig:map)
+
+            The objection justifies "changing who stands at the edge," so there should be novels about cooks. It cannot justify "having no edge," because every novel, including the cook's, will have minor figures of its own. The author's thesis concerns the value of having an edge, and so it survives the concession untouched.
+          wrong:
+            A: The author says "I accept this" of the claim that obscurity has been unfairly distributed.
+            B: The claim stands, and the last paragraph applies it to the lady.
+            D: The author calls the unfairness an excellent reason for writing novels about cooks.
+          skill: After a concession, find the "but" and identify exactly what the author keeps.
+          evidence:
+            - I accept this.
+            - it is a reason for changing who stands at the edge, and cannot be a reason for having no edge
+      - id: cars-minor-characters-4
+        topic: Humanities
+        skill: 3
+        stem: Which research finding would most challenge the argument of paragraph 3?
+        choices:
+          A: Stories that disclose every character's thoughts do the most to increase regard for strangers.
+          B: Readers feel more sympathy for a story's narrator than for characters who are seen only briefly.
+          C: Readers often invent histories for characters about whom a story has told them very little.
+          D: People are more willing to help a stranger after they have heard an engaging account of his life.
+        answer: A
+        explanation:
+          takeaway: A claim that only one thing can produce an effect is challenged when the effect appears without it.
+          reasoning: |
+            Paragraph 3 argues that access to characters' minds is poor training for life, where other minds stay closed. It may even teach us to care only about people whose inner lives have been displayed. Practice in respecting unknown people is something that "the minor character alone can give."
+
+            ![](fig:map)
+
+            Stories that disclose everyone's thoughts contain no such glimpsed figures. If those stories did the most to increase regard for strangers, then sympathy learned from open minds would carry over to closed ones after all. The minor character would not be the only source of that training, or even the best.
+          wrong:
+            B: This fits the author's worry that sympathy goes to those whose thoughts are displayed.
+            C: This suggests that readers do credit unseen lives, as the author hopes.
+            D: This illustrates the habit of waiting for people to prove interesting, which the author describes.
+          skill: Notice exclusive words such as "alone." They show where an argument is most exposed to new evidence.
+          evidence:
+            - What we need is practice in crediting a life that we are not going to be shown, and this the minor character alone can give.
+      - id: cars-minor-characters-5
+        topic: Humanities
+        skill: 1
+        stem: "The retelling imagined in the final paragraph would appeal to the author because it:"
+        choices:
+          A: grants the lady a sorrow of her own without stopping to explain it.
+          B: shows that the cook is as indifferent to the lady as the lady was to her.
+          C: restores the lady to the central place that she held in the original.
+          D: exposes the lady's troubles as trivial beside the cook's labor.
+        answer: A
+        explanation:
+          takeaway: A closing image often acts out the thesis. Match its details to the earlier examples.
+          reasoning: |
+            The scene repeats the episode of the cab with the social positions exchanged. The cook is now the central figure, and the lady appears once, with red eyes that hint at some grief. The cook wonders about it and returns to her sauce, so the reader never learns the cause.
+
+            ![](fig:edge)
+
+            This satisfies both of the author's commitments. It changes who stands at the edge, as fairness requires, and it keeps an edge, where a person is glimpsed as having a life that the story does not use. It also avoids the fault of retellings in which the lady has "only the duty of being obtuse."
+          wrong:
+            B: The cook "notices, and wonders." She is busy, which is different from being indifferent.
+            C: The lady passes through only once. The cook remains the center.
+            D: That would put the lady to work on the cook's case, which is the fault found in many retellings.
+          skill: Infer the point of an unexplained ending from the pattern that the passage has already set up.
+          evidence:
+            - the lady passes through the kitchen once, on some errand, with her eyes red
+            - the lady, who once had a soul, now has only the duty of being obtuse
+      - id: cars-minor-characters-6
+        topic: Humanities
+        skill: 3
+        stem: "A painter wishes to apply the author's principles to a large picture of a coronation. She would most likely:"
+        choices:
+          A: show one guard looking at something beyond the picture's frame.
+          B: give every face in the crowd the same size and finish as the monarch's.
+          C: turn each onlooker so as to lead the viewer's eye toward the crown.
+          D: place a servant at the center and caricature the nobles around her.
+        answer: A
+        explanation:
+          takeaway: To carry a principle into another art, keep the relationship between center and margin and change only the medium.
+          reasoning: |
+            The author is content for a work to have a center and a margin. What matters is that someone at the margin should show a concern for which the main subject has no use, and that the concern should be left unexplained. The audience then senses a world larger than the work.
+
+            ![](fig:edge)
+
+            A guard looking at something outside the frame does this in paint. He remains a small figure at a great event, but his attention belongs to something that we will never see. As the heroine's catastrophe is only a fare to the driver, the coronation is only a day's duty to him.
+          wrong:
+            B: This tries to have no edge, which the author thinks neither possible nor desirable.
+            C: These figures would be exhausted by their function, like servants who only bring in letters.
+            D: This copies the ungenerous retellings, in which everyone else serves the new heroine's case.
+          skill: Restate the literary claim in general terms, then find its counterpart in a different medium.
+          evidence:
+            - A careless author makes a character who is exhausted by his function.
+            - makes a character who appears to have been interrupted

@@ -1,0 +1,197 @@
+format: 1
+section: CARS
+figures:
+  map:
+    caption: The author rejects both a trusting and a despairing way of reading laws, and offers a third.
+    alt: Argument map. The trick treats bans as proof of common behavior, but laws may record fears and repetition may be ritual. Skeptics conclude that laws show only official minds. The author answers that detailed amendments reveal people's arguments, though not their numbers.
+    dot: |
+      digraph { a [label="The trick: a ban proves\nthe act was common (¶1)", fillcolor="@grayWash"]; b [label="A ban may record\nonly a fear (¶2)"]; c [label="Repeating it may\nbe ritual (¶3)"]; d [label="Skeptics: laws show only\nofficial minds (¶4)", fillcolor="@orangeWash"]; e [label="Thesis: amendments reveal people's\narguments, not their numbers (¶4, ¶5)", fillcolor="@blueWash"];
+      a -> b [label="but  "]; a -> c [label=" but"]; b -> d; c -> d; d -> e [label=" gives up too soon", style=dashed]; }
+  conversation:
+    caption: Each fussy amendment is a reply, from which the lost remark can be inferred.
+    alt: A dialogue. Solid bubbles hold the recorded laws. Between them, dashed bubbles hold the excuses that householders must have offered.
+    svg: |
+      <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 240">
+      <g font-size="12" text-anchor="middle">
+      <g font-weight="600"><text x="85" y="16">Council (recorded)</text><text x="250" y="16">Householder (inferred)</text></g>
+      <g fill="@blueWash" stroke="@blue"><rect x="8" y="28" width="180" height="32" rx="12"/><rect x="8" y="112" width="180" height="32" rx="12"/><rect x="8" y="196" width="180" height="32" rx="12"/></g>
+      <g fill="@orangeWash" stroke="@orange" stroke-dasharray="5 4"><rect x="152" y="70" width="180" height="32" rx="12"/><rect x="152" y="154" width="180" height="32" rx="12"/></g>
+      <path d="M190 44H242V67l-4 -7m4 7l4 -7M150 86H98V109l-4 -7m4 7l4 -7M190 128H242V151l-4 -7m4 7l4 -7M150 170H98V193l-4 -7m4 7l4 -7" fill="none" stroke="@muted" stroke-width="1.5"/>
+      <text x="98" y="48">No pigs in the street.</text><text x="242" y="90">"But mine is tied up."</text><text x="98" y="132">Tethered pigs count too.</text><text x="242" y="174">"It is my brother's pig."</text><text x="98" y="216">You still pay the fine.</text>
+      </g>
+      </svg>
+passages:
+  - id: cars-prohibitions
+    body: |
+      Every apprentice historian is taught a trick for reading old laws: turn them upside down. If a town council forbade the keeping of pigs in the street, we are not to conclude that the streets were free of pigs. We are to conclude that they were full of them, since nobody prohibits what nobody does. And if the council issued the same order eleven times in forty years, so much the better; the pigs were evidently winning. The trick is delightful, for it seems to make the authorities testify against themselves, and a good part of what we say about the daily life of people who left no writings has been obtained by it.
+
+      I used it for years before it occurred to me to try it on my own century. A scholar of the remote future, working through our statutes and school regulations, would certainly learn that we drove too fast. But by the same method he would discover epidemics of offenses that were committed once, in a distant city, and talked about everywhere; and some that were never committed at all. He would have no way of telling the one kind from the other. We already concede the point where the offense is impossible. No one infers from the laws against raising storms by witchcraft that storms were often so raised. We say, in that case, that the law records a fear. It is only when the offense strikes us as likely that we promote the fear to a fact, and then what has the document told us that we did not bring to it?
+
+      Repetition is no safer a guide. We assume that a law, once made, stays made, so that to repeat it is to confess defeat. But in a town where few could read, an ordinance lived by being cried aloud, and incoming magistrates might proclaim the whole stock afresh, much as a new tenant walks through all the rooms. The eleven orders against pigs may signify nothing more than eleven new mayors.
+
+      Some of my colleagues, having come this far, declare that documents reveal only the minds of those who wrote them, and settle down to write the history of official anxiety. This has the look of rigor. Its effect, however, is to hand the past back to the very councillors from whom we had hoped to pry it loose. And it gives up too soon, for laws are not all alike. An order copied word for word across a century tells me little. But suppose that the second order adds that a pig is not excused by being tethered; the third, that the owner may not escape the fine by claiming that it is his brother's pig; the fourth, that a sty built over the public gutter counts as the street. No councillor dreamed these things in his chamber. Someone stood before him and tried them. Fear, left to itself, paints in broad and lurid strokes; it takes an opponent to make a lawgiver tedious.
+
+      Such amendments will not give us a census. A handful of ingenious householders could have provoked them all, and I no longer expect to learn from the statute book how many pigs there were. What we recover is one side of a conversation, from which, as when we overhear someone on the telephone, a fair amount of the other side may be made out. We learn what ordinary people thought might pass as an excuse, and so what they took the rule to be for, and where they believed their own doorsteps ended. I am not sure that this is less than we were promised.
+    questions:
+      - id: cars-prohibitions-1
+        topic: Humanities
+        skill: 1
+        stem: Which of the following best expresses the author's main conclusion about old laws?
+        choices:
+          A: They show which offenses were most common, provided that they were often reissued.
+          B: They show what officials feared, but leave the governed beyond our reach.
+          C: They show how people behaved, provided that the offense is a plausible one.
+          D: They can show how people contested a rule, but not how many of them broke it.
+        answer: D
+        explanation:
+          takeaway: When a passage rejects two opposed positions, its thesis is usually the narrower claim that follows both.
+          reasoning: |
+            The passage moves in three stages. It describes the trick of treating a prohibition as proof of a common practice, and undermines it. It then describes the skeptical reaction, that laws reveal only official anxiety, and rejects that as well. The author's own view comes last.
+
+            ![](fig:map)
+
+            Detailed amendments preserve the excuses that real people tried, so they let us hear part of an argument between the council and the town. The author attaches a limit at once: they "will not give us a census," since a few householders could have provoked them all. The right answer has to include both the gain and the limit.
+          wrong:
+            A: This is the apprentice's trick. Paragraph 3 denies that repetition is a safe guide.
+            B: This is the colleagues' position, which the author says gives up too soon.
+            C: Paragraph 2 objects that this merely returns our own assumptions to us.
+          skill: Keep track of whose view each paragraph reports, so that a position described is not mistaken for one held.
+          evidence:
+            - Such amendments will not give us a census.
+            - What we recover is one side of a conversation
+      - id: cars-prohibitions-2
+        topic: Humanities
+        skill: 2
+        stem: "The author refers to laws against raising storms in order to show that historians:"
+        choices:
+          A: have underestimated how many people once attempted witchcraft.
+          B: pay more attention to sensational offenses than to everyday ones.
+          C: apply their method only when it agrees with what they already believe.
+          D: are too quick to dismiss the fears of earlier ages as having been irrational.
+        answer: C
+        explanation:
+          takeaway: A case in which everyone refuses to use a method can reveal that something other than the method is producing the conclusions.
+          reasoning: |
+            The trick says that nobody prohibits what nobody does. Applied consistently, it would prove that witches often raised storms. Historians of course refuse that inference and say that the law records a fear. Yet they accept the identical inference about pigs.
+
+            ![](fig:map)
+
+            The two documents are of the same kind, so the difference must come from the historian, who finds one offense believable and the other not. That is the force of the closing question, which asks what the document has told us "that we did not bring to it." The method appears to yield discoveries while only confirming prior beliefs.
+          wrong:
+            A: This applies the trick that the example is meant to discredit.
+            B: The contrast is between offenses we think impossible and those we think likely. Attention is not at issue.
+            D: The author agrees that these laws record only a fear, and wants the same caution used elsewhere.
+          skill: Follow an extreme example through to the general lesson drawn from it at the end of the paragraph.
+          evidence:
+            - It is only when the offense strikes us as likely that we promote the fear to a fact
+      - id: cars-prohibitions-3
+        topic: Humanities
+        skill: 3
+        stem: A future historian is studying a college's dormitory rules. By the author's reasoning, which rule would be the best evidence of something that students had actually done?
+        choices:
+          A: A ban on candles that is reprinted without change in thirty annual handbooks
+          B: A ban on secret societies that describes their rituals as a grave moral danger
+          C: A ban on gambling that carries the heaviest penalty of any rule in the handbook
+          D: A ban on pets that is revised to cover animals said to be only visiting
+        answer: D
+        explanation:
+          takeaway: A rule that closes an oddly specific loophole suggests that someone tried to use the loophole.
+          reasoning: |
+            The author trusts one feature of a law above others: a petty amendment that answers a particular excuse. Officials do not dream up such details unprompted. They add them because "someone stood before" them and tried the excuse. Repetition and alarm, by contrast, can both exist without any offender.
+
+            ![](fig:conversation)
+
+            The revision about animals that are only visiting is just like the clause about the brother's pig. It reads as a reply, and we can reconstruct the remark that provoked it: some student, found with an animal, claimed that it did not live there. It would not tell the historian how many students kept pets.
+          wrong:
+            A: An order copied word for word "tells me little," since reissuing may be routine.
+            B: Broad and lurid language is what fear produces when left to itself.
+            C: A heavy penalty measures the authorities' alarm, which may have no basis in conduct.
+          skill: Extract the author's test for good evidence and apply it to documents of another period.
+          evidence:
+            - Someone stood before him and tried them.
+            - it takes an opponent to make a lawgiver tedious
+      - id: cars-prohibitions-4
+        topic: Humanities
+        skill: 3
+        stem: Which discovery would most weaken the author's argument about the amendments described in paragraph 4?
+        choices:
+          A: Court rolls show that only three households were ever fined for keeping pigs.
+          B: Pigs remained common in the streets long after the last amendment was issued.
+          C: Clerks took such clauses from manuals of imaginary cases devised for law students.
+          D: The amendments were issued at irregular dates unrelated to the arrival of new mayors.
+        answer: C
+        explanation:
+          takeaway: An inference from an effect to its cause is weakened by another cause that would produce the same effect.
+          reasoning: |
+            The author reasons that fussy clauses must come from real disputes, because no official would invent them: "it takes an opponent to make a lawgiver tedious." Everything in the last paragraph, including the claim to overhear ordinary people, rests on there being no other likely source for such detail.
+
+            ![](fig:conversation)
+
+            Manuals of imaginary cases would be exactly such a source. If clerks copied the tethered pig and the brother's pig from classroom exercises, the clauses could appear in a town where no one had ever offered those excuses. The amendments would then reveal only the minds of lawyers, as the author's skeptical colleagues maintain.
+          wrong:
+            A: The author allows that a handful of householders could have provoked every amendment.
+            B: The argument concerns what prompted the amendments. It does not claim that they worked.
+            D: This would help the author, by suggesting that the amendments answered events and were no ritual.
+          skill: Look for an alternative explanation of the author's evidence, and discard findings that the author has conceded.
+          evidence:
+            - No councillor dreamed these things in his chamber.
+            - A handful of ingenious householders could have provoked them all
+      - id: cars-prohibitions-5
+        topic: Humanities
+        skill: 2
+        stem: |
+          Which of the following objections does the author make to colleagues who write "the history of official anxiety"?
+
+          I. Their approach leaves ordinary people out of history.
+
+          II. Their approach overlooks differences among laws.
+
+          III. Their approach wrongly supposes that laws can arise from groundless fears.
+        choices:
+          A: I only
+          B: II only
+          C: II and III only
+          D: I and II only
+        answer: D
+        explanation:
+          takeaway: An author may accept an opponent's starting point and object only to where the opponent takes it.
+          reasoning: |
+            Paragraph 4 makes two complaints. The first is that the colleagues' approach hands the past "back to the very councillors," when the aim had been to learn about people who left no writings. That is item I. The second is that it gives up too soon, "for laws are not all alike," since some contain traces of real disputes. That is item II.
+
+            ![](fig:map)
+
+            Item III is no objection of the author's. Paragraph 2 argues that laws can record offenses that were never committed, and the colleagues are described as "having come this far" along the same road. The disagreement begins only after that point.
+          wrong:
+            A: This misses the second objection, that they give up too soon because "laws are not all alike."
+            B: This misses the complaint that they hand the past back to the councillors.
+            C: The author shares the belief in III and argues for it in paragraph 2. Item I is also an objection made.
+          skill: Mark where two positions agree and where they part before judging each numbered statement.
+          evidence:
+            - to hand the past back to the very councillors from whom we had hoped to pry it loose
+            - it gives up too soon, for laws are not all alike
+      - id: cars-prohibitions-6
+        topic: Humanities
+        skill: 3
+        stem: "Suppose that a town's order against dice was proclaimed nine times, always in the week when a new magistrate took office and always along with its other ordinances. This would most directly support the author's suggestion that:"
+        choices:
+          A: reissuing a law need not mean that it was being defied.
+          B: laws are often provoked by reports of events in distant places.
+          C: a few stubborn offenders can give rise to a great deal of law.
+          D: officials tend to exaggerate the offenses they fear.
+        answer: A
+        explanation:
+          takeaway: If an act's timing follows an official routine, the routine explains it better than events outside do.
+          reasoning: |
+            The apprentice's trick would take nine proclamations as nine admissions that dice playing was out of control. Paragraph 3 offers another reading. Where few could read, laws had to be cried aloud, and incoming magistrates might proclaim the whole stock as a way of taking possession of their office.
+
+            ![](fig:map)
+
+            The two readings predict different timing. Orders provoked by defiance should appear when trouble arises and should single out the offense. Orders repeated as ceremony should coincide with new magistrates and come in a batch. The supposed record shows the second pattern, so the repetitions give no reason to think that the law was failing.
+          wrong:
+            B: That suggestion is in paragraph 2, but nothing here shows why the order was first made.
+            C: That concerns amendments answering excuses. These proclamations follow the calendar of office.
+            D: Dice received no special emphasis. The order was read out with all the rest.
+          skill: Work out which of the author's several claims a new fact bears on, using the details of the fact.
+          evidence:
+            - incoming magistrates might proclaim the whole stock afresh
+            - The eleven orders against pigs may signify nothing more than eleven new mayors.

@@ -1,0 +1,165 @@
+format: 1
+section: CARS
+figures:
+  map:
+    caption: The author accepts that patches are needed, and objects to what they conceal.
+    alt: Argument map. Patches keep work going but hide defects from managers. Reports fail because they bring no result and threaten the worker's importance. A quick response and a role in the repair answer those obstacles, so that problems surface and do not recur.
+    dot: |
+      digraph { a [label="Patches keep work going (¶1, ¶2)", fillcolor="@grayWash"]; b [label="Thesis: they also hide defects\nfrom those who can fix them (¶3)", fillcolor="@blueWash"]; c [label="Reports take time\nand vanish (¶4)", fillcolor="@orangeWash"]; d [label="Patching makes a\nworker matter (¶4)", fillcolor="@orangeWash"]; e [label="Respond the\nsame day (¶5)", fillcolor="@greenWash"]; f [label="Give her a hand\nin the repair (¶5)", fillcolor="@greenWash"]; g [label="More problems recorded,\nfewer repeated (¶6)"];
+      a -> b [label=" but"]; b -> c; b -> d; c -> e [label=" remedy"]; d -> f [label=" remedy"]; e -> g; f -> g; }
+  signal:
+    caption: A successful patch removes the only signal that managers would have received.
+    alt: Two paths from a defect toward a manager. Without a patch, work stops and the signal arrives. With a patch, the signal is blocked and the manager sees nothing wrong.
+    svg: |
+      <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 200">
+      <g font-size="12" text-anchor="middle">
+      <g font-weight="600"><text x="170" y="16">Without a patch</text><text x="170" y="114">With a patch</text></g>
+      <path d="M40 30l17 30H23zM40 128l17 30H23z" fill="@orangeWash" stroke="@orange" stroke-width="2"/><text x="40" y="56">!</text><text x="40" y="154">!</text>
+      <path d="M66 47H262l-9 -6m9 6l-9 6M66 145H162" fill="none" stroke="@orange" stroke-width="2.5"/><path d="M180 145H262" stroke="@muted" stroke-dasharray="2 6"/><rect x="164" y="127" width="12" height="36" fill="@green"/>
+      <g fill="@blue"><circle cx="288" cy="36" r="8"/><circle cx="288" cy="134" r="8"/><path d="M273 62a15 15 0 0 1 30 0zM273 160a15 15 0 0 1 30 0z"/></g>
+      <text x="40" y="79">Defect</text><text x="165" y="79">Work stops</text><text x="284" y="79">Manager learns</text><text x="44" y="180">Defect stays</text><text x="168" y="180">Work goes on</text><text x="284" y="180">All looks well</text>
+      </g>
+      </svg>
+passages:
+  - id: cars-workarounds
+    body: |
+      A nurse beginning her shift finds that the ward is out of clean linen. She walks to the next ward, takes an armful from its cart, and is back in four minutes. Her patients notice nothing. If her supervisor hears of the matter at all, it will be as further evidence that she is the kind of person who gets things done. By every ordinary standard she has behaved well, and the linen will be short again tomorrow.
+
+      Students of organizations once regarded departures from official procedure as a problem of discipline. A later generation, which took the trouble to watch people working, reversed the verdict. No procedure anticipates everything, they found, and enterprises run only because employees are continually patching the gaps. The proof is that workers can bring a railway to a halt merely by following all its rules. This was a real discovery, and it has hardened into a piety. We have become so fond of the resourceful employee that we seldom ask what becomes of the information she absorbs.
+
+      For a failure is, among other things, a message. An empty shelf says that something is wrong in the laundry, or in the purchasing office, or in the budget. The person who finds the shelf can seldom repair these things, and the people who can repair them do not visit shelves. They learn of trouble when work stops. By seeing to it that work does not stop, the nurse intercepts the message; and she has also, without intending it, sent a false one, since the shortage will now turn up in the ward next door. The abler the staff, the better the system looks from above, and the longer its defects can mature. Managers in such places are often sincerely astonished when the retirement of one clerk is followed by the collapse of a department.
+
+      The customary remedy is to urge employees to report what they fix. Forms are provided. They go largely unused, and this is put down to fear of blame, so that assurances are issued, and the forms go unused still. But consider the matter from the ward. The patch takes four minutes and succeeds at once; the report takes ten and vanishes. There is also a less obvious obstacle. In a job that is otherwise closely scripted, knowing where the spare linen hides may be the one part that feels like a personal accomplishment, and the one thing that makes its possessor hard to replace. We are asking her to contribute, unpaid, to the abolition of her own importance.
+
+      Some factories have taken the heroic course of forbidding the patch. A worker who meets a defect must stop the line, and the resulting silence brings a manager at a run. The method works, but cars can be left waiting in a way that patients cannot. What other institutions might borrow from it is less the stopping than the running. Where a brief word reliably produces someone with authority, that same day, and where the person who spoke is given a hand in designing the repair, employees turn out to have a great deal to say.
+
+      Such an institution should be prepared to look worse. Its count of recorded problems will climb, and will compare badly with that of a rival where everyone is coping beautifully. Nor will it ever be finished with improvisation, since new gaps open as old ones close. The reasonable ambition is that its people should be ingenious about something different each week. The first time a difficulty is cleverly overcome, someone deserves praise. The hundredth time, someone else deserves a question.
+    questions:
+      - id: cars-workarounds-1
+        topic: Social sciences
+        skill: 1
+        stem: "The author's hope that employees will be \"ingenious about something different each week\" (paragraph 6) is best understood as a hope that:"
+        choices:
+          A: staff will be rotated before any one of them becomes irreplaceable.
+          B: closely scripted jobs will be redesigned to offer more variety.
+          C: procedures will become complete enough to make patching needless.
+          D: problems will be cured at the source once they have been patched.
+        answer: D
+        explanation:
+          takeaway: An author who accepts a practice in one form and criticizes it in another is drawing a line. Find where it falls.
+          reasoning: |
+            The last paragraph admits that improvisation will always be needed, "since new gaps open as old ones close." The author's target is therefore narrower than patching as such. It is patching the same gap again and again, as with linen that will be short again tomorrow.
+
+            ![](fig:map)
+
+            If employees are ingenious about something different each week, then last week's problem must have been reported and repaired. The closing sentences draw the same line. A first clever fix deserves praise, whereas a hundredth shows that someone with authority has failed to remove the cause. The phrase describes an organization that learns from its patches.
+          wrong:
+            A: This changes the people and leaves the defects. It is the problems that should change.
+            B: Scripted work explains why patches are satisfying, but relieving boredom is not the aim here.
+            C: The author says that an institution will never be finished with improvisation.
+          skill: Read a wry phrase together with the sentences around it, which state the contrast more plainly.
+          evidence:
+            - new gaps open as old ones close
+            - The first time a difficulty is cleverly overcome, someone deserves praise. The hundredth time, someone else deserves a question.
+      - id: cars-workarounds-2
+        topic: Social sciences
+        skill: 2
+        stem: "The managers' astonishment at the collapse of a department (paragraph 3) is offered as support for the claim that:"
+        choices:
+          A: organizations do too little to retain their most experienced staff.
+          B: managers prefer to ignore defects that would be costly to repair.
+          C: capable workers can keep a system's faults from being seen.
+          D: a patch in one unit tends to shift the shortage onto another.
+        answer: C
+        explanation:
+          takeaway: Surprise is evidence of what someone did not know. Ask what kept the knowledge from them.
+          reasoning: |
+            The sentence before the example states the claim: "The abler the staff, the better the system looks from above, and the longer its defects can mature." Managers learn of trouble when work stops, and a skillful employee sees to it that work never does.
+
+            ![](fig:signal)
+
+            A department that collapses when one clerk leaves must have been defective for a long time, with the clerk quietly making up the difference. The managers' sincere surprise shows that no sign of this had reached them. The retirement removes the patch and lets the message through at last, revealing how much one person's competence had concealed.
+          wrong:
+            A: Keeping the clerk would only have hidden the defects for longer.
+            B: They are "sincerely" astonished. They did not know, so they were not choosing to ignore anything.
+            D: That is a separate point, illustrated by the ward next door.
+          skill: Link an example to the generalization that it follows, and attend to qualifiers such as "sincerely."
+          evidence:
+            - The abler the staff, the better the system looks from above, and the longer its defects can mature.
+      - id: cars-workarounds-3
+        topic: Social sciences
+        skill: 3
+        stem: "A regulator plans to rank hospitals by the number of supply problems that their staff record, and to penalize those with the most. The author would most likely object that the plan:"
+        choices:
+          A: would lead nurses to halt patient care whenever supplies ran short.
+          B: would burden nurses with reports on matters too small to deserve notice.
+          C: would blame managers for shortages that ward staff are better placed to cure.
+          D: would favor hospitals in which defects are hidden over those that face them.
+        answer: D
+        explanation:
+          takeaway: A count of recorded problems measures willingness to record as well as the number of problems.
+          reasoning: |
+            The regulator assumes that more recorded problems mean a worse hospital. The passage gives a reason to doubt this. Where staff quietly patch every gap, nothing is recorded and the system looks excellent from above, although its defects remain and grow.
+
+            ![](fig:signal)
+
+            A hospital that gets its staff to speak up "should be prepared to look worse," because its count will climb and compare badly with that of a rival where everyone is coping. The plan would penalize the hospital that is learning and reward the one that is not. It would also give every hospital a reason to go back to intercepting its own messages.
+          wrong:
+            A: Stoppages would draw attention to problems. The penalty encourages quiet patching.
+            B: The author thinks that small failures carry important messages and wants them reported.
+            C: The passage says that the person who finds the empty shelf can seldom repair the cause.
+          skill: Use the author's account of how a number is produced to predict the effect of a policy built on that number.
+          evidence:
+            - Its count of recorded problems will climb, and will compare badly with that of a rival where everyone is coping beautifully.
+      - id: cars-workarounds-4
+        topic: Social sciences
+        skill: 2
+        stem: Which feature of the approach recommended in paragraph 5 most directly answers the "less obvious obstacle" described in paragraph 4?
+        choices:
+          A: A problem can be raised with only a brief word.
+          B: The employee helps to work out the lasting solution.
+          C: Someone with authority arrives on the very same day.
+          D: Work is allowed to continue in the meantime.
+        answer: B
+        explanation:
+          takeaway: When a proposal follows a list of obstacles, each of its parts is usually meant for one of them.
+          reasoning: |
+            Paragraph 4 gives two reasons why employees do not report. The plain one is that a report costs time and produces nothing. The "less obvious" one is that private know-how gives a worker a sense of accomplishment and makes her hard to replace, so reporting means helping to abolish her own importance.
+
+            ![](fig:map)
+
+            The remedy has matching parts. A brief word and a same-day response make reporting cheap and effective. Neither, however, replaces what she loses when her special knowledge is no longer needed. Giving her a hand in designing the repair does, because it turns that knowledge into a recognized contribution.
+          wrong:
+            A: This answers the obvious obstacle, that a report takes longer than a patch.
+            C: This answers the complaint that reports vanish. It does not restore the worker's importance.
+            D: This answers the point that patients cannot be left waiting, which is no part of paragraph 4.
+          skill: Relate two paragraphs by pairing each problem in one with its solution in the other.
+          evidence:
+            - We are asking her to contribute, unpaid, to the abolition of her own importance.
+            - the person who spoke is given a hand in designing the repair
+      - id: cars-workarounds-5
+        topic: Social sciences
+        skill: 1
+        stem: 'The author regards the view of the "later generation" of researchers (paragraph 2) as:'
+        choices:
+          A: mistaken, because departures from procedure are failures of discipline.
+          B: doubtful, because it rests on theory instead of observation.
+          C: sound, but so admired that a cost of improvising goes unexamined.
+          D: true of railways and factories, but inapplicable to the care of patients.
+        answer: C
+        explanation:
+          takeaway: "An author's attitude can be mixed: a finding may be accepted while the uncritical use of it is not."
+          reasoning: |
+            One sentence holds both halves of the author's attitude: "This was a real discovery, and it has hardened into a piety." The discovery is that organizations run only because employees patch the gaps in procedure. The author never retracts it, and repeats at the end that improvisation will always be needed.
+
+            ![](fig:map)
+
+            A piety is a belief too well loved to be questioned. Fondness for the resourceful employee has kept people from asking what happens to the information that she absorbs. The rest of the passage takes up that neglected question, so it builds on the later researchers' work while correcting its emphasis.
+          wrong:
+            A: That is the earlier view. The author calls its reversal a real discovery.
+            B: These researchers "took the trouble to watch people working."
+            D: The contrast between cars and patients concerns stopping the line. The nurse is herself an example of their view.
+          skill: Identify attitude from evaluative words, and choose the answer that accounts for both the praise and the reservation.
+          evidence:
+            - This was a real discovery, and it has hardened into a piety.
+            - we seldom ask what becomes of the information she absorbs
