@@ -69,7 +69,7 @@ passages:
           A: It has conceded that modern states no longer seek to control the poor.
           B: It has drawn its evidence from Europe and knows little of other regions.
           C: It has argued that an institution's origin does not determine its value.
-          D: It has staked its case on the good sense of people on the spot.
+          D: It has staked its case on the ability of ordinary people to judge their own affairs.
         answer: D
         explanation:
           takeaway: A defense is self-undermining if it saves a theory's conclusion by giving up one of the theory's own commitments.
@@ -93,7 +93,7 @@ passages:
         choices:
           A: A seamstress who arrived last year and is trying to attract customers
           B: A widower whose house stands on land that a developer hopes to clear
-          C: A grocer of long standing whose shop receives the whole lane's mail
+          C: A grocer of long standing whose shop receives the mail for the whole lane
           D: A young mother who has quarreled with her husband's influential relatives
         answer: C
         explanation:
@@ -120,7 +120,7 @@ passages:
           A: reach places that official surveys have been unable to cover.
           B: carry no acknowledgment that a place is someone's home.
           C: are too imprecise to distinguish one dwelling from the next.
-          D: are of little practical use to the people who are assigned them.
+          D: are of little practical use to those who have them.
         answer: B
         explanation:
           takeaway: A label that applies to everything equally cannot confer a special status on anything.

@@ -38,7 +38,7 @@ passages:
         choices:
           A: recommend a course that they would be afraid to follow themselves.
           B: tell the listener whatever she already seems to want to hear.
-          C: substitute their own temperament for that of the listener.
+          C: substitute their own temperament for that of the person they advise.
           D: recite general facts without committing themselves to an opinion.
         answer: C
         explanation:
@@ -167,7 +167,7 @@ passages:
         choices:
           A: advised well, because he exposed himself to the same risk as his clients.
           B: advised well, because the result served the aims that his clients had.
-          C: advised badly, because he gave no weight to how his clients differed.
+          C: advised badly, because he gave no weight to the differences among his clients.
           D: advised badly, because he went beyond setting out his clients' options.
         answer: C
         explanation:

@@ -70,7 +70,7 @@ passages:
         skill: 2
         stem: "The author's reply to the critics in paragraph 2 depends on the premise that:"
         choices:
-          A: a misleading appearance is no fraud if its audience knows the truth.
+          A: a false appearance is not a fraud if those who see it already know the truth.
           B: a building's exterior ought to reveal the arrangement of its interior.
           C: a dishonest practice is excusable if competitors all engage in it.
           D: travelers were more observant than the residents of the towns.

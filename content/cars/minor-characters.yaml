@@ -22,7 +22,7 @@ figures:
 passages:
   - id: cars-minor-characters
     body: |
-      There is now a flourishing kind of novel that takes a servant, a first wife, or a discarded suitor from some classic and retells the story from that person's side. The enterprise is generally described in the language of justice. The old author, it is said, lavished an inner life on one young lady while the cook got eleven lines; the new author restores what was withheld. Some of these books are excellent. But I distrust the theory, which supposes that a minor character is a major character to whom something has been done.
+      A flourishing kind of novel now takes a servant, a first wife, or a discarded suitor from some classic and retells the story from that person's side. The enterprise is generally described in the language of justice. The old author, it is said, lavished an inner life on one young lady while the cook got eleven lines; the new author restores what was withheld. Some of these books are excellent. But I distrust the theory, which supposes that a minor character is a major character to whom something has been done.
 
       Think of how such a figure actually strikes us. The heroine, on the worst night of her life, takes a cab, and the driver remarks that he would not ordinarily be out so late, only they have had the doctor in again at home. Nothing comes of this. We never learn who is ill. Yet for a moment the whole novel tilts, and we perceive that the catastrophe we have been following for three hundred pages is, to someone a yard away, a fare. The effect depends entirely on our not following him home. Give the driver his chapter and he becomes one more person whom we understand, and the book, though longer, has lost its outside.
 
@@ -90,10 +90,10 @@ passages:
         skill: 2
         stem: "The author responds to the retellers' reply in paragraph 5 by:"
         choices:
-          A: disputing its account of which characters the classics neglect.
-          B: withdrawing the earlier claim that minor characters have a moral use.
+          A: sharing its aims while disputing its account of the classics.
+          B: accepting it and withdrawing the moral case for minor characters.
           C: granting its complaint while limiting what follows from it.
-          D: arguing that questions of fairness have no place in judging novels.
+          D: setting it aside as a matter of politics, not art.
         answer: C
         explanation:
           takeaway: An author can accept an objection as true and still deny that it reaches the thesis.

@@ -23,9 +23,9 @@ figures:
 passages:
   - id: cars-prohibitions
     body: |
-      Every apprentice historian is taught a trick for reading old laws: turn them upside down. If a town council forbade the keeping of pigs in the street, we are not to conclude that the streets were free of pigs. We are to conclude that they were full of them, since nobody prohibits what nobody does. And if the council issued the same order eleven times in forty years, so much the better; the pigs were evidently winning. The trick is delightful, for it seems to make the authorities testify against themselves, and a good part of what we say about the daily life of people who left no writings has been obtained by it.
+      Every apprentice historian is taught a trick for reading old laws: turn them upside down. If a town council forbade the keeping of pigs in the street, we are not to conclude that the streets were free of pigs. We are to conclude that they were full of them, since nobody prohibits what nobody does. And if the council issued the same order eleven times in forty years, so much the better; the pigs were evidently winning. The trick seems to make the authorities testify against themselves, and much of what we say about the daily life of people who left no writings has been obtained by it.
 
-      I used it for years before it occurred to me to try it on my own century. A scholar of the remote future, working through our statutes and school regulations, would certainly learn that we drove too fast. But by the same method he would discover epidemics of offenses that were committed once, in a distant city, and talked about everywhere; and some that were never committed at all. He would have no way of telling the one kind from the other. We already concede the point where the offense is impossible. No one infers from the laws against raising storms by witchcraft that storms were often so raised. We say, in that case, that the law records a fear. It is only when the offense strikes us as likely that we promote the fear to a fact, and then what has the document told us that we did not bring to it?
+      I used it for years before it occurred to me to try it on my own century. A scholar of the remote future, working through our statutes and school regulations, would certainly learn that we drove too fast. But by the same method he would discover epidemics of offenses that were committed once, in a distant city, and talked about everywhere; and some that were never committed at all. He could not tell the one kind from the other. We already concede the point where the offense is impossible. No one infers from the laws against raising storms by witchcraft that storms were often so raised. We say, in that case, that the law records a fear. It is only when the offense strikes us as likely that we promote the fear to a fact, and then what has the document told us that we did not bring to it?
 
       Repetition is no safer a guide. We assume that a law, once made, stays made, so that to repeat it is to confess defeat. But in a town where few could read, an ordinance lived by being cried aloud, and incoming magistrates might proclaim the whole stock afresh, much as a new tenant walks through all the rooms. The eleven orders against pigs may signify nothing more than eleven new mayors.
 
@@ -41,7 +41,7 @@ passages:
           A: They show which offenses were most common, provided that they were often reissued.
           B: They show what officials feared, but leave the governed beyond our reach.
           C: They show how people behaved, provided that the offense is a plausible one.
-          D: They can show how people contested a rule, but not how many of them broke it.
+          D: They show how people contested a rule, but not how many of them broke it.
         answer: D
         explanation:
           takeaway: When a passage rejects two opposed positions, its thesis is usually the narrower claim that follows both.
@@ -92,7 +92,7 @@ passages:
           A: A ban on candles that is reprinted without change in thirty annual handbooks
           B: A ban on secret societies that describes their rituals as a grave moral danger
           C: A ban on gambling that carries the heaviest penalty of any rule in the handbook
-          D: A ban on pets that is revised to cover animals said to be only visiting
+          D: A ban on pets that is revised to cover animals said to be only visiting for the day
         answer: D
         explanation:
           takeaway: A rule that closes an oddly specific loophole suggests that someone tried to use the loophole.

@@ -23,13 +23,13 @@ figures:
 passages:
   - id: cars-workarounds
     body: |
-      A nurse beginning her shift finds that the ward is out of clean linen. She walks to the next ward, takes an armful from its cart, and is back in four minutes. Her patients notice nothing. If her supervisor hears of the matter at all, it will be as further evidence that she is the kind of person who gets things done. By every ordinary standard she has behaved well, and the linen will be short again tomorrow.
+      A nurse beginning her shift finds that the ward is out of clean linen. She walks to the next ward, takes an armful from its cart, and is back in four minutes. Her patients notice nothing. If her supervisor hears of it at all, it will be as further evidence that she is the kind of person who gets things done. By every ordinary standard she has behaved well, and the linen will be short again tomorrow.
 
       Students of organizations once regarded departures from official procedure as a problem of discipline. A later generation, which took the trouble to watch people working, reversed the verdict. No procedure anticipates everything, they found, and enterprises run only because employees are continually patching the gaps. The proof is that workers can bring a railway to a halt merely by following all its rules. This was a real discovery, and it has hardened into a piety. We have become so fond of the resourceful employee that we seldom ask what becomes of the information she absorbs.
 
-      For a failure is, among other things, a message. An empty shelf says that something is wrong in the laundry, or in the purchasing office, or in the budget. The person who finds the shelf can seldom repair these things, and the people who can repair them do not visit shelves. They learn of trouble when work stops. By seeing to it that work does not stop, the nurse intercepts the message; and she has also, without intending it, sent a false one, since the shortage will now turn up in the ward next door. The abler the staff, the better the system looks from above, and the longer its defects can mature. Managers in such places are often sincerely astonished when the retirement of one clerk is followed by the collapse of a department.
+      For a failure is also a message. An empty shelf says that something is wrong in the laundry, or in the purchasing office, or in the budget. The person who finds the shelf can seldom repair these things, and the people who can repair them do not visit shelves. They learn of trouble when work stops. By seeing to it that work does not stop, the nurse intercepts the message; and she has also, without intending it, sent a false one, since the shortage will now turn up in the ward next door. The abler the staff, the better the system looks from above, and the longer its defects can mature. Managers in such places are often sincerely astonished when the retirement of one clerk is followed by the collapse of a department.
 
-      The customary remedy is to urge employees to report what they fix. Forms are provided. They go largely unused, and this is put down to fear of blame, so that assurances are issued, and the forms go unused still. But consider the matter from the ward. The patch takes four minutes and succeeds at once; the report takes ten and vanishes. There is also a less obvious obstacle. In a job that is otherwise closely scripted, knowing where the spare linen hides may be the one part that feels like a personal accomplishment, and the one thing that makes its possessor hard to replace. We are asking her to contribute, unpaid, to the abolition of her own importance.
+      The customary remedy is to urge employees to report what they fix. Forms are provided. They go largely unused, and this is put down to fear of blame, so that assurances are issued, and the forms go unused still. But consider the matter from the ward. The patch takes four minutes and succeeds at once; the report takes ten and vanishes. There is also a less obvious obstacle. In a closely scripted job, knowing where the spare linen hides may be the one part that feels like a personal accomplishment, and the one thing that makes its possessor hard to replace. We are asking her to contribute, unpaid, to the abolition of her own importance.
 
       Some factories have taken the heroic course of forbidding the patch. A worker who meets a defect must stop the line, and the resulting silence brings a manager at a run. The method works, but cars can be left waiting in a way that patients cannot. What other institutions might borrow from it is less the stopping than the running. Where a brief word reliably produces someone with authority, that same day, and where the person who spoke is given a hand in designing the repair, employees turn out to have a great deal to say.
 
@@ -142,8 +142,8 @@ passages:
         skill: 1
         stem: 'The author regards the view of the "later generation" of researchers (paragraph 2) as:'
         choices:
-          A: mistaken, because departures from procedure are failures of discipline.
-          B: doubtful, because it rests on theory instead of observation.
+          A: humane, but too forgiving of what are really failures of discipline.
+          B: plausible, but resting more on theory than on observation.
           C: sound, but so admired that a cost of improvising goes unexamined.
           D: true of railways and factories, but inapplicable to the care of patients.
         answer: C
