@@ -1,0 +1,189 @@
+format: 1
+section: PsychSoc
+
+figures:
+  criterion-shift:
+    caption: Moving the criterion to the right cuts hits and false alarms together. Sensitivity, the distance between the peaks, stays the same.
+    alt: Two overlapping bell curves, for safe bags and knife bags. A neutral criterion lies where they cross and a strict criterion lies farther right.
+    svg: |
+      <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 205" font-size="12" text-anchor="middle">
+      <path d="M15 160C80 160 90 60 125 60S170 160 235 160" fill="none" stroke="@blue" stroke-width="2.5"/>
+      <path d="M95 160C160 160 170 60 205 60S250 160 315 160" fill="none" stroke="@orange" stroke-width="2.5"/>
+      <path d="M10 161H330" stroke="@muted"/><path d="M165 30V161" stroke="@muted" stroke-dasharray="4 3"/><path d="M205 30V161" stroke="@ink" stroke-width="2"/>
+      <text x="157" y="22">Neutral</text><text x="208" y="22">Strict</text><text x="272" y="46">Report a knife →</text>
+      <text x="55" y="92" fill="@blue">Safe bags</text><text x="278" y="92" fill="@orange">Knife bags</text>
+      <text x="170" y="186">How knife-like the image looks →</text></svg>
+  weber-line:
+    caption: The just-noticeable difference is a fixed fraction of the starting intensity, here 5%.
+    alt: A straight line through the origin. The just-noticeable difference is 2 at a background of 40 and 6 at a background of 120.
+    vegaLite:
+      data: { values: [{ x: 0, y: 0, t: '' }, { x: 40, y: 2, t: 40 vs. 42 }, { x: 120, y: 6, t: 120 vs. 126 }, { x: 160, y: 8, t: '' }] }
+      encoding:
+        x: { field: x, type: quantitative, title: Background luminance (cd/m²) }
+        y: { field: y, type: quantitative, title: Noticeable increase (cd/m²) }
+      layer:
+        - mark: { type: line, point: true }
+        - mark: { type: text, align: left, dx: 8, dy: 10 }
+          encoding: { text: { field: t } }
+  two-directions:
+    caption: A percept is built from two directions. If the image is fixed and the percept changes, the change came from above.
+    alt: Knowledge and expectation feed down to the percept, while edges and contrast from the retina feed up to it.
+    dot: |
+      digraph { k [label="Knowledge and expectation\n“Look for a folding knife”", fillcolor="@orangeWash"]; p [label="Percept\nhandle and blade", fillcolor="@greenWash"]; f [label="Features\nedges, angles, contrast"]; r [label="Light on the retina"];
+      k -> p [label="  top-down"]; p -> f [dir=back, label="  bottom-up"]; f -> r [dir=back, label="  transduction"]; }
+  counterbalancing:
+    caption: Each condition is run first by half of the sample and second by the other half, so practice and fatigue fall on both equally.
+    alt: Half of the participants do the common block and then the rare block. The other half do them in reverse.
+    svg: |
+      <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 185" font-size="13" text-anchor="middle">
+      <path d="M70 52H330V14Z" fill="@grayWash" stroke="@muted"/><text x="145" y="22">Practice and fatigue</text>
+      <path d="M70 64h126v40H70zM204 114h126v40H204z" fill="@blueWash" stroke="@blue"/><path d="M204 64h126v40H204zM70 114h126v40H70z" fill="@orangeWash" stroke="@orange"/>
+      <text x="34" y="89">Half 1</text><text x="34" y="139">Half 2</text><text x="133" y="89">Common</text><text x="267" y="89">Rare</text><text x="133" y="139">Rare</text><text x="267" y="139">Common</text>
+      <text x="133" y="175" fill="@muted">First block</text><text x="267" y="175" fill="@muted">Second block</text></svg>
+  attention-gate:
+    caption: Both objects reach the eye, but the search goal decides which one reaches awareness.
+    alt: Arrows from a knife and a lizard approach a barrier labeled attention. The knife passes through a gap to awareness and the lizard is stopped.
+    svg: |
+      <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 180" font-size="13" text-anchor="middle">
+      <text x="55" y="20">In plain view</text><text x="180" y="20">Attention</text><text x="180" y="36" font-size="12" fill="@muted">set for blades</text>
+      <rect x="10" y="58" width="90" height="36" rx="8" fill="@blueWash"/><text x="55" y="81">Knife</text><rect x="10" y="118" width="90" height="36" rx="8" fill="@orangeWash"/><text x="55" y="141">Lizard</text>
+      <path d="M180 44V64M180 88V170" stroke="@muted" stroke-width="10"/>
+      <path d="M102 76H238m-8-5l8 5-8 5" fill="none" stroke="@blue" stroke-width="2"/><path d="M102 136H168m0-9v18" fill="none" stroke="@orange" stroke-width="2"/>
+      <rect x="242" y="58" width="90" height="36" rx="8" fill="@greenWash"/><text x="287" y="81">Awareness</text><text x="264" y="141" fill="@muted">Never noticed</text></svg>
+
+passages:
+  - id: ps-baggage-screening
+    body: |
+      Airport screeners search for objects that are almost never present. Signal detection theory separates two influences on their performance: sensitivity (d′), the ability to tell targets from nontargets, and the criterion, the amount of evidence an observer requires before reporting a target.
+
+      Researchers asked whether the rarity of a target alters either influence. Forty adults with normal vision first completed a display calibration in which they judged whether a small patch was brighter than its background. Against a background of 40 cd/m², the average participant could just detect the difference when the patch was 42 cd/m².
+
+      Each participant then inspected two blocks of 1,000 simulated X-ray images of luggage and reported whether each bag held a knife. Knives appeared in 50% of the bags in the common block and in 4% of the bags in the rare block. Images in the two blocks were matched for clutter and contrast, and the correct answer was displayed after every response. Half of the participants completed the common block first, and the others completed the rare block first. Results are shown in Table 1.
+
+      | Block | Hit rate | False alarm rate | d′ |
+      | --- | --: | --: | --: |
+      | Common | 84% | 16% | 2.0 |
+      | Rare | 50% | 2.3% | 2.0 |
+
+      **Table 1** Detection of knives in each block
+
+      In the last image of the session, the high-contrast skeleton of a lizard was placed near the center of a bag. Eye tracking showed that 31 participants looked directly at it. When questioned immediately afterward, 22 of these 31 said that they had seen nothing unusual, although all of them identified the skeleton when shown the image again with no search task.
+
+      In a follow-up session, participants viewed cluttered images that they had earlier described as meaningless overlapping lines. After being told that the bags belonged to a collector of folding knives, many reported that the same lines now plainly formed a handle and a blade.
+    questions:
+      - id: ps-baggage-screening-1
+        topic: 6A
+        skill: 4
+        stem: 'Table 1 best supports the conclusion that, when knives were rare, participants:'
+        choices:
+          A: required more evidence before reporting a knife.
+          B: required less evidence before reporting a knife.
+          C: became worse at telling knives from other objects.
+          D: became better at telling knives from other objects.
+        answer: A
+        explanation:
+          takeaway: When hits and false alarms fall together and d′ is unchanged, the observer has adopted a **stricter criterion**.
+          reasoning: |
+            Every bag produces some impression of a knife. Bags that hold one produce a stronger impression on average, but the two distributions overlap. Sensitivity (d′) is the distance between them. The criterion is the cutoff above which the observer says “knife.”
+
+            ![](fig:criterion-shift)
+
+            In Table 1, d′ is 2.0 in both blocks, so knives were equally distinguishable. Yet hits fell from 84% to 50% and false alarms fell from 16% to 2.3%. Participants said “knife” less often whether or not one was there. That is the result of moving the cutoff to the right: a more conservative criterion, which avoids false alarms at the price of more misses.
+          wrong:
+            B: A liberal criterion produces more “yes” responses, so hits and false alarms would both have risen.
+            C: This reads the hit rate alone. Poorer discrimination would lower d′, which stayed at 2.0.
+            D: This reads the false alarm rate alone. Better discrimination would raise d′.
+          skill: Read hits and false alarms as a pair. Either column alone suggests a change in ability that the full table rules out.
+          evidence: [Table 1, the amount of evidence an observer requires before reporting a target]
+      - id: ps-baggage-screening-2
+        topic: 6A
+        skill: 2
+        stem: If Weber’s law holds, what is the dimmest patch that the average participant could identify as brighter than a background of 120 cd/m²?
+        choices: { A: 122 cd/m², B: 125 cd/m², C: 126 cd/m², D: 162 cd/m² }
+        answer: C
+        explanation:
+          takeaway: By **Weber’s law**, the just-noticeable difference is a constant proportion of the starting stimulus.
+          reasoning: |
+            The just-noticeable difference (ΔI) is the smallest change that a person can reliably detect. Weber’s law says that it grows in step with the starting intensity (I), so their ratio is constant. The calibration gives that ratio:
+
+            $$k = \frac{\Delta I}{I} = \frac{42 - 40}{40} = 0.05$$
+
+            Against the brighter background, ΔI = 0.05 × 120 cd/m² = 6 cd/m². The patch must therefore be 120 + 6 = 126 cd/m², with no rounding needed.
+
+            ![](fig:weber-line)
+
+            As a check, the background tripled from 40 to 120, so the increase needed must also triple, from 2 to 6. A step that is visible on a dim part of the screen can vanish on a bright part.
+          wrong:
+            A: This holds the difference at 2 cd/m². Weber’s law holds the ratio constant.
+            B: This finds the 5% fraction but then adds 5 cd/m² instead of 5% of 120.
+            D: This adds the whole calibration patch, 42 cd/m², as though it were the difference threshold.
+          skill: Extract a constant from one measurement, then use it to predict another.
+          evidence: ['Against a background of 40 cd/m², the average participant could just detect the difference when the patch was 42 cd/m²']
+      - id: ps-baggage-screening-3
+        topic: 6A
+        skill: 1
+        stem: The change that participants reported in the follow-up session best illustrates which process?
+        choices: { A: Bottom-up processing, B: Sensory adaptation, C: Perceptual constancy, D: Top-down processing }
+        answer: D
+        explanation:
+          takeaway: In **top-down processing**, knowledge and expectation shape how sensory input is organized and interpreted.
+          reasoning: |
+            Perception draws on two sources. Bottom-up processing starts with the stimulus and assembles its edges, angles and contrasts into objects. Top-down processing starts with what the observer already knows or expects and uses it to organize those features.
+
+            ![](fig:two-directions)
+
+            To tell them apart, ask what changed. In the follow-up session the images were the same ones that had looked meaningless, so the information reaching the retina was the same. The only new ingredient was a piece of context: the owner collected folding knives. That expectation supplied a pattern into which the ambiguous lines could be fitted, and participants then saw a handle and a blade.
+          wrong:
+            A: Bottom-up processing is driven by the stimulus, which did not change between viewings.
+            B: Adaptation is a fading response to constant stimulation. It would not make a new object emerge.
+            C: Constancy keeps a percept stable while the retinal image changes. Here the image was stable and the percept changed.
+          skill: Recognize a concept from an example by asking whether the stimulus or the observer changed.
+          evidence: [the same lines now plainly formed a handle and a blade]
+      - id: ps-baggage-screening-4
+        topic: 6A
+        skill: 3
+        stem: Suppose that every participant had completed the common block first. Which alternative explanation for the lower hit rate in the rare block would this change introduce?
+        choices:
+          A: The people in the rare block had poorer visual acuity.
+          B: The knives in the rare block were hidden in more clutter.
+          C: The rare block offered less feedback about errors.
+          D: The rare block was performed with greater fatigue.
+        answer: D
+        explanation:
+          takeaway: A within-subjects design needs **counterbalancing** so that order effects, such as fatigue and practice, are not confounded with the conditions.
+          reasoning: |
+            Testing the same people in every condition removes differences between individuals as an explanation, but it creates a new problem: one condition has to come later. By then participants may be more practiced, more bored or more tired.
+
+            ![](fig:counterbalancing)
+
+            The researchers handled this by reversing the order for half of the sample. Without that step, the rare block would always begin after 1,000 images had already been searched. Target rarity and time on task would change together, and a drop in hits could be credited to either one. A variable that changes along with the independent variable and could produce the same result is a confound.
+          wrong:
+            A: The same people complete both blocks in either order. Group differences threaten between-subjects designs.
+            B: The images were matched for clutter, and reordering the blocks would not undo that.
+            C: The correct answer followed every response in both blocks, whatever their order.
+          skill: To see what a design feature controls, remove it and ask what else now varies with the independent variable.
+          evidence: ['Half of the participants completed the common block first, and the others completed the rare block first']
+      - id: ps-baggage-screening-5
+        topic: 6B
+        skill: 2
+        stem: Which situation involves the same phenomenon as the participants’ failure to report the lizard skeleton?
+        choices:
+          A: A hiker who steps from sunlight into a cave fails to see a ledge in front of her.
+          B: A patient with one eye covered fails to see a dot whose image falls on his optic disc.
+          C: A witness who described a thief’s tattoo fails to recognize it a year later.
+          D: A referee who is watching for fouls fails to see a mascot walk through the play.
+        answer: D
+        explanation:
+          takeaway: '**Inattentional blindness** is the failure to notice a clearly visible but unexpected object while attention is occupied by another task.'
+          reasoning: |
+            Looking at an object is not enough to become aware of it. Selective attention favors whatever matches the current goal, and unexpected objects that do not match may go unnoticed.
+
+            ![](fig:attention-gate)
+
+            The passage rules out the other explanations. Participants looked directly at the skeleton and could identify it once the search task was removed, so their eyes were capable of registering it. They were questioned immediately, so there was little time to forget. What remains is attention, which was set for knives. The referee is in the same position: the mascot is fully visible, but it is unexpected and irrelevant to a demanding search for fouls.
+          wrong:
+            A: This is incomplete dark adaptation, a limit of the photoreceptors that attention cannot overcome.
+            B: The optic disc has no photoreceptors, so the dot is never sensed. Participants fixated the skeleton.
+            C: The witness noticed the tattoo and later forgot it, which is a failure of memory.
+          skill: Locate the failure at sensation, attention or memory, then find the case that fails at the same stage.
+          evidence: [Eye tracking showed that 31 participants looked directly at it, all of them identified the skeleton when shown the image again with no search task]
