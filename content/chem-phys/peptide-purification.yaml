@@ -1,0 +1,181 @@
+format: 1
+section: ChemPhys
+figures:
+  elution:
+    caption: On negatively charged beads, the more positive a peptide is, the more salt it takes to release it.
+    alt: Peptide X, charge minus 2, leaves in the wash. As salt rises, Z at plus 1, Y at plus 2 and W at plus 3 leave in that order.
+    svg: |
+      <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 200" font-size="13" text-anchor="middle">
+      <path d="M15 15V170H330" fill="none" stroke="@ink"/><path d="M15 72H100L325 18" fill="none" stroke="@orange" stroke-width="2" stroke-dasharray="5 4"/><text x="190" y="34">[NaCl]</text><text x="56" y="63">Wash</text>
+      <path d="M28 170c18 0 17-58 27-58s9 58 27 58M113 170c18 0 17-58 27-58s9 58 27 58M188 170c18 0 17-58 27-58s9 58 27 58M263 170c18 0 17-58 27-58s9 58 27 58" fill="@blueWash" stroke="@blue" stroke-width="2"/>
+      <text x="55" y="103">X (−2)</text><text x="140" y="103">Z (+1)</text><text x="215" y="103">Y (+2)</text><text x="290" y="103">W (+3)</text><text x="172" y="191">Volume collected</text></svg>
+  chromophores:
+    caption: The conjugated rings of tryptophan and tyrosine absorb at 280 nm. Saturated side chains, charged or not, do not.
+    alt: Tryptophan and tyrosine have aromatic rings. Lysine and leucine have none.
+    smiles:
+      - { smiles: 'NC(Cc1c[nH]c2ccccc12)C(=O)O', label: Trp (strong) }
+      - { smiles: 'NC(Cc1ccc(O)cc1)C(=O)O', label: Tyr (moderate) }
+      - { smiles: 'NCCCCC(N)C(=O)O', label: Lys (none) }
+      - { smiles: 'CC(C)CC(N)C(=O)O', label: Leu (none) }
+  beads:
+    caption: A molecule too large for the pores takes the short route between the beads. Small ions wander through them and come out later.
+    alt: A large peptide passes straight down between porous beads, while a salt ion follows a winding path through the beads.
+    svg: |
+      <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 210" font-size="13" text-anchor="middle">
+      <path d="M40 30V175M300 30V175" stroke="@ink" stroke-width="2"/><g fill="@grayWash" stroke="@muted" stroke-dasharray="6 4"><circle cx="75" cy="70" r="28"/><circle cx="75" cy="135" r="28"/><circle cx="165" cy="70" r="28"/><circle cx="165" cy="135" r="28"/><circle cx="255" cy="70" r="28"/><circle cx="255" cy="135" r="28"/></g>
+      <path d="M120 26V166" stroke="@blue" stroke-width="2.5"/><circle cx="120" cy="174" r="10" fill="@blue"/><path d="M215 26Q220 50 250 52T250 68T262 84T235 105T256 124" fill="none" stroke="@orange" stroke-width="2"/><circle cx="256" cy="124" r="4" fill="@orange"/>
+      <text x="170" y="17">Loaded together</text><text x="115" y="203">Peptide exits first</text><text x="252" y="203">Salt lags</text></svg>
+  plate:
+    caption: Both distances are measured from the origin. The less polar compound clings less to silica and travels farther.
+    alt: On a plate with the origin at 1.0 centimeter and the solvent front at 9.0, leucine at 7.0 has moved 6.0 of the solvent's 8.0 centimeters. Lysine is at 3.0.
+    svg: |
+      <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 220" font-size="13">
+      <rect x="115" y="10" width="70" height="200" fill="@grayWash" stroke="@ink"/><path d="M115 30H280M115 190H280M160 70H212" stroke="@muted" stroke-dasharray="4 3"/><circle cx="150" cy="70" r="7" fill="@blue"/><circle cx="150" cy="150" r="7" fill="@violet"/>
+      <path d="M205 190V70m-5 8 5-8 5 8" fill="none" stroke="@blue" stroke-width="2"/><path d="M272 190V30m-5 8 5-8 5 8" fill="none" stroke="@ink" stroke-width="2"/><text x="212" y="135">6.0 cm</text><text x="279" y="115">8.0 cm</text>
+      <g text-anchor="end"><text x="107" y="34">Front, 9.0 cm</text><text x="107" y="74">Leu, 7.0 cm</text><text x="107" y="154">Lys, 3.0 cm</text><text x="107" y="194">Origin, 1.0 cm</text></g></svg>
+  disulfide:
+    caption: Two thiols lose two hydrogen atoms in all when they are oxidized to a disulfide. A reducing agent reverses the change.
+    alt: Cysteine, with an SH group, and cystine, in which two cysteines are joined by a sulfur–sulfur bond.
+    smiles:
+      - { smiles: 'NC(CS)C(=O)O', label: Thiol (reduced) }
+      - { smiles: 'NC(CSSCC(N)C(=O)O)C(=O)O', label: Disulfide (oxidized) }
+passages:
+  - id: cp-peptides
+    body: |
+      Many animals secrete short peptides that bind to the negatively charged surfaces of bacteria. To study how sequence affects this binding, chemists prepared a mixture of the four pentapeptides in Table 1. Each is linear, with a free amino group at one end and a free carboxyl group at the other.
+
+      | Peptide | Sequence | Mass (Da) |
+      | --- | --- | --: |
+      | W | Lys-Arg-Trp-Lys-Gly | 674 |
+      | X | Asp-Tyr-Glu-Ala-Gly | 554 |
+      | Y | Leu-Lys-Leu-Lys-Leu | 614 |
+      | Z | Arg-Cys-Trp-Glu-Lys | 721 |
+
+      **Table 1** Components of the mixture
+
+      The mixture was dissolved in dilute buffer at pH 6.5 and loaded onto a column of beads bearing sulfonate (–SO₃⁻) groups. The column was washed with the same buffer and then with buffer containing a steadily increasing concentration of NaCl. A detector recorded the absorbance of the emerging liquid at 280 nm. It showed only three peaks, although a chemical test for amino groups found that four well-separated peptides had been collected.
+
+      Because salt interferes with assays of bacterial binding, each peptide was next passed through a size-exclusion column. The uncharged beads in this column had pores that admit only solutes smaller than about 500 Da.
+
+      To confirm its composition, a portion of Peptide Y was completely hydrolyzed in hot acid. The product was spotted 1.0 cm above the bottom edge of a silica thin-layer chromatography (TLC) plate, which was developed in a solvent less polar than silica. Staining revealed two spots, 3.0 cm and 7.0 cm above the bottom edge. The solvent front was 9.0 cm above that edge.
+
+      The purified peptides were stored at pH 8 in loosely capped tubes. After a week, mass spectrometry showed that three were unchanged, but most of Peptide Z had been converted to a compound with a mass of 1440 Da.
+    questions:
+      - id: cp-peptides-1
+        topic: 5C
+        skill: 2
+        stem: In what order, from first to last, did the peptides most likely emerge from the sulfonate column?
+        choices: { A: 'W, Y, Z, X', B: 'Z, W, Y, X', C: 'X, Z, Y, W', D: 'X, Y, W, Z' }
+        answer: C
+        explanation:
+          takeaway: A negatively charged column holds cations. Peptides leave it in order of **increasing net positive charge**.
+          reasoning: |
+            At pH 6.5, each Lys or Arg side chain carries +1 and each Asp or Glu carries −1. The charges of the two ends of a peptide roughly cancel. The net charges are therefore +3 for W, −2 for X, +2 for Y and +1 for Z, whose Glu offsets one of its two basic residues.
+
+            The sulfonate beads repel X, which leaves in the wash. The other three bind. As the salt concentration rises, Na⁺ competes for the sulfonate groups and displaces the most weakly held peptide first.
+
+            ![](fig:elution)
+
+            The order is **X, Z, Y, W**.
+          wrong:
+            A: This runs from most positive to most negative, as if the beads repelled cations. Sulfonate groups attract them.
+            B: This is the order of decreasing mass, the rule for size exclusion. This column separates by charge.
+            D: This is the order of increasing mass, as if small peptides simply moved faster through the column.
+          skill: You derived a property from each sequence and matched it to the way the stationary phase works.
+          evidence: [Table 1, loaded onto a column of beads bearing sulfonate (–SO₃⁻) groups]
+      - id: cp-peptides-2
+        topic: 5C
+        skill: 3
+        stem: Which change to the method would most likely allow the detector to show a peak for each of the four peptides?
+        choices:
+          A: Monitoring at 214 nm, where amide groups absorb
+          B: Monitoring at 257 nm, where benzene rings absorb
+          C: Raising the NaCl concentration more gradually
+          D: Using a longer column packed with the same beads
+        answer: A
+        explanation:
+          takeaway: Absorbance at 280 nm detects mainly **tryptophan and tyrosine**. A peptide without them must be detected through something else, such as its backbone.
+          reasoning: |
+            A missing peak could mean that two compounds emerged together or that one was invisible to the detector. The chemical test found four well-separated peptides, so the fault lies in detection.
+
+            Light at 280 nm is absorbed by the conjugated rings of Trp and Tyr. W and Z contain Trp, and X contains Tyr. Peptide Y consists only of Leu and Lys, so it passes the detector unseen.
+
+            ![](fig:chromophores)
+
+            Every peptide has amide bonds in its backbone. Monitoring at a wavelength that these bonds absorb would reveal all four, whatever their side chains.
+          wrong:
+            B: This would help for a peptide that contains phenylalanine, but Y has no aromatic ring of any kind.
+            C: A shallower gradient separates overlapping peaks. These peptides were already well separated.
+            D: A longer column improves resolution but cannot make a transparent compound absorb light.
+          skill: Work out whether a method failed at separation or at detection before choosing how to repair it.
+          evidence: [Table 1, a chemical test for amino groups found that four well-separated peptides had been collected]
+      - id: cp-peptides-3
+        topic: 5C
+        skill: 1
+        stem: When the solution of Peptide W and NaCl is passed through the second column, which component emerges first, and why?
+        choices:
+          A: The salt, because its ions slip more easily between the beads
+          B: The salt, because the peptide is held inside the pores
+          C: The peptide, because its charge is repelled by the beads
+          D: The peptide, because the salt is delayed inside the pores
+        answer: D
+        explanation:
+          takeaway: In size-exclusion chromatography, **large solutes emerge first** because they cannot enter the pores of the beads.
+          reasoning: |
+            A size-exclusion column contains liquid in two places, flowing between the beads and resting inside their pores. A solute advances only while it is in the flowing liquid.
+
+            At 674 Da, Peptide W is above the 500 Da limit, so it stays between the beads and is carried straight through. Na⁺ and Cl⁻ are far below the limit. They diffuse in and out of the pores, spending part of their time out of the stream.
+
+            ![](fig:beads)
+
+            The peptide is therefore collected before the salt arrives, which is why this technique is a standard way to desalt a sample.
+          wrong:
+            A: Small species move faster through an electrophoresis gel, which is one continuous mesh. The gaps between beads let both components pass freely.
+            B: The peptide is larger than the limit for the pores, so it does not enter them.
+            C: The order is right, but these beads are uncharged. They distinguish solutes by size.
+          skill: Recall the physical basis of the technique, and check the reason in each choice as well as its prediction.
+          evidence: [The uncharged beads in this column had pores that admit only solutes smaller than about 500 Da, Table 1]
+      - id: cp-peptides-4
+        topic: 5C
+        skill: 2
+        stem: What is the retention factor, $R_f$, of leucine on the TLC plate?
+        choices: { A: '0.25', B: '0.33', C: '0.67', D: '0.75' }
+        answer: D
+        explanation:
+          takeaway: On silica, the less polar compound travels farther. Its retention factor is its distance divided by the solvent's, both measured **from the origin**.
+          reasoning: |
+            Hydrolysis of Peptide Y gives leucine and lysine. Silica is very polar and holds the charged side chain of lysine tightly. Leucine has a hydrocarbon side chain and spends more time in the moving solvent, so it is the upper spot, 7.0 cm from the edge.
+
+            ![](fig:plate)
+
+            The sample started 1.0 cm above the edge. Leucine therefore moved 6.0 cm, while the solvent moved 8.0 cm beyond the same starting line. The retention factor is the ratio of these two distances:
+
+            (6.0 cm)/(8.0 cm) = **0.75**
+          wrong:
+            A: This is 2.0/8.0, the value for the lower spot. That spot is the more polar lysine.
+            B: This is 3.0/9.0, which takes the lysine spot and measures from the edge of the plate.
+            C: This is 6.0/9.0, which measures the spot from the origin but the solvent front from the edge.
+          skill: You used polarity to identify the spot, then converted positions into distances traveled.
+          evidence: [The product was spotted 1.0 cm above the bottom edge, 'Staining revealed two spots, 3.0 cm and 7.0 cm above the bottom edge. The solvent front was 9.0 cm above that edge']
+      - id: cp-peptides-5
+        topic: 5D
+        skill: 2
+        stem: Which type of reagent would most likely regenerate Peptide Z from the compound that formed during storage?
+        choices: { A: An oxidizing agent, B: A reducing agent, C: An ionic detergent, D: A protease }
+        answer: B
+        explanation:
+          takeaway: Air oxidizes two cysteine thiols to a **disulfide**, with the loss of 2 Da. A reducing agent restores the thiols.
+          reasoning: |
+            Two molecules of Z have a combined mass of 2 × 721 Da = 1442 Da. The new compound is 2 Da lighter, so it is a dimer that has lost two hydrogen atoms.
+
+            Z is the only one of the four peptides that contains cysteine. In a loosely capped tube, oxygen can convert two –SH groups to one –S–S– bond, removing exactly two hydrogens.
+
+            ![](fig:disulfide)
+
+            Forming the disulfide is an oxidation, so reversing it takes a **reducing agent**, such as dithiothreitol or 2-mercaptoethanol. These reagents leave the peptide bonds intact.
+          wrong:
+            A: Oxidation is what joined the two peptides. Losing hydrogen atoms is oxidation, not reduction.
+            C: A detergent disrupts noncovalent association. The loss of 2 Da shows that a covalent bond has formed.
+            D: Joining through a peptide bond would have removed water, 18 Da. A protease would cut the backbone and leave the disulfide intact.
+          skill: You identified a reaction from a small difference in mass and a unique residue, then chose its reverse.
+          evidence: [Table 1, most of Peptide Z had been converted to a compound with a mass of 1440 Da]
