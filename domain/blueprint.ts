@@ -29,16 +29,77 @@ export interface Concept {
 }
 
 export const CONCEPTS: readonly Concept[] = [
-  { section: 'ChemPhys', share: 0.4, topics: { '4A': 'Motion, force & energy', '4B': 'Fluids & gases', '4C': 'Circuits & electrochemistry', '4D': 'Light & sound', '4E': 'Atoms & decay' } },
-  { section: 'ChemPhys', share: 0.6, topics: { '5A': 'Acids, bases & solutions', '5B': 'Bonding & forces', '5C': 'Separations', '5D': 'Organic & biomolecules', '5E': 'Thermodynamics & kinetics' } },
+  {
+    section: 'ChemPhys',
+    share: 0.4,
+    topics: {
+      '4A': 'Motion, force & energy',
+      '4B': 'Fluids & gases',
+      '4C': 'Circuits & electrochemistry',
+      '4D': 'Light & sound',
+      '4E': 'Atoms & decay',
+    },
+  },
+  {
+    section: 'ChemPhys',
+    share: 0.6,
+    topics: {
+      '5A': 'Acids, bases & solutions',
+      '5B': 'Bonding & forces',
+      '5C': 'Separations',
+      '5D': 'Organic & biomolecules',
+      '5E': 'Thermodynamics & kinetics',
+    },
+  },
   { section: 'CARS', share: 0.5, topics: { Humanities: 'Humanities' } },
   { section: 'CARS', share: 0.5, topics: { 'Social sciences': 'Social sciences' } },
-  { section: 'BioBiochem', share: 0.55, topics: { '1A': 'Proteins & enzymes', '1B': 'DNA to protein', '1C': 'Genetics & evolution', '1D': 'Metabolism' } },
-  { section: 'BioBiochem', share: 0.2, topics: { '2A': 'Cells & membranes', '2B': 'Bacteria & viruses', '2C': 'Cell cycle & development' } },
-  { section: 'BioBiochem', share: 0.25, topics: { '3A': 'Nerves & hormones', '3B': 'Organ systems' } },
-  { section: 'PsychSoc', share: 0.25, topics: { '6A': 'Sensation & perception', '6B': 'Cognition & memory', '6C': 'Emotion & stress' } },
-  { section: 'PsychSoc', share: 0.35, topics: { '7A': 'Brain, personality & disorders', '7B': 'Groups & norms', '7C': 'Learning & attitude change' } },
-  { section: 'PsychSoc', share: 0.2, topics: { '8A': 'Identity', '8B': 'Attribution & bias', '8C': 'Social interaction' } },
+  {
+    section: 'BioBiochem',
+    share: 0.55,
+    topics: {
+      '1A': 'Proteins & enzymes',
+      '1B': 'DNA to protein',
+      '1C': 'Genetics & evolution',
+      '1D': 'Metabolism',
+    },
+  },
+  {
+    section: 'BioBiochem',
+    share: 0.2,
+    topics: {
+      '2A': 'Cells & membranes',
+      '2B': 'Bacteria & viruses',
+      '2C': 'Cell cycle & development',
+    },
+  },
+  {
+    section: 'BioBiochem',
+    share: 0.25,
+    topics: { '3A': 'Nerves & hormones', '3B': 'Organ systems' },
+  },
+  {
+    section: 'PsychSoc',
+    share: 0.25,
+    topics: {
+      '6A': 'Sensation & perception',
+      '6B': 'Cognition & memory',
+      '6C': 'Emotion & stress',
+    },
+  },
+  {
+    section: 'PsychSoc',
+    share: 0.35,
+    topics: {
+      '7A': 'Brain, personality & disorders',
+      '7B': 'Groups & norms',
+      '7C': 'Learning & attitude change',
+    },
+  },
+  {
+    section: 'PsychSoc',
+    share: 0.2,
+    topics: { '8A': 'Identity', '8B': 'Attribution & bias', '8C': 'Social interaction' },
+  },
   { section: 'PsychSoc', share: 0.15, topics: { '9A': 'Social structure', '9B': 'Demographics' } },
   { section: 'PsychSoc', share: 0.05, topics: { '10A': 'Inequality' } },
 ];

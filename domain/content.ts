@@ -85,3 +85,8 @@ export function figureHashes(items: readonly Pick<RichAssets, 'figures'>[]): str
   const figures = items.flatMap((item) => Object.values(item.figures));
   return [...new Set(figures.flatMap((figure) => [figure.light, figure.dark]))];
 }
+
+/** One number for the state of some questions. Versions only rise, so any change raises it. */
+export function contentVersionOf(questions: readonly ({ version: number } | undefined)[]): number {
+  return questions.reduce((sum, question) => sum + (question?.version ?? 0), 0);
+}

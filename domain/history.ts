@@ -31,7 +31,11 @@ export function buildHistory(sets: Iterable<PracticeSet>): History {
 }
 
 /** The same as building it anew, when only these questions' responses have changed. */
-export function updateHistory(previous: History, sets: Iterable<PracticeSet>, questionIds: readonly string[]): History {
+export function updateHistory(
+  previous: History,
+  sets: Iterable<PracticeSet>,
+  questionIds: readonly string[],
+): History {
   if (questionIds.length === 0) return previous;
   const history = new Map(previous);
   const changed = new Set(questionIds);
@@ -46,7 +50,8 @@ export function updateHistory(previous: History, sets: Iterable<PracticeSet>, qu
 
 /** The questions whose history may differ between two states of one set. */
 export function questionsAffected(was: PracticeSet | undefined, now: PracticeSet): string[] {
-  if (!was || was.completedAt !== now.completedAt || was.deleted !== now.deleted) return now.questionIds;
+  if (!was || was.completedAt !== now.completedAt || was.deleted !== now.deleted)
+    return now.questionIds;
   const fields = ['chosenIndex', 'isCorrect', 'revealedAt', 'flagged', 'flaggedAt'] as const;
   return now.questionIds.filter((id) => {
     const [before, after] = [responseTo(was, id), responseTo(now, id)].map((response) =>

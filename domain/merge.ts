@@ -55,7 +55,11 @@ export function applyChange(set: PracticeSet | undefined, change: Change): Pract
   return change.entity === 'delete' ? { ...set, deleted: true } : applyEdit(set, change);
 }
 
-export function applyEdit(set: PracticeSet, edit: Edit, grade: Grader = asDeviceGraded): PracticeSet {
+export function applyEdit(
+  set: PracticeSet,
+  edit: Edit,
+  grade: Grader = asDeviceGraded,
+): PracticeSet {
   const next = { ...set, ...fieldsChangedBy(set, edit, grade) };
   next.updatedAt = Math.max(set.updatedAt, edit.updatedAt);
   if (next.completedAt !== null) next.status = 'completed';
@@ -66,13 +70,16 @@ export function applyEdit(set: PracticeSet, edit: Edit, grade: Grader = asDevice
 function fieldsChangedBy(set: PracticeSet, edit: Edit, grade: Grader): Partial<PracticeSet> {
   const at = edit.updatedAt;
   const afterEnd = set.completedAt !== null && at > set.completedAt;
-  const settle = (response: Response): Response => withStandingPick(response, set.completedAt, grade);
+  const settle = (response: Response): Response =>
+    withStandingPick(response, set.completedAt, grade);
 
   switch (edit.entity) {
     case 'answer': {
       const { chosenIndex, isCorrect, questionVersion } = edit;
       const pick = { chosenIndex, isCorrect, questionVersion, updatedAt: at };
-      return withResponse(set, edit.questionId, (was) => settle({ ...was, picks: withPick(was, pick) }));
+      return withResponse(set, edit.questionId, (was) =>
+        settle({ ...was, picks: withPick(was, pick) }),
+      );
     }
     case 'reveal':
       return withResponse(set, edit.questionId, (was) =>
@@ -90,7 +97,10 @@ function fieldsChangedBy(set: PracticeSet, edit: Edit, grade: Grader): Partial<P
       if (afterEnd) return {};
       return {
         elapsedSec: Math.max(set.elapsedSec, edit.elapsedSec),
-        ...withResponse(set, edit.questionId, (was) => ({ ...was, timeSpentSec: Math.max(was.timeSpentSec, edit.timeSpentSec) })),
+        ...withResponse(set, edit.questionId, (was) => ({
+          ...was,
+          timeSpentSec: Math.max(was.timeSpentSec, edit.timeSpentSec),
+        })),
       };
     case 'position':
       return latest(set, 'currentIndex', edit.currentIndex, at);
@@ -100,10 +110,14 @@ function fieldsChangedBy(set: PracticeSet, edit: Edit, grade: Grader): Partial<P
       return latest(set, 'name', edit.name, at);
     case 'end':
       if (set.completedAt !== null && set.completedAt <= at) return {};
-      return { completedAt: at, responses: set.responses.map((response) => withStandingPick(response, at, grade)) };
+      return {
+        completedAt: at,
+        responses: set.responses.map((response) => withStandingPick(response, at, grade)),
+      };
     case 'highlight': {
       const { id } = edit.highlight;
-      const known = set.erasedHighlightIds.includes(id) || set.highlights.some((mark) => mark.id === id);
+      const known =
+        set.erasedHighlightIds.includes(id) || set.highlights.some((mark) => mark.id === id);
       if (afterEnd || known) return {};
       return { highlights: [...set.highlights, { ...edit.highlight, setId: set.id }] };
     }
@@ -118,14 +132,26 @@ function fieldsChangedBy(set: PracticeSet, edit: Edit, grade: Grader): Partial<P
   }
 }
 
-function latest<Field extends keyof PracticeSet['stamps']>(set: PracticeSet, field: Field, value: PracticeSet[Field], at: number): Partial<PracticeSet> {
+function latest<Field extends keyof PracticeSet['stamps']>(
+  set: PracticeSet,
+  field: Field,
+  value: PracticeSet[Field],
+  at: number,
+): Partial<PracticeSet> {
   return at > set.stamps[field] ? { [field]: value, stamps: { ...set.stamps, [field]: at } } : {};
 }
 
 /** Untouched responses keep their identity, which tells the server and React what changed. */
-function withResponse(set: PracticeSet, questionId: string, update: (response: Response) => Response): Partial<PracticeSet> {
+function withResponse(
+  set: PracticeSet,
+  questionId: string,
+  update: (response: Response) => Response,
+): Partial<PracticeSet> {
   const was = responseTo(set, questionId);
-  if (was) return { responses: set.responses.map((response) => (response === was ? update(was) : response)) };
+  if (was)
+    return {
+      responses: set.responses.map((response) => (response === was ? update(was) : response)),
+    };
   const blank: Response = {
     ...NO_PICK,
     setId: set.id,
@@ -143,10 +169,13 @@ function withResponse(set: PracticeSet, questionId: string, update: (response: R
 }
 
 function withPick(response: Response, pick: Pick): Pick[] {
-  const order = (a: Pick, b: Pick): number => a.updatedAt - b.updatedAt || (a.chosenIndex ?? -1) - (b.chosenIndex ?? -1);
+  const order = (a: Pick, b: Pick): number =>
+    a.updatedAt - b.updatedAt || (a.chosenIndex ?? -1) - (b.chosenIndex ?? -1);
   if (response.picks.some((known) => order(known, pick) === 0)) return response.picks;
   const picks = [...response.picks, pick].sort(order);
-  return picks.filter((kept, index) => index >= picks.length - PICKS_KEPT || kept.updatedAt === response.updatedAt);
+  return picks.filter(
+    (kept, index) => index >= picks.length - PICKS_KEPT || kept.updatedAt === response.updatedAt,
+  );
 }
 
 /**
@@ -164,5 +193,12 @@ function withStandingPick(response: Response, completedAt: number | null, grade:
   const { chosenIndex, isCorrect, questionVersion } = isAnswer(standing)
     ? grade(response.questionId, standing)
     : { ...standing, isCorrect: null };
-  return { ...response, chosenIndex, isCorrect, questionVersion, answeredVersion: standing.questionVersion, updatedAt: standing.updatedAt };
+  return {
+    ...response,
+    chosenIndex,
+    isCorrect,
+    questionVersion,
+    answeredVersion: standing.questionVersion,
+    updatedAt: standing.updatedAt,
+  };
 }

@@ -3,7 +3,12 @@ import type { History } from './history';
 import { responseTo, type PracticeSet } from './sets';
 
 /** The time now, unless a slow clock would put the change behind the very thing it replaces. */
-export function stampFor(draft: Draft, set: PracticeSet | undefined, history: History, now: number): number {
+export function stampFor(
+  draft: Draft,
+  set: PracticeSet | undefined,
+  history: History,
+  now: number,
+): number {
   return Math.max(Math.round(now), (set ? replacedStamp(draft, set, history) : 0) + 1);
 }
 

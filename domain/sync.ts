@@ -22,7 +22,9 @@ export interface PushReply {
 }
 
 export function pushStatus(results: readonly ChangeResult[]): 200 | 409 {
-  return results.every(({ outcome }) => outcome === 'duplicate' || outcome === 'conflict') ? 409 : 200;
+  return results.every(({ outcome }) => outcome === 'duplicate' || outcome === 'conflict')
+    ? 409
+    : 200;
 }
 
 /** `GET /sets?since=CURSOR`: every set changed since then, whole, with tombstones. */

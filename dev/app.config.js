@@ -1,0 +1,4 @@
+// The release's configuration, with its asset paths seen from this folder.
+module.exports = JSON.parse(
+  JSON.stringify(require('../app.json')).replaceAll('./assets/', '../assets/'),
+);

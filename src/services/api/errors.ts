@@ -1,0 +1,37 @@
+import type { ErrorCode, ErrorReply } from '@stemlark/domain/auth';
+import { AxiosError } from 'axios';
+
+/** A failed call, with a message that can be shown. `status` is 0 when nothing came back. */
+export class ApiError extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: ErrorCode | 'unreachable',
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+export function toApiError(error: AxiosError<Partial<ErrorReply> | null>): ApiError {
+  if (error.response) {
+    const said = error.response.data?.error;
+    const message = said?.message ?? 'Stemlark is having trouble. Try again in a moment.';
+    return new ApiError(error.response.status, said?.code ?? 'internal', message);
+  }
+  return error.code === AxiosError.ECONNABORTED
+    ? new ApiError(0, 'timeout', 'Stemlark is taking too long to answer. Try again.')
+    : new ApiError(0, 'unreachable', 'Can’t reach Stemlark. Check your connection and try again.');
+}
+
+export function hasStatus(error: unknown, status: number): boolean {
+  return error instanceof ApiError && error.status === status;
+}
+
+/** The server gave no answer, or a proxy answered for it. */
+export function isUnreachable(error: unknown): boolean {
+  return [0, 502, 503, 504].some((status) => hasStatus(error, status));
+}
+
+export function messageOf(error: unknown): string {
+  return error instanceof ApiError ? error.message : 'Something went wrong. Try again.';
+}

@@ -1,0 +1,103 @@
+import type { Passkey, Session, User } from '@stemlark/domain/auth';
+import { openApi, type Api } from '../api/api';
+import { ApiError } from '../api/errors';
+import type { Passkeys, Services } from '../services';
+import type { SessionKeeper } from './session';
+
+/** Each call rejects with an ApiError whose message can be shown. */
+export interface Account {
+  sendCode(email: string): Promise<void>;
+  signInWithCode(email: string, code: string): Promise<void>;
+  signInWithPasskey(): Promise<void>;
+  signOut(): Promise<void>;
+  refreshUser(): Promise<User>;
+  rename(displayName: string): Promise<User>;
+  deleteAccount(): Promise<void>;
+  listPasskeys(): Promise<Passkey[]>;
+  addPasskey(name: string): Promise<Passkey>;
+  removePasskey(id: string): Promise<void>;
+}
+
+type OptionsFor<Ceremony extends keyof Passkeys> = Parameters<Passkeys[Ceremony]>[0];
+
+/** A platform reports a dismissed prompt and a missing passkey alike, so one message covers both. */
+async function prompted<T>(ceremony: Promise<T | null> | undefined, message: string): Promise<T> {
+  const credential = await ceremony?.catch(() => null);
+  if (!credential) throw new ApiError(0, 'sign_in_refused', message);
+  return credential;
+}
+
+export function createAccount(services: Services, session: SessionKeeper): Account {
+  const open = openApi(services.http);
+  const signedIn = (): Api => session.store.getState().study?.api ?? open;
+
+  async function signIn(proof: object): Promise<void> {
+    const data = { ...proof, delivery: services.tokens.delivery };
+    await session.begin(await open.request<Session>({ method: 'POST', url: '/auth/signin', data }));
+  }
+
+  async function profile(method: 'GET' | 'PATCH', data?: object): Promise<User> {
+    const user = await signedIn().request<User>({ method, url: '/me', data });
+    await session.updateUser(user);
+    return user;
+  }
+
+  return {
+    sendCode: (email) => open.request({ method: 'POST', url: '/auth/code', data: { email } }),
+    signInWithCode: (email, code) => signIn({ method: 'code', email, code }),
+    refreshUser: () => profile('GET'),
+    rename: (displayName) => profile('PATCH', { displayName }),
+
+    async signInWithPasskey() {
+      const options = await open.request<OptionsFor<'get'>>({
+        method: 'POST',
+        url: '/auth/passkey-options',
+      });
+      const credential = await prompted(
+        services.passkeys?.get(options),
+        'No passkey was used. Try again, or sign in with a code.',
+      );
+      await signIn({ method: 'passkey', credential });
+    },
+
+    async signOut() {
+      const { study } = session.store.getState();
+      await study?.sync();
+      const data = { refreshToken: (await services.tokens.load())?.refreshToken };
+      // Signing out must work offline too; the server's side of the session then runs out by itself.
+      await open
+        .request({ method: 'POST', url: '/auth/signout', data, timeout: 5000 })
+        .catch(() => undefined);
+      if (study?.store.getState().pending.length) {
+        await session.end(
+          'keep',
+          'Some of your work has not been sent yet. It stays on this device for you alone, and syncs when you sign in here again.',
+        );
+      } else {
+        await session.end('erase', null);
+      }
+    },
+
+    async deleteAccount() {
+      await signedIn().request({ method: 'DELETE', url: '/me' });
+      await session.end('erase', 'Your account and its history have been deleted.');
+    },
+
+    listPasskeys: async () =>
+      (await signedIn().request<{ passkeys: Passkey[] }>({ url: '/passkeys' })).passkeys,
+
+    async addPasskey(name) {
+      const options = await signedIn().request<OptionsFor<'create'>>({
+        method: 'POST',
+        url: '/passkeys/options',
+      });
+      const credential = await prompted(
+        services.passkeys?.create(options),
+        'No passkey was added. This device may have one for your account already.',
+      );
+      return signedIn().request({ method: 'POST', url: '/passkeys', data: { name, credential } });
+    },
+
+    removePasskey: (id) => signedIn().request({ method: 'DELETE', url: `/passkeys/${id}` }),
+  };
+}

@@ -1,0 +1,82 @@
+/** Who is signed in on this device, and what becomes of their data when that ends. */
+import type { Session, User } from '@stemlark/domain/auth';
+import { shallow } from 'zustand/vanilla/shallow';
+import type { Database } from '../../db/database';
+import { readNote, writeNote } from '../../db/queries/notes';
+import { createSessionStore, type SessionStore } from '../../store/sessionStore';
+import { openApi } from '../api/api';
+import type { Services, Tokens } from '../services';
+import { openStudy } from '../study';
+import { sessionApi } from './sessionApi';
+
+/** Kept under no student's id, since it says which student to open. */
+const DEVICE = '';
+
+type Remembered = Pick<Session, 'user' | 'sessionEndsAt'>;
+
+export interface SessionKeeper {
+  store: SessionStore;
+  begin(session: Session): Promise<void>;
+  updateUser(user: User): Promise<void>;
+  end(data: 'keep' | 'erase', notice: string | null): Promise<void>;
+}
+
+/** Resolves once a stored session, if there is a valid one, has been opened. Needs no network. */
+export async function restoreSession(
+  services: Services,
+  database: Database,
+): Promise<SessionKeeper> {
+  const store = createSessionStore();
+  let remembered = await database.read((sql) => readNote<Remembered>(sql, DEVICE, 'session'));
+
+  async function remember(value: Remembered | null): Promise<void> {
+    remembered = value;
+    await database.write((sql) => writeNote(sql, DEVICE, 'session', value));
+  }
+
+  async function updateUser(user: User): Promise<void> {
+    if (remembered?.user.id !== user.id || shallow(remembered.user, user)) return;
+    store.setState({ user });
+    await remember({ ...remembered, user });
+  }
+
+  const saveTokens = ({ sessionToken, refreshToken }: Tokens): Promise<void> =>
+    services.tokens.save({ sessionToken, refreshToken });
+
+  async function end(data: 'keep' | 'erase', notice: string | null): Promise<void> {
+    const { study } = store.getState();
+    study?.close();
+    await remember(null);
+    await services.tokens.save(null);
+    if (data === 'erase') await study?.erase();
+    store.setState({ user: null, study: null, notice });
+  }
+
+  const expire = (): Promise<void> =>
+    end('keep', 'Your session has ended. Sign in again; your work is safe on this device.');
+
+  async function open(user: User, tokens: Tokens | null): Promise<void> {
+    const api = sessionApi(openApi(services.http), user.id, tokens, {
+      onRefreshed: saveTokens,
+      onEnded: expire,
+      onPlanRequired: () =>
+        updateUser({ ...(remembered?.user ?? user), subscriptionActive: false }),
+    });
+    const study = await openStudy({ services, database, api, userId: user.id, onUser: updateUser });
+    store.setState({ user, study, notice: null });
+  }
+
+  if (remembered && Date.parse(remembered.sessionEndsAt) < services.now()) await expire();
+  else if (remembered) await open(remembered.user, await services.tokens.load());
+
+  return {
+    store,
+    updateUser,
+    end,
+    async begin(session) {
+      await saveTokens(session);
+      await remember({ user: session.user, sessionEndsAt: session.sessionEndsAt });
+      await open(session.user, session);
+    },
+  };
+}

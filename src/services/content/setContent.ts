@@ -1,0 +1,90 @@
+import { contentVersionOf, type Passage, type Question } from '@stemlark/domain/content';
+import type { PracticeSet } from '@stemlark/domain/sets';
+import type { Bundle, PeerReply } from '@stemlark/domain/sync';
+import { readBundle } from '../../db/queries/downloads';
+import { readNote, writeNote } from '../../db/queries/notes';
+import { ApiError } from '../api/errors';
+import type { StudyContext } from '../studyContext';
+
+export interface SetContent {
+  /** In the set's order. */
+  questions: Question[];
+  passages: ReadonlyMap<string, Passage>;
+}
+
+type SetKey = Pick<PracticeSet, 'id' | 'questionIds'>;
+
+export interface SetContentLoader {
+  /** The set last opened, if it is this one. */
+  peek(setId: string): SetContent | null;
+  load(set: SetKey): Promise<SetContent>;
+  /** The peer figures last seen for a set; needs no connection. */
+  storedPeers(setId: string): Promise<PeerReply | null>;
+  freshPeers(set: SetKey): Promise<PeerReply>;
+}
+
+export function createSetContentLoader({
+  database,
+  api,
+  userId,
+  store,
+}: StudyContext): SetContentLoader {
+  let last: { setId: string; content: SetContent } | null = null;
+  const peek = (setId: string): SetContent | null => (last?.setId === setId ? last.content : null);
+  const byIds = <T>(url: string, ids: readonly string[]): Promise<T> =>
+    api.request<T>({ url, params: { ids: ids.join() } });
+
+  const downloaded = async (setId: string): Promise<Bundle | null> =>
+    store.getState().downloads.get(setId)?.status === 'ready'
+      ? database.read((sql) => readBundle(sql, userId, setId))
+      : null;
+
+  async function fetched({ questionIds }: SetKey): Promise<Pick<Bundle, 'questions' | 'passages'>> {
+    const { questions } = await byIds<Pick<Bundle, 'questions'>>('/questions', questionIds);
+    const passageIds = [...new Set(questions.flatMap((question) => question.passageId ?? []))];
+    if (passageIds.length === 0) return { questions, passages: [] };
+    return { questions, ...(await byIds<Pick<Bundle, 'passages'>>('/passages', passageIds)) };
+  }
+
+  return {
+    peek,
+
+    async load(set) {
+      const { entries } = store.getState();
+      const held = peek(set.id);
+      const newest = contentVersionOf(set.questionIds.map((id) => entries.get(id)));
+      if (held && contentVersionOf(held.questions) >= newest) return held;
+
+      const source = (await downloaded(set.id)) ?? (await fetched(set));
+      const questions = set.questionIds.flatMap(
+        (id) => source.questions.find((question) => question.id === id) ?? [],
+      );
+      if (questions.length < set.questionIds.length) {
+        throw new ApiError(
+          404,
+          'not_found',
+          'Some of this set’s questions are no longer in the bank.',
+        );
+      }
+      last = {
+        setId: set.id,
+        content: {
+          questions,
+          passages: new Map(source.passages.map((passage) => [passage.id, passage])),
+        },
+      };
+      return last.content;
+    },
+
+    async storedPeers(setId) {
+      const seen = await database.read((sql) => readNote<PeerReply>(sql, userId, `peers ${setId}`));
+      return seen ?? (await downloaded(setId))?.peers ?? null;
+    },
+
+    async freshPeers(set) {
+      const peers = await byIds<PeerReply>('/peerstats', set.questionIds);
+      await database.write((sql) => writeNote(sql, userId, `peers ${set.id}`, peers));
+      return peers;
+    },
+  };
+}

@@ -1,0 +1,47 @@
+import type { User } from '@stemlark/domain/auth';
+import type { Catalog } from '@stemlark/domain/content';
+import type { PullReply } from '@stemlark/domain/sync';
+import { writeNote } from '../../db/queries/notes';
+import type { PendingChange } from '../../db/queries/pendingChanges';
+import { catalogState } from '../../store/studyStore';
+import type { StudyContext } from '../studyContext';
+import type { Ledger } from './ledger';
+import { pushHead } from './push';
+
+/** A first sync or a large catalog can take a while on a slow connection. */
+const PULL_TIMEOUT_MS = 45_000;
+
+/** One round with the server: push the queue, pull what changed, and follow the bank. */
+export async function exchange(context: StudyContext, ledger: Ledger): Promise<User> {
+  const { services, database, api, userId, store } = context;
+
+  const queue = await ledger.queued();
+  const sent: PendingChange[] = [];
+  while (sent.length < queue.length) sent.push(...(await pushHead(api, queue.slice(sent.length))));
+
+  let reply: PullReply;
+  do {
+    const askedAt = services.now();
+    reply = await api.request<PullReply>({
+      url: '/sets',
+      params: { since: ledger.cursor() },
+      timeout: PULL_TIMEOUT_MS,
+    });
+    const lastSyncAt = services.now();
+    // Half the round trip, but no more: the app may have been suspended while it waited.
+    const clockOffset = reply.serverTime - askedAt - Math.min((lastSyncAt - askedAt) / 2, 1000);
+    // Sent changes stay on screen from the queue until the last page is sure to include them.
+    await ledger.receive(reply.sets, reply.more ? [] : sent, {
+      cursor: reply.cursor,
+      clockOffset,
+      lastSyncAt,
+    });
+  } while (reply.more);
+
+  if (reply.bankRevision !== store.getState().catalog?.revision) {
+    const catalog = await api.request<Catalog>({ url: '/catalog', timeout: PULL_TIMEOUT_MS });
+    await database.write((sql) => writeNote(sql, userId, 'catalog', catalog));
+    store.setState(catalogState(catalog));
+  }
+  return reply.user;
+}
