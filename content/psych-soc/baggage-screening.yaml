@@ -147,7 +147,7 @@ passages:
           A: The people in the rare block had poorer visual acuity.
           B: The knives in the rare block were hidden in more clutter.
           C: The rare block offered less feedback about errors.
-          D: The rare block was performed with greater fatigue.
+          D: The participants were more tired by the time of the rare block.
         answer: D
         explanation:
           takeaway: A within-subjects design needs **counterbalancing** so that order effects, such as fatigue and practice, are not confounded with the conditions.

@@ -1,0 +1,147 @@
+format: 1
+section: PsychSoc
+
+figures:
+  strain-grid:
+    caption: Strain theory classifies people by whether they accept society’s goals and its approved means. Rebellion, a fifth response, replaces both.
+    alt: Accepting goals and means is conformity. Accepting goals but rejecting means is innovation. Rejecting goals but accepting means is ritualism. Rejecting both is retreatism.
+    svg: |
+      <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 165" font-size="12" text-anchor="middle">
+      <text x="132" y="18">Accepts means</text><text x="268" y="18">Rejects means</text><text x="32" y="56">Accepts</text><text x="32" y="71">goals</text><text x="32" y="124">Rejects</text><text x="32" y="139">goals</text>
+      <path d="M66 28h132v64H66zM202 28h132v64H202zM202 96h132v64H202z" fill="@grayWash"/><path d="M66 96h132v64H66z" fill="@greenWash" stroke="@green"/>
+      <g font-weight="600"><text x="132" y="56">Conformity</text><text x="268" y="56">Innovation</text><text x="132" y="124">Ritualism</text><text x="268" y="124">Retreatism</text></g><text x="132" y="74">works to get ahead</text><text x="268" y="74">cheats to get ahead</text><text x="132" y="142">just follows the rules</text><text x="268" y="142">drops out</text></svg>
+  bystander-steps:
+    caption: Other people can block helping at different steps. Seeing them stay calm affects interpretation; merely knowing that they exist affects responsibility.
+    alt: Helping requires noticing, interpreting an emergency, taking responsibility and acting. Pluralistic ignorance blocks interpretation and diffusion of responsibility blocks taking responsibility.
+    dot: |
+      digraph { a [label="Notice the event", group=m]; b [label="See it as an\nemergency", group=m]; c [label="Take\nresponsibility", group=m]; d [label="Help", fillcolor="@greenWash", group=m]; p [label="Pluralistic ignorance\n“No one looks worried”", fillcolor="@blueWash"]; r [label="Diffusion\n“Someone else will”", fillcolor="@orangeWash"]; a -> b -> c -> d; {rank=same; b -> p [dir=back, arrowtail=tee]} {rank=same; c -> r [dir=back, arrowtail=tee]} }
+  moral-steps:
+    caption: Each level of moral reasoning appeals to a wider standard. The level is set by the reason given, not by the decision.
+    alt: Three rising steps. Preconventional reasoning concerns punishment and reward, conventional reasoning concerns approval and law, and postconventional reasoning concerns rights and principles.
+    svg: |
+      <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 175" font-size="12" text-anchor="middle">
+      <path d="M2 100h110v70H2z" fill="@grayWash"/><path d="M114 62h106v108H114z" fill="@greenWash" stroke="@green"/><path d="M222 24h116v146H222z" fill="@grayWash"/>
+      <g font-weight="600"><text x="57" y="120">Preconventional</text><text x="167" y="82">Conventional</text><text x="280" y="44">Postconventional</text></g><text x="57" y="140">1 Punishment</text><text x="57" y="157">2 Self-interest</text><text x="167" y="102">3 Approval</text><text x="167" y="119">4 Law and order</text><text x="280" y="64">5 Social contract</text><text x="280" y="81">6 Universal ethics</text>
+      <g fill="@muted"><text x="57" y="92">Me</text><text x="167" y="54">My society</text><text x="280" y="16">Any society</text></g></svg>
+  cultural-lenses:
+    caption: The difference lies in whose standards are used to judge the practice.
+    alt: An unfamiliar practice judged by the observer’s own standards leads to ethnocentrism. Viewed by the standards of its own culture, it leads to cultural relativism.
+    dot: |
+      digraph { p [label="Unfamiliar practice:\nthe family decides together"]; a [label="Measured by\nmy culture’s norms"]; b [label="Understood by\nits own culture’s norms"]; e [label="Ethnocentrism\n“That is backward.”", fillcolor="@orangeWash"]; r [label="Cultural relativism\n“That expresses care.”", fillcolor="@blueWash"]; p -> {a b}; a -> e; b -> r; }
+  bureaucracy-chart:
+    caption: In an ideal bureaucracy, authority belongs to offices. Written rules connect them, and qualifications decide who fills them.
+    alt: An organization chart with a director above two specialized departments and their staff. Labels mark hierarchy running downward and division of labor running across.
+    svg: |
+      <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 200" font-size="12" text-anchor="middle">
+      <path d="M190 40V54M115 68V54H265V68M115 98v24M265 98v24" fill="none" stroke="@muted" stroke-width="1.5"/><g fill="@blueWash"><rect x="140" y="10" width="100" height="30" rx="6"/><rect x="55" y="68" width="120" height="30" rx="6"/><rect x="205" y="68" width="120" height="30" rx="6"/><rect x="55" y="122" width="120" height="30" rx="6"/><rect x="205" y="122" width="120" height="30" rx="6"/></g>
+      <text x="190" y="29">Director</text><text x="115" y="87">Head of nursing</text><text x="265" y="87">Head of billing</text><text x="115" y="141">Licensed nurses</text><text x="265" y="141">Trained clerks</text>
+      <path d="M34 12V150m-5-8l5 8 5-8M58 170H322m-8-5l8 5-8 5M66 165l-8 5 8 5" fill="none" stroke="@orange" stroke-width="2"/><text transform="translate(22 80) rotate(-90)">Hierarchy</text><text x="190" y="190">Division of labor</text></svg>
+
+questions:
+  - id: ps-self-and-others-1
+    topic: 7B
+    skill: 1
+    stem: A clerk has given up on ever becoming prosperous and no longer cares about advancement, yet he arrives on time and follows every office procedure exactly. Strain theory would classify his response as which of the following?
+    choices: { A: Conformity, B: Ritualism, C: Retreatism, D: Innovation }
+    answer: B
+    explanation:
+      takeaway: In strain theory, **ritualism** is abandoning a culture’s goals while continuing to follow its approved means.
+      reasoning: |
+        Strain theory holds that deviance arises when a society urges everyone toward a goal, such as financial success, but does not give everyone legitimate means of reaching it. People adapt to the gap by keeping or abandoning the goal, and by keeping or abandoning the approved means.
+
+        ![](fig:strain-grid)
+
+        The clerk no longer seeks prosperity or advancement, so he has let go of the goal. He still works diligently and obeys the rules, so he retains the means. The routine has become an end in itself, which is ritualism. His outward behavior looks like that of a conformist, and only his aims distinguish the two.
+      wrong:
+        A: This looks only at his behavior. A conformist follows the rules while still pursuing success.
+        C: This looks only at his lost ambition. A retreatist abandons the approved means as well.
+        D: Innovation is the opposite pattern, keeping the goal and pursuing it by illegitimate means.
+      skill: Classify a case on both of a theory’s dimensions before naming it.
+  - id: ps-self-and-others-2
+    topic: 7B
+    skill: 3
+    stem: A researcher wants to show that diffusion of responsibility delays helping even when people cannot be misled by the calm reactions of other witnesses. Participants will overhear a staged emergency. Which manipulation best serves this purpose?
+    choices:
+      A: Seat participants with passive confederates, and vary how many confederates are present.
+      B: Seat participants with one confederate, and vary how alarmed the confederate looks.
+      C: Seat participants alone, and vary how seriously the victim seems to be injured.
+      D: Seat participants alone, and vary how many others they believe can hear the victim.
+    answer: D
+    explanation:
+      takeaway: '**Diffusion of responsibility** requires only the belief that others could help. Pluralistic ignorance requires seeing that others are not reacting.'
+      reasoning: |
+        The bystander effect has more than one cause. Witnesses who see others remain calm may conclude that nothing is wrong, which is pluralistic ignorance. Witnesses who know that something is wrong may still feel less obliged to act when others could do so, which is diffusion of responsibility.
+
+        ![](fig:bystander-steps)
+
+        To isolate the second cause, the study must vary the number of potential helpers while hiding their reactions. Participants seated alone have no faces to read. If they respond more slowly when they believe that several people in other rooms can also hear the victim, the delay cannot result from seeing calm behavior, and shared responsibility remains as the explanation.
+      wrong:
+        A: Each added confederate is both another potential helper and another calm face, so the two causes are confounded.
+        B: This manipulates social cues while holding the number of helpers constant, which tests pluralistic ignorance.
+        C: This removes social cues but never varies the number of people who share responsibility.
+      skill: Choose a manipulation that varies the proposed cause while making the rival cause impossible.
+  - id: ps-self-and-others-3
+    topic: 8A
+    skill: 1
+    stem: Four people explain whether they would report a friend who falsified a prescription. Which explanation reflects the conventional level of moral reasoning in Kohlberg’s theory?
+    choices:
+      A: “I would report it, because I could be punished if anyone learned that I knew.”
+      B: “I would not report it, because she would then owe me a favor in return.”
+      C: “I would not report it, because the right to relief from pain outweighs any statute.”
+      D: “I would report it, because order depends on everyone obeying the law.”
+    answer: D
+    explanation:
+      takeaway: '**Conventional** moral reasoning appeals to social approval or to maintaining law and order.'
+      reasoning: |
+        Kohlberg’s theory classifies the reason for a moral decision and ignores which decision is reached. At the preconventional level, right and wrong depend on consequences to oneself. At the conventional level, they depend on the expectations and rules of one’s society. At the postconventional level, they depend on rights and principles by which the rules themselves can be judged.
+
+        ![](fig:moral-steps)
+
+        The person who says that order depends on everyone obeying the law treats the law as worth upholding for society’s sake, apart from any personal reward or penalty. This is the law-and-order orientation, the second of the two conventional stages.
+      wrong:
+        A: The decision follows the law, but the reason is fear of punishment, which is preconventional.
+        B: Trading favors is self-interest, the second preconventional stage.
+        C: Placing a human right above the law is postconventional reasoning.
+      skill: Classify each statement by the standard that it appeals to, not by the action it recommends.
+  - id: ps-self-and-others-4
+    topic: 8B
+    skill: 1
+    stem: A physician learns that an immigrant patient wants her relatives to make treatment decisions with her. He honors the request but tells a colleague that the custom is backward compared with “our way” of deciding for oneself. His remark best illustrates which concept?
+    choices: { A: Ethnocentrism, B: Cultural relativism, C: Stereotype threat, D: Institutional discrimination }
+    answer: A
+    explanation:
+      takeaway: '**Ethnocentrism** is judging another culture by the standards of one’s own, usually with the conclusion that one’s own is superior.'
+      reasoning: |
+        People absorb the norms of their culture so thoroughly that those norms can seem like the natural way to live. When they use them as the yardstick for other cultures, differences look like defects. The alternative, cultural relativism, is to understand a practice in terms of the values of the people who follow it.
+
+        ![](fig:cultural-lenses)
+
+        The physician takes individual decision-making, the norm in his own culture, as the standard and ranks the patient’s custom below it. That judgment is ethnocentric. The fact that he honors the request does not change this, because ethnocentrism is an attitude and need not lead to unequal treatment.
+      wrong:
+        B: Permitting a custom is not the same as understanding it on its own terms. He calls it backward.
+        C: Stereotype threat is a target’s anxiety about confirming a stereotype. Nothing is said about the patient’s performance.
+        D: This requires an organizational policy or practice that disadvantages a group. The remark is one person’s opinion.
+      skill: Focus on the part of the scenario that the question names, here the remark and not the action.
+  - id: ps-self-and-others-5
+    topic: 8C
+    skill: 1
+    stem: 'A growing clinic reorganizes itself along the lines of Weber’s ideal type of bureaucracy. It would be expected to adopt each of the following practices EXCEPT:'
+    choices:
+      A: assigning each employee a narrow and clearly defined set of tasks.
+      B: handling each case by written rules, whoever the patient is.
+      C: filling each position on the basis of technical credentials.
+      D: settling each major policy by an equal vote of all employees.
+    answer: D
+    explanation:
+      takeaway: An **ideal bureaucracy** has a hierarchy of authority, a division of labor, written rules, impersonality and selection by technical competence.
+      reasoning: |
+        An ideal type is a model that lists the defining features of a social form. Weber’s bureaucracy is an organization designed for efficiency and predictability. Work is divided among specialized offices, officials are chosen for their qualifications, and cases are handled impersonally according to written rules.
+
+        ![](fig:bureaucracy-chart)
+
+        The offices are arranged in a hierarchy, with each one supervised by the one above it. Decisions are made by whoever holds the appropriate office and are passed down the chain of command. Giving every employee an equal vote on policy would replace that chain with collective authority. Bureaucracy applies its rules equally, but it does not distribute power equally.
+      wrong:
+        A: Specialization, or division of labor, is a defining feature of bureaucracy.
+        B: Formal rules applied impersonally are a defining feature, even if they can feel uncaring.
+        C: Hiring for competence instead of kinship or loyalty is a defining feature.
+      skill: Recall the features of a model and find the practice that contradicts one of them.
