@@ -1,0 +1,33 @@
+/**
+ * Every writer takes its locks in one order, so none can deadlock: the grading lock, then the
+ * student's row, then peer counters by question id.
+ */
+import { eq, sql } from 'drizzle-orm';
+import { signedOutError } from '../auth/guards';
+import type { Db } from '../db/connection';
+import { users } from '../db/schema/accounts';
+
+const GRADING = sql.raw(`hashtext('stemlark grading')`);
+
+/** A transaction on one student's work. Their writes take turns, each with the next revision. */
+export function writeAsStudent<Result>(
+  db: Db,
+  userId: string,
+  write: (tx: Db, revision: number) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction(async (tx) => {
+    await tx.execute(sql`select pg_advisory_xact_lock_shared(${GRADING})`);
+    const [user] = await tx
+      .update(users)
+      .set({ revision: sql`${users.revision} + 1` })
+      .where(eq(users.id, userId))
+      .returning({ revision: users.revision });
+    if (!user) throw signedOutError();
+    return write(tx, user.revision);
+  });
+}
+
+/** Holds back every student's writes until `tx` ends, so that none is graded by an outgoing key. */
+export async function pauseGrading(tx: Db): Promise<void> {
+  await tx.execute(sql`select pg_advisory_xact_lock(${GRADING})`);
+}
