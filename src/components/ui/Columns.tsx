@@ -1,0 +1,29 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { size, space } from '../../constants/theme';
+import { useLayout } from '../../hooks/useLayout';
+
+interface Props {
+  left: ReactNode;
+  right: ReactNode;
+  /** Between the things in a column. */
+  gap?: number;
+}
+
+/** Side by side where two phone-wide columns fit; else `left` above `right`. */
+export function Columns({ left, right, gap = space.md }: Props): ReactElement {
+  const { wide, landscape, width } = useLayout();
+  const beside = wide || (landscape && width >= size.readingWidth);
+  const column = [{ gap }, beside && styles.half];
+  return (
+    <View style={beside ? styles.row : { gap }}>
+      <View style={column}>{left}</View>
+      <View style={column}>{right}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xl },
+  half: { flex: 1 },
+});

@@ -1,0 +1,59 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { size, space } from '../../constants/theme';
+import { Button, type ButtonVariant } from './Button';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+export interface DialogAction {
+  label: string;
+  onPress: () => void;
+  variant?: ButtonVariant;
+  busy?: boolean;
+}
+
+interface Props {
+  visible: boolean;
+  title: string;
+  message?: string;
+  children?: ReactNode;
+  /** The main action first. An action doesn't close the dialog by itself. */
+  actions?: readonly DialogAction[];
+  cancelLabel?: string;
+  onClose: () => void;
+}
+
+export function Dialog({
+  visible,
+  title,
+  message,
+  children,
+  actions = [],
+  cancelLabel = 'Cancel',
+  onClose,
+}: Props): ReactElement {
+  return (
+    <Overlay visible={visible} label={title} onClose={onClose} docked={false} style={styles.panel}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+        <Text variant="numeral" level={2}>
+          {title}
+        </Text>
+        {message !== undefined && <Text color="inkSoft">{message}</Text>}
+        {children}
+        {/* Cancel is drawn last but comes first, so a stray Enter never confirms. */}
+        <View style={styles.buttons}>
+          <Button label={cancelLabel} variant="neutral" onPress={onClose} />
+          {[...actions].reverse().map((action) => (
+            <Button key={action.label} {...action} />
+          ))}
+        </View>
+      </ScrollView>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { maxWidth: size.formWidth },
+  body: { padding: space.xl, gap: space.md },
+  buttons: { flexDirection: 'column-reverse', gap: space.sm, marginTop: space.sm },
+});

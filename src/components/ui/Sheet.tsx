@@ -1,0 +1,81 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { size, space } from '../../constants/theme';
+import { useLayout } from '../../hooks/useLayout';
+import { themedStyles } from '../../hooks/useTheme';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+interface Props {
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  /** These two stay put while the children scroll. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** Keeps one height, for content that grows and shrinks as the student filters it. */
+  tall?: boolean;
+  maxWidth?: number;
+}
+
+/** Rises from the bottom of a phone, and floats in the middle of a wide window. */
+export function Sheet({
+  visible,
+  title,
+  onClose,
+  children,
+  header,
+  footer,
+  tall,
+  maxWidth = size.sheetWidth,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const { wide } = useLayout();
+  return (
+    <Overlay
+      visible={visible}
+      label={title}
+      onClose={onClose}
+      docked={!wide}
+      style={[{ maxWidth }, tall && styles.tall]}
+    >
+      <View style={styles.titleRow}>
+        <Text variant="heading" level={2} numberOfLines={2} style={styles.title}>
+          {title}
+        </Text>
+        <IconButton icon="close" label="Close" onPress={onClose} />
+      </View>
+      {header ? <View style={styles.header}>{header}</View> : null}
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.body}
+      >
+        {children}
+      </ScrollView>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </Overlay>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  tall: { height: 760 },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: space.sm,
+    paddingLeft: space.lg,
+  },
+  title: { flex: 1 },
+  header: { paddingHorizontal: space.lg, paddingBottom: space.sm, gap: space.sm },
+  body: { padding: space.lg, paddingTop: space.xs, gap: space.md },
+  footer: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    gap: space.sm,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+  },
+}));
