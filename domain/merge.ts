@@ -83,7 +83,7 @@ function fieldsChangedBy(set: PracticeSet, edit: Edit, grade: Grader): Partial<P
     }
     case 'reveal':
       return withResponse(set, edit.questionId, (was) =>
-        afterEnd ? was : settle({ ...was, revealedAt: Math.min(was.revealedAt ?? at, at) }),
+        settle({ ...was, revealedAt: Math.min(was.revealedAt ?? at, at) }),
       );
     case 'flag':
       return withResponse(set, edit.questionId, (was) =>

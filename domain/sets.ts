@@ -86,7 +86,8 @@ export function responseTo(set: PracticeSet, questionId: string): Response | und
 
 /** When the student could first see the key, or null while it is still hidden from them. */
 export function settledAt(set: PracticeSet, response: Response | undefined): number | null {
-  return response?.revealedAt ?? set.completedAt;
+  const at = Math.min(response?.revealedAt ?? Infinity, set.completedAt ?? Infinity);
+  return at === Infinity ? null : at;
 }
 
 export type Outcome = 'correct' | 'incorrect' | 'omitted';
