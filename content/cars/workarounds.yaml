@@ -5,7 +5,7 @@ figures:
     caption: The author accepts that patches are needed, and objects to what they conceal.
     alt: Argument map. Patches keep work going but hide defects from managers. Reports fail because they bring no result and threaten the worker's importance. A quick response and a role in the repair answer those obstacles, so that problems surface and do not recur.
     dot: |
-      digraph { a [label="Patches keep work going (¶1, ¶2)", fillcolor="@grayWash"]; b [label="Thesis: they also hide defects\nfrom those who can fix them (¶3)", fillcolor="@blueWash"]; c [label="Reports take time\nand vanish (¶4)", fillcolor="@orangeWash"]; d [label="Patching makes a\nworker matter (¶4)", fillcolor="@orangeWash"]; e [label="Respond the\nsame day (¶5)", fillcolor="@greenWash"]; f [label="Give her a hand\nin the repair (¶5)", fillcolor="@greenWash"]; g [label="More problems recorded,\nfewer repeated (¶6)"];
+      digraph { a [label="Patches keep work going (¶1, ¶2)", fillcolor="@grayWash"]; b [label="Thesis: they also hide defects\nfrom those who can fix them (¶3)", fillcolor="@blueWash"]; c [label="Reports take time\nand vanish (¶4)", fillcolor="@orangeWash"]; d [label="Patching makes a\nworker matter (¶4)", fillcolor="@orangeWash"]; e [label="Respond the\nsame day (¶5)", fillcolor="@greenWash"]; f [label="Let her help design\nthe repair (¶5)", fillcolor="@greenWash"]; g [label="More problems recorded,\nfewer repeated (¶6)"];
       a -> b [label=" but"]; b -> c; b -> d; c -> e [label=" remedy"]; d -> f [label=" remedy"]; e -> g; f -> g; }
   signal:
     caption: A successful patch removes the only signal that managers would have received.
