@@ -3,6 +3,8 @@ import { allBlocks, type Block, type Run } from './document';
 import { formulaKey, type FormulaSource, type MathTable } from './formula';
 import { parseRichText } from './parse';
 
+const PREVIEW_LENGTH = 200;
+
 export function formulasIn(source: string): readonly FormulaSource[] {
   return parseRichText(source).formulas;
 }
@@ -52,6 +54,11 @@ export function plainText(source: string, math: MathTable = {}): string {
     .map((block) => blockText(block, math))
     .filter(Boolean)
     .join('\n\n');
+}
+
+/** The start of a text on one line, for a list row. */
+export function preview(source: string, math: MathTable): string {
+  return plainText(source, math).replace(/\s+/g, ' ').slice(0, PREVIEW_LENGTH);
 }
 
 function escapeLine(line: string): string {

@@ -1,0 +1,72 @@
+import {
+  TUTOR_NOTICES,
+  tutorRequestSchema,
+  type TutorOverview,
+  type TutorReply,
+} from '@stemlark/domain/tutor';
+import { Router } from 'express';
+import { currentUser } from '../auth/guards';
+import type { Db } from '../db/connection';
+import { ApiError, parseRequest } from '../http/errors';
+import { createTypesetter } from '../typeset/typesetter';
+import { loadAllowance, spendMessage } from './allowance';
+import { loadLesson } from './lesson';
+import type { Turn, TutorModel } from './model';
+import { loadMessages, loadThreads, saveMessages } from './threads';
+
+const MESSAGES_SHOWN = 200;
+/** Even, so that what the model reads starts with the student. */
+const MESSAGES_REMEMBERED = 12;
+const TYPESET_BUDGET_MS = 15_000;
+
+const threadQuery = tutorRequestSchema.pick({ questionId: true });
+
+/** PostgreSQL can't store a NUL. */
+function storable(text: string): string {
+  return text.replaceAll('\0', '\uFFFD');
+}
+
+export function tutorRoutes(db: Db, model: TutorModel | null): Router {
+  const router = Router();
+  const typesetter = createTypesetter();
+
+  router.get('/tutor/threads', async (_req, res) => {
+    const userId = currentUser(res).id;
+    const [allowance, threads] = await Promise.all([
+      loadAllowance(db, userId),
+      loadThreads(db, userId),
+    ]);
+    res.json({ available: model !== null, allowance, threads } satisfies TutorOverview);
+  });
+
+  router.get('/tutor/messages', async (req, res) => {
+    const { questionId = null } = parseRequest(threadQuery, req.query);
+    res.json({ messages: await loadMessages(db, currentUser(res).id, questionId, MESSAGES_SHOWN) });
+  });
+
+  router.post('/tutor', async (req, res) => {
+    const request = parseRequest(tutorRequestSchema, req.body);
+    if (!model) throw new ApiError('unavailable', TUTOR_NOTICES.notSetUp);
+    const userId = currentUser(res).id;
+    const { questionId = null } = request;
+    const lesson = await loadLesson(db, userId, request);
+    const earlier = await loadMessages(db, userId, questionId, MESSAGES_REMEMBERED);
+    const asked: Turn = { role: 'user', text: storable(request.text) };
+    const turns = [...earlier.map(({ role, text }) => ({ role, text })), asked];
+
+    const reply = await spendMessage(db, userId, async () => {
+      const text = await model.reply(lesson, turns).then(storable, (cause: unknown) => {
+        throw new ApiError('timeout', TUTOR_NOTICES.busy, { cause });
+      });
+      const { math } = await typesetter.typeset([text], AbortSignal.timeout(TYPESET_BUDGET_MS));
+      await saveMessages(db, userId, questionId, [
+        { ...asked, math: {} },
+        { role: 'tutor', text, math },
+      ]);
+      return { text, math };
+    });
+    res.json({ ...reply, allowance: await loadAllowance(db, userId) } satisfies TutorReply);
+  });
+
+  return router;
+}
