@@ -106,7 +106,8 @@ CREATE TABLE "questions" (
 	"retired" boolean DEFAULT false NOT NULL,
 	"position" integer NOT NULL,
 	"position_in_passage" integer NOT NULL,
-	"content_hash" text NOT NULL
+	"content_hash" text NOT NULL,
+	"source_file" text DEFAULT '' NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "peer_counts" (
@@ -193,6 +194,24 @@ CREATE TABLE "writers" (
 	CONSTRAINT "writers_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "tutor_messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"arrival" bigserial NOT NULL,
+	"user_id" uuid NOT NULL,
+	"question_id" text,
+	"role" text NOT NULL,
+	"text" text NOT NULL,
+	"math" json NOT NULL,
+	"created_at" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tutor_usage" (
+	"user_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"used" integer NOT NULL,
+	CONSTRAINT "tutor_usage_user_id_day_pk" PRIMARY KEY("user_id","day")
+);
+--> statement-breakpoint
 ALTER TABLE "passkey_challenges" ADD CONSTRAINT "passkey_challenges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "passkeys" ADD CONSTRAINT "passkeys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_tokens" ADD CONSTRAINT "session_tokens_family_hash_sessions_family_hash_fk" FOREIGN KEY ("family_hash") REFERENCES "public"."sessions"("family_hash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -206,6 +225,8 @@ ALTER TABLE "practice_sets" ADD CONSTRAINT "practice_sets_user_id_users_id_fk" F
 ALTER TABLE "reports" ADD CONSTRAINT "reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "responses" ADD CONSTRAINT "responses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "writers" ADD CONSTRAINT "writers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tutor_messages" ADD CONSTRAINT "tutor_messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tutor_usage" ADD CONSTRAINT "tutor_usage_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "passkeys_user" ON "passkeys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "session_tokens_family" ON "session_tokens" USING btree ("family_hash");--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -213,4 +234,5 @@ CREATE INDEX "questions_passage" ON "questions" USING btree ("passage_id");--> s
 CREATE INDEX "score_spreads_user" ON "score_spreads" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "practice_sets_revision" ON "practice_sets" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "reports_user" ON "reports" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "responses_question" ON "responses" USING btree ("user_id","question_id");
+CREATE INDEX "responses_question" ON "responses" USING btree ("user_id","question_id");--> statement-breakpoint
+CREATE INDEX "tutor_messages_thread" ON "tutor_messages" USING btree ("user_id","question_id","arrival");
