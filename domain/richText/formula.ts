@@ -29,3 +29,9 @@ export type MathTable = Record<string, Formula>;
 export function formulaKey({ tex, display }: FormulaSource): string {
   return `${display ? 'D' : 'I'}:${tex}`;
 }
+
+/** The drawing of an inline formula, or null where there is only text to show. */
+export function piecesOf(tex: string | null, math: MathTable): FormulaPiece[] | null {
+  const formula = tex === null ? undefined : math[formulaKey({ tex, display: false })];
+  return formula && 'pieces' in formula ? formula.pieces : null;
+}

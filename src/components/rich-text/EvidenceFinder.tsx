@@ -1,0 +1,42 @@
+import { overlaps, type Block } from '@stemlark/domain/richText/document';
+import { use, useRef, type ReactElement, type ReactNode } from 'react';
+import { View, type LayoutChangeEvent } from 'react-native';
+import { RichTextContext } from './context';
+
+/** Measures the block that holds the first evidence, so that its pane can scroll there. */
+export function EvidenceFinder({
+  blocks,
+  children,
+}: {
+  blocks: Block[];
+  children: ReactNode[];
+}): ReactNode {
+  const evidence = use(RichTextContext).washes.find((wash) => wash.color === 'evidence');
+  if (!evidence) return children;
+  return blocks.map((block, index) =>
+    overlaps(block, evidence) ? (
+      <Measured
+        key={evidence.start}
+        share={(evidence.start - block.start) / (block.end - block.start)}
+      >
+        {children[index]}
+      </Measured>
+    ) : (
+      children[index]
+    ),
+  );
+}
+
+/** `share` is how far through the block the evidence starts: a paragraph can outgrow the screen. */
+function Measured({ share, children }: { share: number; children: ReactNode }): ReactElement {
+  const { onEvidenceShown } = use(RichTextContext);
+  const reported = useRef(false);
+
+  function report({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (reported.current || layout.height === 0) return;
+    reported.current = true;
+    onEvidenceShown?.(layout.y + layout.height * share);
+  }
+
+  return <View onLayout={report}>{children}</View>;
+}
