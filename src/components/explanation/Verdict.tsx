@@ -1,0 +1,63 @@
+import { CHOICE_LETTERS } from '@stemlark/domain/blueprint';
+import type { Question } from '@stemlark/domain/content';
+import type { Outcome } from '@stemlark/domain/sets';
+import { formatClock } from '@stemlark/domain/timing';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+
+const LOOKS = {
+  correct: { word: 'Correct.', icon: 'checkmark-circle', tone: 'good' },
+  incorrect: { word: 'Incorrect.', icon: 'close-circle', tone: 'bad' },
+  omitted: { word: 'Omitted.', icon: 'remove-circle', tone: 'neutral' },
+} as const;
+
+interface Props {
+  question: Question;
+  outcome: Outcome;
+  seconds: number;
+  peerPercent: number | null;
+  announce: boolean;
+}
+
+export function Verdict({
+  question,
+  outcome,
+  seconds,
+  peerPercent,
+  announce,
+}: Props): ReactElement {
+  const { word, icon, tone } = LOOKS[outcome];
+  const verdict =
+    outcome === 'correct'
+      ? word
+      : `${word} The answer is ${CHOICE_LETTERS[question.correctIndex]}.`;
+  const facts = [
+    `Your time ${formatClock(seconds)}`,
+    `Exam pace ${formatClock(question.baseSeconds)}`,
+  ];
+  if (peerPercent !== null) facts.push(`${Math.round(peerPercent)}% of peers got it right`);
+
+  // Phones need the call. Browsers ignore it, and speak the alert instead.
+  useEffect(() => {
+    if (announce) AccessibilityInfo.announceForAccessibility(verdict);
+  }, [announce, verdict]);
+
+  return (
+    <Row role={announce ? 'alert' : undefined}>
+      <Icon name={icon} size={30} tone={tone} />
+      <View style={styles.words}>
+        <Text variant="heading" level={2}>
+          {verdict}
+        </Text>
+        <Text variant="small">{facts.join(' · ')}</Text>
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { flex: 1 },
+});
