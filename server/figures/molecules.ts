@@ -1,0 +1,111 @@
+import loadRdkit from '@rdkit/rdkit';
+import type { Palette } from './palette';
+import { PHONE_WIDTH, type Molecule } from './source';
+import { escapeXml, svgDocument, textWidth } from './text';
+
+const rdkit = await loadRdkit();
+rdkit.prefer_coordgen(true);
+rdkit.disable_logging();
+
+/** Asks RDKit for a canvas that fits the molecule. */
+const NATURAL_SIZE = -1;
+const GAP = 10;
+const LABEL_SIZE = 12;
+const LABEL_LINE = 16;
+
+interface Structure {
+  width: number;
+  height: number;
+  paths: string;
+}
+
+function channels(color: string): number[] {
+  return [...Buffer.from(color.slice(1), 'hex')].map((channel) => channel / 255);
+}
+
+function drawStructure(smiles: string, maxWidth: number, palette: Palette): Structure {
+  const molecule = rdkit.get_mol(smiles);
+  if (!molecule) throw new Error(`"${smiles}" is not a valid SMILES string.`);
+  const { ink, blue, red, green, orange, violet } = palette;
+  const byAtomicNumber = {
+    '-1': ink,
+    0: ink,
+    1: ink,
+    6: ink,
+    7: blue,
+    8: red,
+    9: green,
+    15: violet,
+    16: orange,
+    17: green,
+    35: orange,
+    53: violet,
+  };
+  const svg = molecule.get_svg_with_highlights(
+    JSON.stringify({
+      width: NATURAL_SIZE,
+      height: NATURAL_SIZE,
+      scalingFactor: 28,
+      fixedFontSize: 14,
+      bondLineWidth: 1.5,
+      padding: 0.03,
+      clearBackground: false,
+      atomColourPalette: Object.fromEntries(
+        Object.entries(byAtomicNumber).map(([atom, color]) => [atom, channels(color)]),
+      ),
+    }),
+  );
+  molecule.delete();
+
+  const [, width, height, paths] = /viewBox='0 0 (\d+) (\d+)'>(.*)<\/svg>/s.exec(svg) ?? [];
+  const scale = Math.min(1, maxWidth / Number(width));
+  return {
+    width: Number(width) * scale,
+    height: Number(height) * scale,
+    paths: `<g transform="scale(${scale})">${paths}</g>`,
+  };
+}
+
+function wrap(label: string, width: number): string[] {
+  const lines: string[] = [];
+  for (const word of label.split(/\s+/).filter(Boolean)) {
+    const fits = lines.length > 0 && textWidth(`${lines.at(-1)} ${word}`, LABEL_SIZE) <= width;
+    lines.push(fits ? `${lines.pop()} ${word}` : word);
+  }
+  return lines;
+}
+
+/** Draws molecules two to a row, each over its label. */
+export function moleculesSvg(molecules: readonly Molecule[], palette: Palette): string {
+  const columns = Math.min(2, molecules.length);
+  const room = PHONE_WIDTH / columns - GAP;
+  const cells = molecules.map(({ smiles, label = '' }) => ({
+    ...drawStructure(smiles, room, palette),
+    lines: wrap(label, room),
+  }));
+  const widths = cells.flatMap((cell) => [
+    cell.width,
+    ...cell.lines.map((line) => textWidth(line, LABEL_SIZE)),
+  ]);
+  const width = columns > 1 ? PHONE_WIDTH : Math.ceil(Math.max(...widths) + GAP);
+
+  const parts: string[] = [];
+  let top = GAP / 2;
+  for (let first = 0; first < cells.length; first += columns) {
+    const row = cells.slice(first, first + columns);
+    const height = Math.max(...row.map((cell) => cell.height));
+    for (const [column, cell] of row.entries()) {
+      const center = (width * (column + 0.5)) / row.length;
+      const labels = cell.lines.map(
+        (line, index) =>
+          `<text x="${center}" y="${top + height + LABEL_LINE * (index + 1)}" font-size="${LABEL_SIZE}" text-anchor="middle">${escapeXml(line)}</text>`,
+      );
+      parts.push(
+        `<g transform="translate(${center - cell.width / 2} ${top + (height - cell.height) / 2})">${cell.paths}</g>`,
+        ...labels,
+      );
+    }
+    top += height + LABEL_LINE * Math.max(...row.map((cell) => cell.lines.length)) + GAP * 1.5;
+  }
+  return svgDocument(width, Math.ceil(top - GAP), parts.join(''));
+}
