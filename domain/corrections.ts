@@ -62,5 +62,8 @@ export function carryPick(pick: GradedPick, history: readonly ChoiceVersion[]): 
   const steps = history
     .filter((entry) => entry.version >= pick.questionVersion)
     .sort((a, b) => a.version - b.version);
-  return steps.reduce((carried, to, index) => carryOneStep(carried, steps[index - 1] ?? to, to), pick);
+  return steps.reduce(
+    (carried, to, index) => carryOneStep(carried, steps[index - 1] ?? to, to),
+    pick,
+  );
 }

@@ -46,6 +46,8 @@ export const questions = pgTable(
     position: integer('position').notNull(),
     positionInPassage: integer('position_in_passage').notNull(),
     contentHash: text('content_hash').notNull(),
+    /** Where it was imported from, so that a corrected copy of a file without ids is recognized. */
+    sourceFile: text('source_file').notNull().default(''),
   },
   (table) => [index('questions_passage').on(table.passageId)],
 );

@@ -1,0 +1,13 @@
+/** What the tool refuses to read. Image limits are with the figures. */
+export const LIMITS = {
+  /** A text file, or a workbook once unpacked. */
+  fileMb: 100,
+  /** Parsed YAML takes about a hundred times its size in memory. */
+  yamlMb: 5,
+  nesting: 20,
+  textCharacters: 30_000,
+  idCharacters: 100,
+  seconds: 1800,
+};
+
+export const MB = 2 ** 20;

@@ -1,0 +1,114 @@
+/** Reads answer keys. How they are spelled is decided once for a whole file, and never guessed. */
+import { bareName } from '../labels';
+import { evenSpaces } from '../likeness';
+import { KEY_SPELLINGS, type KeySpelling } from '../options';
+import { InputError, quoted } from '../problems';
+import type { Choice, OutsideRecord } from './record';
+
+const LETTER = /^(?:(?:option|choice|answer|ans)[\s_.:-]*)?[([]?([a-j])[.):\]]?$/i;
+const PREFIXED = /^(?:\(([a-j])\)|([a-j])[.):])\s*(\S.*)$/is;
+const NUMBER = /^(\d+)(?:\.0+)?$/;
+const SEVERAL = /^(?:[a-e\d](?:\s*(?:[,;|/&+\s]|and|or)\s*[a-e\d])+|[A-E]{2,5})$/i;
+
+function letterIndex(letter: string): number {
+  return letter.toLowerCase().charCodeAt(0) - 'a'.charCodeAt(0);
+}
+
+function splitPrefix(text: string): { index: number; rest: string } | null {
+  const [, enclosed, open, rest] = PREFIXED.exec(text) ?? [];
+  return rest ? { index: letterIndex(enclosed ?? open ?? ''), rest } : null;
+}
+
+/** The choices' texts. Letters go only when they run from A, so that "C. elegans" survives. */
+export function choiceTexts(choices: readonly Choice[]): string[] {
+  const split = choices.map(({ text }) => splitPrefix(text));
+  const lettered = split.every((prefix, index) => prefix?.index === index);
+  return choices.map(({ text }, index) => (lettered ? (split[index]?.rest ?? text) : text));
+}
+
+function indexesWhere<Item>(
+  items: readonly Item[],
+  matches: (item: Item, index: number) => boolean,
+): number[] {
+  return items.flatMap((item, index) => (matches(item, index) ? index : []));
+}
+
+function byLetter(key: string, choices: readonly Choice[]): number[] {
+  const name = /^[-−.]/.test(key) ? key : bareName(key);
+  const labeled = indexesWhere(choices, ({ label }) => !!label && bareName(label) === name);
+  const [, letter] = LETTER.exec(key) ?? [];
+  return labeled.length > 0 || !letter
+    ? labeled
+    : indexesWhere(choices, (_, index) => index === letterIndex(letter));
+}
+
+function byText(key: string, choices: readonly Choice[]): number[] {
+  const texts = choiceTexts(choices).map(evenSpaces);
+  const prefix = splitPrefix(key);
+  const tests = [
+    (text: string): boolean => text === key,
+    (text: string, index: number): boolean => prefix?.index === index && prefix.rest === text,
+    (text: string): boolean => text.toLowerCase() === key.toLowerCase(),
+  ];
+  return tests.map((test) => indexesWhere(texts, test)).find((found) => found.length > 0) ?? [];
+}
+
+function byNumber(first: number): typeof byText {
+  return (key, choices) =>
+    indexesWhere(choices, (_, index) => index + first === Number(NUMBER.exec(key)?.[1]));
+}
+
+const READERS: Record<KeySpelling, typeof byText> = {
+  letter: byLetter,
+  text: byText,
+  '0-based': byNumber(0),
+  '1-based': byNumber(1),
+};
+
+function matchesOf({ fields, choices }: OutsideRecord, spelling: KeySpelling): number[] {
+  return READERS[spelling](evenSpaces(fields.key ?? ''), choices);
+}
+
+/** The spelling that fits the most keys. Stops where another fits as well and would give other keys. */
+export function decideSpelling(records: readonly OutsideRecord[]): KeySpelling {
+  const keyed = records.filter(
+    ({ fields, choices }) => fields.key && !choices.some(({ marked }) => marked),
+  );
+  const readings = KEY_SPELLINGS.map((spelling) => {
+    const keys = keyed.map((record) => matchesOf(record, spelling)[0]);
+    return { spelling, keys, fits: keys.filter((key) => key !== undefined).length };
+  });
+  const best = readings.reduce((a, b) => (b.fits > a.fits ? b : a));
+  const rivals = readings.filter(({ spelling, keys, fits }) => {
+    if (fits === best.fits) return keys.some((key, index) => key !== best.keys[index]);
+    // With both a 0 and a 4 among the keys, one of them is a slip, and counting can't say which.
+    const bothCount = [spelling, best.spelling].every((name) => name.endsWith('-based'));
+    return (
+      bothCount && keys.some((key, index) => key !== undefined && best.keys[index] === undefined)
+    );
+  });
+  if (rivals.length === 0) return best.spelling;
+
+  const names = [best, ...rivals].map(({ spelling }) => spelling);
+  const example = keyed.find((_, index) => rivals[0]?.keys[index] !== best.keys[index]);
+  throw new InputError(
+    `The keys are ambiguous: ${quoted(example?.fields.key ?? '')} in ${example?.place.record} could be ${names.join(' or ')}. Say which with ${names.map((name) => `--key ${name}`).join(' or ')}.`,
+  );
+}
+
+export function readKey(record: OutsideRecord, spelling: KeySpelling): number {
+  const { key } = record.fields;
+  const marked = indexesWhere(record.choices, (choice) => !!choice.marked);
+  const [index, another] = marked.length > 0 ? marked : matchesOf(record, spelling);
+  if (another !== undefined || (index === undefined && SEVERAL.test(evenSpaces(key ?? '')))) {
+    throw new InputError('Several choices are given as right. A question has exactly one key.');
+  }
+  if (index !== undefined) return index;
+  if (!key)
+    throw new InputError(
+      'There is no key. Fill in the correct answer, or name its column with --map key=COLUMN.',
+    );
+  throw new InputError(
+    `The key ${quoted(key)} names no choice when read as ${spelling}, like the file's other keys. Correct it, or pass --key.`,
+  );
+}

@@ -1,0 +1,138 @@
+/** A row of a sheet or an object of a JSON file, sorted into fields but not yet interpreted. */
+import { parseDocument } from 'yaml';
+import { bareName } from '../labels';
+import { quoted, someOf, type Place, type ProblemLog } from '../problems';
+import type { Columns, Field } from './columns';
+
+export interface Choice {
+  text: string;
+  /** What the file calls it, by which a key may refer to it. */
+  label?: string;
+  /** The file flags this choice itself as right. */
+  marked?: boolean;
+  note?: string;
+}
+
+export interface OutsideRecord {
+  place: Place;
+  fields: Partial<Record<Field, string>>;
+  choices: Choice[];
+  /** The columns in which it has something that no field takes. */
+  unread: string[];
+}
+
+export function isObject(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+const TEXT_NAMES = [
+  'text',
+  'content',
+  'body',
+  'optiontext',
+  'choicetext',
+  'answertext',
+  'option',
+  'choice',
+  'answer',
+  'value',
+];
+
+function property(value: Record<string, unknown>, names: readonly string[]): unknown {
+  const byName = new Map(Object.entries(value).map(([name, inner]) => [bareName(name), inner]));
+  return names.map((name) => byName.get(name)).find((inner) => inner !== undefined);
+}
+
+function textOf(value: unknown): string {
+  if (Array.isArray(value)) return value.map(textOf).join('\n');
+  if (isObject(value)) return textOf(property(value, TEXT_NAMES));
+  return String((value as string | number | boolean | null | undefined) ?? '').trim();
+}
+
+function choiceOf(value: unknown, label?: string): Choice {
+  if (!isObject(value)) return { text: textOf(value), label };
+  return {
+    text: textOf(value) || textOf(value.label),
+    label: label ?? textOf(property(value, ['key', 'letter', 'label', 'id'])),
+    marked: /^(true|1|yes)$/i.test(textOf(property(value, ['correct', 'iscorrect', 'isanswer']))),
+    note: textOf(property(value, ['explanation', 'rationale', 'feedback'])),
+  };
+}
+
+/** A list that was written into one cell: in brackets, a choice to a line, or between bars. */
+function splitCell(cell: string): unknown[] {
+  const list = /^\[\s*["']/.test(cell) ? parseDocument(cell, { schema: 'failsafe' }) : null;
+  const items: unknown = list?.errors.length === 0 ? list.toJSON() : null;
+  return Array.isArray(items) ? items : cell.split(cell.includes('\n') ? /\n+/ : '|');
+}
+
+function listedChoices(value: unknown): Choice[] {
+  if (Array.isArray(value)) return value.map((item) => choiceOf(item));
+  if (!isObject(value)) return textOf(value) ? listedChoices(splitCell(textOf(value))) : [];
+  const { text, label } = value;
+  if (Array.isArray(text) && Array.isArray(label))
+    return text.map((item, at) => choiceOf(item, textOf(label[at])));
+  return Object.entries(value).map(([name, item]) => choiceOf(item, name));
+}
+
+function choicesOf(
+  values: readonly unknown[],
+  { names, fields, choices, notes, distractors }: Columns,
+): Choice[] {
+  const at = (column: number | undefined): unknown => values[column ?? -1];
+  const wrong = [
+    ...listedChoices(at(fields.distractors)),
+    ...distractors.map((column) => choiceOf(at(column))),
+  ];
+  if (wrong.length > 0) {
+    // The file gives no order, and the right answer first would give every key away.
+    return [
+      { text: textOf(at(fields.key)), marked: true },
+      ...wrong.filter(({ text }) => text),
+    ].sort((a, b) => a.text.localeCompare(b.text, 'en', { numeric: true }));
+  }
+  const listed = listedChoices(at(fields.choices));
+  if (listed.every(({ label }) => /^[a-z]$/i.test(label ?? ''))) {
+    listed.sort((a, b) => String(a.label).localeCompare(String(b.label), 'en'));
+  }
+  // A column headed by a bare number says nothing about how the keys count.
+  const inColumns = choices.map((column) =>
+    choiceOf(at(column), names[column ?? -1]?.replace(/^\s*\d\s*$/, '')),
+  );
+  const all = (listed.length > 0 ? listed : inColumns).map((choice, index) => ({
+    ...choice,
+    note: choice.note || textOf(at(notes[index])),
+  }));
+  return all.slice(0, all.findLastIndex(({ text }) => text) + 1);
+}
+
+export function toRecord(
+  place: Place,
+  values: readonly unknown[],
+  columns: Columns,
+): OutsideRecord {
+  const texts = Object.entries(columns.fields).map(
+    ([field, column]) => [field, textOf(values[column])] as const,
+  );
+  return {
+    place,
+    fields: Object.fromEntries(texts.filter(([, text]) => text)),
+    choices: choicesOf(values, columns),
+    unread: columns.unread
+      .filter((column) => values[column])
+      .map((column) => columns.names[column] || `column ${column + 1}`),
+  };
+}
+
+export function warnOfUnread(
+  file: string,
+  records: readonly OutsideRecord[],
+  log: ProblemLog,
+): void {
+  const names = [...new Set(records.flatMap((record) => record.unread))];
+  if (names.length === 0) return;
+  log.warn(
+    { file, record: null },
+    `Not imported: ${someOf(names.map(quoted), 12)}. To use one, pass --map FIELD=COLUMN.`,
+  );
+}

@@ -1,0 +1,85 @@
+import path from 'node:path';
+import { balanceWarnings } from './balance';
+import type { DraftQuestion, ReportProgress } from './drafts';
+import { decode, isYaml, listFiles, readBytes } from './files';
+import { LIMITS } from './limits';
+import type { ReadOptions } from './options';
+import { readDelimited } from './outside/delimited';
+import { jsonRecords } from './outside/json';
+import { draftQuestions } from './outside/questions';
+import type { OutsideRecord } from './outside/record';
+import { sheetRecords } from './outside/sheet';
+import { hasErrors, InputError, type ProblemLog } from './problems';
+import { validate } from './validate';
+import { readYamlFile } from './yamlFile';
+
+async function readRecords(
+  file: string,
+  options: ReadOptions,
+  log: ProblemLog,
+): Promise<OutsideRecord[]> {
+  if (/\.xlsx$/i.test(file)) {
+    const { readWorkbook } = await import('./outside/workbook');
+    return sheetRecords(file, await readWorkbook(await readBytes(file)), options, log);
+  }
+  if (!/\.(csv|tsv|txt|json|jsonl|ndjson)$/i.test(file)) {
+    throw new InputError(
+      'This kind of file cannot be read. Save it as XLSX, CSV, TSV, JSON, JSON Lines or YAML.',
+    );
+  }
+  const text = decode(await readBytes(file), options.encoding);
+  if (/jsonl?$/i.test(file)) return jsonRecords(file, text, options, log);
+  return sheetRecords(file, [readDelimited(text, options)], options, log);
+}
+
+async function readQuestions(
+  file: string,
+  options: ReadOptions,
+  log: ProblemLog,
+): Promise<DraftQuestion[]> {
+  const problemsBefore = log.problems.length;
+  const questions = isYaml(file)
+    ? readYamlFile(
+        file,
+        decode(await readBytes(file, LIMITS.yamlMb), options.encoding),
+        options,
+        log,
+      )
+    : draftQuestions(file, await readRecords(file, options, log), options, log);
+  const explained = hasErrors(log.problems.slice(problemsBefore));
+  if (questions.length === 0 && !explained) throw new InputError('The file holds no questions.');
+  for (const warning of balanceWarnings(questions)) log.warn({ file, record: null }, warning);
+  return questions;
+}
+
+/** Every record in the files and folders that reads as a four-choice question with one key. */
+export async function readBank(
+  paths: readonly string[],
+  options: ReadOptions,
+  log: ProblemLog,
+  onProgress?: ReportProgress,
+): Promise<DraftQuestion[]> {
+  const files = new Map<string, string>();
+  for (const target of paths) {
+    try {
+      const found = await listFiles(target);
+      if (found.length === 0) throw new InputError('The folder holds no question files.');
+      for (const file of found) files.set(path.resolve(file), file);
+    } catch (error) {
+      log.caught({ file: target, record: null }, error);
+    }
+  }
+
+  const byFile: DraftQuestion[][] = [];
+  for (const [index, file] of [...files.values()].entries()) {
+    try {
+      byFile.push(await readQuestions(file, options, log));
+    } catch (error) {
+      log.caught({ file, record: null }, error);
+    }
+    onProgress?.({ step: 'Reading files', done: index + 1, total: files.size });
+  }
+  const questions = byFile.flat();
+  validate(questions, log);
+  return questions;
+}
