@@ -64,7 +64,6 @@ export interface Allowance {
 export interface TutorReply {
   text: string;
   math: MathTable;
-  allowance: Allowance;
 }
 
 /** The question that a thread is about, in a line. */

@@ -1,7 +1,7 @@
 /** What a model may know of the question that a thread is about. */
 import type { Explanation, RichAssets } from '@stemlark/domain/content';
 import { isUnderExam, TUTOR_NOTICES, type TutorRequest } from '@stemlark/domain/tutor';
-import { and, arrayContains, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { loadPassages, loadQuestions } from '../bank/queries';
 import type { Db } from '../db/connection';
 import { practiceSets } from '../db/schema/study';
@@ -31,9 +31,7 @@ async function refuseUnderExam(db: Db, userId: string, questionId: string): Prom
   const holders = await db
     .select({ id: practiceSets.id })
     .from(practiceSets)
-    .where(
-      and(eq(practiceSets.userId, userId), arrayContains(practiceSets.questionIds, [questionId])),
-    );
+    .where(and(eq(practiceSets.userId, userId), sql`${practiceSets.questionIds} ? ${questionId}`));
   const sets = await loadSets(
     db,
     userId,

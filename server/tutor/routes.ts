@@ -65,7 +65,7 @@ export function tutorRoutes(db: Db, model: TutorModel | null): Router {
       ]);
       return { text, math };
     });
-    res.json({ ...reply, allowance: await loadAllowance(db, userId) } satisfies TutorReply);
+    res.json(reply satisfies TutorReply);
   });
 
   return router;

@@ -1,0 +1,89 @@
+import { MAX_MESSAGE_LENGTH, QUICK_PROMPTS, TUTOR_NOTICES } from '@stemlark/domain/tutor';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { space } from '../../constants/theme';
+import type { TutorChat } from '../../hooks/useTutorChat';
+import { Chip } from '../ui/Chip';
+import { IconButton } from '../ui/IconButton';
+import { Notice } from '../ui/Notice';
+import { TextField } from '../ui/TextField';
+import { draftFieldProps } from './draftField';
+
+export function Composer({ chat }: { chat: TutorChat }): ReactElement {
+  const text = chat.draft.trim();
+  const tooLong = text.length > MAX_MESSAGE_LENGTH;
+  const idle = chat.blocked === null && chat.sending === null;
+  const canSend = idle && text !== '' && !tooLong;
+
+  function submit(): void {
+    if (canSend) chat.send(text);
+  }
+
+  return (
+    <>
+      <Trouble chat={chat} />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={idle ? undefined : 0}
+        style={styles.prompts}
+        contentContainerStyle={styles.promptRow}
+      >
+        {Object.values(QUICK_PROMPTS).map((prompt) => (
+          <Chip key={prompt} label={prompt} disabled={!idle} onPress={() => chat.send(prompt)} />
+        ))}
+      </ScrollView>
+      <View style={styles.entry}>
+        <TextField
+          {...draftFieldProps(submit)}
+          multiline
+          hideLabel
+          label="Message"
+          placeholder={chat.isGeneral ? 'Ask about any topic' : 'Ask about this question'}
+          value={chat.draft}
+          error={tooLong ? TUTOR_NOTICES.tooLong : null}
+          disabled={chat.blocked !== null}
+          containerStyle={styles.field}
+          onChangeText={chat.setDraft}
+        />
+        <IconButton
+          variant="filled"
+          icon="arrow-up"
+          label="Send"
+          disabled={!canSend}
+          onPress={submit}
+        />
+      </View>
+    </>
+  );
+}
+
+function Trouble({ chat }: { chat: TutorChat }): ReactElement | null {
+  const { blocked, failure, loadError } = chat;
+  if (blocked)
+    return (
+      <Notice
+        message={blocked}
+        icon={blocked === TUTOR_NOTICES.offline ? 'cloud-offline-outline' : undefined}
+      />
+    );
+  if (failure)
+    return (
+      <Notice
+        tone="bad"
+        message={failure.reason}
+        action={{ label: 'Resend', onPress: () => chat.send(failure.text) }}
+      />
+    );
+  if (loadError)
+    return <Notice message={loadError} action={{ label: 'Reload', onPress: chat.reload }} />;
+  return null;
+}
+
+const styles = StyleSheet.create({
+  prompts: { flexGrow: 0, marginHorizontal: -space.lg },
+  promptRow: { gap: space.xs, paddingHorizontal: space.lg },
+  entry: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
+  field: { flex: 1 },
+});
