@@ -9,6 +9,7 @@ export const fonts = {
 } as const;
 
 export const textVariants = {
+  display: { fontFamily: fonts.heavy, fontSize: 44, lineHeight: 50, letterSpacing: -1 },
   title: { fontFamily: fonts.heavy, fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },
   numeral: { fontFamily: fonts.heavy, fontSize: 22, lineHeight: 28, letterSpacing: -0.3 },
   heading: { fontFamily: fonts.heavy, fontSize: 17, lineHeight: 23 },

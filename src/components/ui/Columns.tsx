@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { size, space } from '../../constants/theme';
+import { space } from '../../constants/theme';
 import { useLayout } from '../../hooks/useLayout';
 
 interface Props {
@@ -12,11 +12,10 @@ interface Props {
 
 /** Side by side where two phone-wide columns fit; else `left` above `right`. */
 export function Columns({ left, right, gap = space.md }: Props): ReactElement {
-  const { wide, landscape, width } = useLayout();
-  const beside = wide || (landscape && width >= size.readingWidth);
-  const column = [{ gap }, beside && styles.half];
+  const { twoColumns } = useLayout();
+  const column = [{ gap }, twoColumns && styles.half];
   return (
-    <View style={beside ? styles.row : { gap }}>
+    <View style={twoColumns ? styles.row : { gap }}>
       <View style={column}>{left}</View>
       <View style={column}>{right}</View>
     </View>

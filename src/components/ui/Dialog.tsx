@@ -20,6 +20,8 @@ interface Props {
   /** The main action first. An action doesn't close the dialog by itself. */
   actions?: readonly DialogAction[];
   cancelLabel?: string;
+  /** Ignores a tap outside, which would lose what the student has typed. */
+  sticky?: boolean;
   onClose: () => void;
 }
 
@@ -30,10 +32,18 @@ export function Dialog({
   children,
   actions = [],
   cancelLabel = 'Cancel',
+  sticky,
   onClose,
 }: Props): ReactElement {
   return (
-    <Overlay visible={visible} label={title} onClose={onClose} docked={false} style={styles.panel}>
+    <Overlay
+      visible={visible}
+      label={title}
+      onClose={onClose}
+      docked={false}
+      sticky={sticky}
+      style={styles.panel}
+    >
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
         <Text variant="numeral" level={2}>
           {title}

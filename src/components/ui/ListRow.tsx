@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, size, space } from '../../constants/theme';
+import { radius, size, space, type Tone } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
@@ -10,6 +10,7 @@ export interface ListRowProps {
   label: string;
   detail?: string;
   icon?: IconName;
+  iconTone?: Tone;
   /** On a pressable row this must not be a control: controls can't nest. */
   trailing?: ReactNode;
   destructive?: boolean;
@@ -22,6 +23,7 @@ export function ListRow({
   label,
   detail,
   icon,
+  iconTone,
   trailing,
   destructive,
   disabled,
@@ -31,7 +33,7 @@ export function ListRow({
   const tone = destructive ? 'bad' : undefined;
   const content = (
     <>
-      {icon && <Icon name={icon} size={22} tone={tone} />}
+      {icon && <Icon name={icon} size={22} tone={tone ?? iconTone} />}
       <View style={styles.words}>
         <Text variant="strong" tone={tone}>
           {label}

@@ -15,6 +15,7 @@ import { themedStyles } from '../../hooks/useTheme';
 interface PanelProps {
   /** Rests on the bottom edge, instead of floating in the middle. */
   docked: boolean;
+  sticky?: boolean;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
   onClose: () => void;
@@ -42,7 +43,7 @@ export function Overlay({ visible, label, ...panel }: Props): ReactElement | nul
   );
 }
 
-function Panel({ docked, style, children, onClose }: PanelProps): ReactElement {
+function Panel({ docked, sticky, style, children, onClose }: PanelProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const drop = useSharedValue<number>(docked ? 160 : space.lg);
@@ -57,7 +58,7 @@ function Panel({ docked, style, children, onClose }: PanelProps): ReactElement {
         <View
           aria-hidden
           style={StyleSheet.absoluteFill}
-          onStartShouldSetResponder={() => true}
+          onStartShouldSetResponder={() => !sticky}
           onResponderRelease={(event) => {
             // Else a browser follows the touch with a click on whatever lay under the scrim.
             event.preventDefault();

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type TextStyle, type ViewStyle } from 'react-native';
 import { radius, size, space } from '../../constants/theme';
 import { themedStyles } from '../../hooks/useTheme';
 import { Tappable } from './Tappable';
@@ -10,6 +10,9 @@ export interface Segment<T> {
   label: string;
   /** A second, quieter line. */
   detail?: string;
+  /** What a screen reader says, where the label is only a sample. */
+  spoken?: string;
+  labelStyle?: TextStyle;
   disabled?: boolean;
 }
 
@@ -47,7 +50,7 @@ export function Segmented<T extends string | number>({
           <Tappable
             key={option.value}
             role={tabs ? 'tab' : 'radio'}
-            aria-label={option.detail ? `${option.label}, ${option.detail}` : option.label}
+            aria-label={option.spoken ?? [option.label, option.detail].filter(Boolean).join(', ')}
             aria-checked={tabs ? undefined : chosen}
             aria-selected={tabs ? chosen : undefined}
             disabled={option.disabled}
@@ -59,7 +62,7 @@ export function Segmented<T extends string | number>({
               option.disabled && styles.disabled,
             ]}
           >
-            <Text variant="small" weight="semibold" color={color} center>
+            <Text variant="small" weight="semibold" color={color} center style={option.labelStyle}>
               {option.label}
             </Text>
             {option.detail !== undefined && (
