@@ -1,0 +1,55 @@
+import type { Section } from '@stemlark/domain/blueprint';
+import { answeredCount, scoreOf, type PracticeSet } from '@stemlark/domain/sets';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../constants/theme';
+import type { OfflineCopy } from '../../hooks/useSetList';
+import { Badge } from '../ui/Badge';
+import { ProgressBar } from '../ui/ProgressBar';
+import { Row } from '../ui/Row';
+import { StripedRow } from '../ui/StripedRow';
+import { Text } from '../ui/Text';
+import { describeSet, STATUS_BADGES } from './describeSet';
+import { DownloadBadge } from './DownloadBadge';
+
+interface Props {
+  set: PracticeSet;
+  sections: readonly Section[];
+  copy: OfflineCopy;
+  onPress: () => void;
+}
+
+export function SetSummary({ set, sections, copy, onPress }: Props): ReactElement {
+  const tone = (sections.length === 1 && sections[0]) || 'brand';
+  const { correct, total } = scoreOf(set);
+  return (
+    <StripedRow tone={tone} onPress={onPress} trailing={null} style={styles.row}>
+      <Row style={styles.clearOfButtons}>
+        <View style={styles.words}>
+          <Text variant="strong" numberOfLines={2}>
+            {set.name}
+          </Text>
+          <Text variant="small">{describeSet(set, sections)}</Text>
+        </View>
+        {set.status === 'completed' && (
+          <Text variant="numeral">{Math.round((100 * correct) / total)}%</Text>
+        )}
+      </Row>
+      {set.status === 'in_progress' && (
+        <ProgressBar value={answeredCount(set) / total} tone={tone} style={styles.below} />
+      )}
+      <Row wrap gap={6} style={[styles.below, styles.clearOfButtons]}>
+        <Badge {...STATUS_BADGES[set.status]} />
+        <DownloadBadge copy={copy} />
+      </Row>
+    </StripedRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The swipe clips whatever lies outside the row, so the focus ring is drawn inside it.
+  row: { outlineOffset: -2 },
+  clearOfButtons: { paddingRight: space.xl },
+  words: { flex: 1 },
+  below: { marginTop: 6 },
+});
