@@ -1,4 +1,4 @@
-import { NO_FILTERS, planFrom, readCount, withSections, withTopics } from './plan';
+import { NO_FILTERS, planFrom, readCount, revised, withSections, withTopics } from './plan';
 
 const usual = { mode: 'tutor', timing: 'x125' };
 
@@ -35,6 +35,21 @@ test('nonsense in a prefill is passed over and the rest is kept', () => {
     timing: 'x2',
   });
   expect(planFrom({ count: 400 }, usual, 'mobile').count).toBe(59);
+});
+
+test('a preset cannot bring Tutor or 1.25x to desktop', () => {
+  const plan = planFrom({}, usual, 'desktop');
+  expect(revised(plan, usual, 'desktop')).toEqual(plan);
+});
+
+test('a preset’s shape outlasts a new section, but not a new count or question type', () => {
+  const plan = { ...planFrom({}, usual, 'mobile'), shape: 'passage' };
+  const changes = [{ sections: ['CARS'] }, { count: 8 }, { format: 'discrete' }];
+  expect(changes.map((change) => revised(plan, change, 'mobile').shape)).toEqual([
+    'passage',
+    'free',
+    'free',
+  ]);
 });
 
 test('picking a topic chooses its section', () => {

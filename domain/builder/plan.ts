@@ -80,6 +80,13 @@ export function planFrom(
   };
 }
 
+/** A preset's shape lasts until the student sets the count or the question type themselves. */
+export function revised(plan: Plan, change: Partial<Plan>, surface: Surface): Plan {
+  const shape = 'count' in change || 'format' in change ? 'free' : plan.shape;
+  const wish = { ...plan, shape, ...change };
+  return { ...wish, ...offeredOn(surface, wish) };
+}
+
 export function toggled<T>(values: readonly T[], value: T): T[] {
   return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
 }
