@@ -14,6 +14,17 @@ import { bankState, figureFiles, passages, questions } from '../db/schema/bank';
 
 const AUTHORED_ORDER = [questions.position, questions.positionInPassage];
 
+/** What a question and its catalog entry share. */
+const FACTS = {
+  id: questions.id,
+  section: questions.section,
+  topic: questions.topic,
+  reasoningSkill: questions.reasoningSkill,
+  passageId: questions.passageId,
+  baseSeconds: questions.baseSeconds,
+  version: questions.version,
+};
+
 function withImageUrls<Item extends RichAssets>(item: Item): Item & { imageUrls: string[] } {
   return { ...item, imageUrls: figureHashes([item]).map(figureUrl) };
 }
@@ -24,31 +35,32 @@ export async function loadBankRevision(db: Db): Promise<number> {
 }
 
 export function loadCatalog(db: Db): Promise<Catalog> {
-  const { id, section, topic, reasoningSkill, passageId, baseSeconds, version, retired } =
-    questions;
   return inSnapshot(db, async (tx) => ({
     revision: await loadBankRevision(tx),
     entries: await tx
-      .select({ id, section, topic, reasoningSkill, passageId, baseSeconds, version, retired })
+      .select({ ...FACTS, retired: questions.retired })
       .from(questions)
       .orderBy(...AUTHORED_ORDER),
   }));
 }
 
 export async function loadQuestions(db: Db, ids: readonly string[]): Promise<Question[]> {
+  const { stem, choices, correctIndex, explanation, figures, math, keyCorrectedIn } = questions;
   const rows = await db
-    .select()
+    .select({ ...FACTS, stem, choices, correctIndex, explanation, figures, math, keyCorrectedIn })
     .from(questions)
     .where(isAnyOf(questions.id, ids))
     .orderBy(...AUTHORED_ORDER);
-  return rows.map(({ retired, position, positionInPassage, contentHash, ...question }) =>
-    withImageUrls(question),
-  );
+  return rows.map(withImageUrls);
 }
 
 export async function loadPassages(db: Db, ids: readonly string[]): Promise<Passage[]> {
-  const rows = await db.select().from(passages).where(isAnyOf(passages.id, ids));
-  return rows.map(({ contentHash, ...passage }) => withImageUrls(passage));
+  const { id, section, body, figures, math, version } = passages;
+  const rows = await db
+    .select({ id, section, body, figures, math, version })
+    .from(passages)
+    .where(isAnyOf(id, ids));
+  return rows.map(withImageUrls);
 }
 
 export async function loadFigure(db: Db, hash: string): Promise<Buffer | undefined> {
