@@ -34,8 +34,8 @@ const input = new TeX({
 });
 
 // \ce{} wraps its equation in one atom, inside which no line can break.
-input.postFilters.add(({ data }: { data: { root: MmlNode } }) => {
-  let node = data.root;
+input.postFilters.add(() => {
+  let node = input.parseOptions.root;
   while (node.childNodes.length === 1 && node.kind !== 'TeXAtom') {
     if (!['math', 'inferredMrow', 'mstyle'].includes(node.kind)) return;
     node = node.childNodes[0] as MmlNode;

@@ -6,6 +6,7 @@ import type { TutorChat } from '../../hooks/useTutorChat';
 import { Badge } from '../ui/Badge';
 import { pageColumn, Screen } from '../ui/Screen';
 import { LoadingState } from '../ui/States';
+import { counted } from '../ui/wording';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 
@@ -21,10 +22,9 @@ interface Props {
 export function Chat({ chat, lead, onClose }: Props): ReactElement {
   const { short, narrow } = useLayout();
   const { remaining } = chat;
-  const unit = remaining === 1 ? 'message' : 'messages';
   const allowance = remaining !== null && (
     <Badge
-      label={narrow ? `${remaining} left today` : `${remaining} ${unit} left today`}
+      label={`${narrow ? remaining : counted(remaining, 'message')} left today`}
       tone={remaining <= FEW_MESSAGES ? 'warn' : 'neutral'}
     />
   );

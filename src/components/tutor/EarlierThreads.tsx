@@ -1,10 +1,10 @@
 import { SECTION_FACTS, topicName } from '@stemlark/domain/blueprint';
 import type { ThreadSummary } from '@stemlark/domain/tutor';
-import { format, isToday } from 'date-fns';
 import { useState, type ReactElement } from 'react';
 import { Sheet } from '../ui/Sheet';
 import { StripedRow } from '../ui/StripedRow';
 import { Text } from '../ui/Text';
+import { formatDay } from '../ui/wording';
 
 interface Props {
   threads: ThreadSummary[];
@@ -50,10 +50,7 @@ function ThreadRow({
       <Text variant="strong" numberOfLines={2}>
         {subject.stem}
       </Text>
-      <Text
-        variant="small"
-        numberOfLines={1}
-      >{`${format(updatedAt, isToday(updatedAt) ? 'p' : 'MMM d')} · You: ${lastAsked}`}</Text>
+      <Text variant="small" numberOfLines={1}>{`${formatDay(updatedAt)} · You: ${lastAsked}`}</Text>
     </StripedRow>
   );
 }

@@ -101,9 +101,9 @@ export function createTutor(study: Study): Tutor {
       await Promise.all([attachQuestion(id), inTurn(() => refresh(id))]);
       store.setState({ loadError: null });
     } catch (error) {
-      // The sync finds out whether the device is offline, which the chat then says instead.
-      if (hasStatus(error, 0)) await study.sync();
-      store.setState({ loadError: messageOf(error) });
+      // A sync finds out whether the device is offline. Once only, since a sync reopens the thread.
+      if (hasStatus(error, 0) && store.getState().loadError === null) await study.sync();
+      store.setState({ loadError: study.store.getState().online ? messageOf(error) : null });
     }
   }
 
