@@ -205,9 +205,9 @@ passages:
     skill: 2
     stem: Which explanation best accounts for the results of Study 3?
     choices:
-      A: Random sampling of gametes removes the less common allele over time.
+      A: Random sampling of gametes removes the rarer allele over time.
       B: Resistant beetles leave fewer offspring when the fumigant is absent.
-      C: Resistance alleles revert by mutation when they are no longer being used.
+      C: Resistance alleles revert by mutation when they go unused.
       D: Resistant beetles tend to choose mates that are also resistant.
     answer: B
     explanation:

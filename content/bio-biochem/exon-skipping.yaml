@@ -267,7 +267,7 @@ passages:
     stem: Which treatment would most likely increase the amount of normal MZP protein in patient cells?
     choices:
       A: Depleting S with a small interfering RNA directed at its message
-      B: Tethering S to exon 3 through a different RNA-binding domain
+      B: Tethering S to exon 3 with another RNA-binding domain
       C: Supplying extra glutamate tRNA that recognizes the GAG codon
       D: Masking the splice sites of exon 3 with complementary RNA
     answer: B

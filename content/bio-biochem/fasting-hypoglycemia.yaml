@@ -79,14 +79,14 @@ figures:
     dot: |
       digraph {
         g [label="Glucagon receptor → G protein"]; c [label="Adenylyl cyclase → cAMP"]; k [label="Protein kinase A"]; p [label="Phosphorylase\nkinase"]; q [label="Phosphorylase on" fillcolor="@greenWash"]; s [label="Glycogen\nsynthase off" fillcolor="@redWash"]
-        g -> c -> k -> p -> q; k -> s [arrowhead=tee]
+        g -> c -> k -> p -> q; k -> s [arrowhead=nonetee arrowsize=1.1 color="@red"]
       }
 passages:
 - id: bb-fasting-hypoglycemia
   body: |
     Between meals, the liver maintains plasma glucose first by breaking down glycogen and then, increasingly, by gluconeogenesis. As a fast continues, adipose tissue releases fatty acids, most of which have 16 or 18 carbons. These enter liver mitochondria by way of the carnitine shuttle and are shortened by β-oxidation. The first reaction of each cycle is catalyzed by one of several acyl-CoA dehydrogenases, each specific for a range of chain lengths. Much of the resulting acetyl-CoA is converted to ketone bodies, which reduce the brain’s need for glucose.
 
-    A three-year-old child was evaluated after two episodes of extreme lethargy. Both had occurred during minor illnesses in which the child ate very little. Growth and development were normal, and the child had no symptoms when eating regularly. Physicians monitored plasma glucose during a closely supervised fast and compared it with reference values for healthy children of the same age (Figure 1).
+    A three-year-old child was evaluated after two episodes of extreme lethargy. Both had occurred during minor illnesses in which the child ate very little. Growth and development were normal, neither parent had a history of similar episodes, and the child had no symptoms when eating regularly. Physicians monitored plasma glucose during a closely supervised fast and compared it with reference values for healthy children of the same age (Figure 1).
 
     ![](fig:fast)
 

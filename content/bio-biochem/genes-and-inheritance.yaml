@@ -113,8 +113,8 @@ figures:
     dot: |
       digraph {
         a [label="Mating"]; b [label="Fertilization"]; c [label="Hybrid survives"]; d [label="Hybrid breeds"]; a -> b -> c -> d
-        w [label="Timing, behavior" fillcolor="@blueWash"]; x [label="Gamete mismatch" fillcolor="@blueWash"]; y [label="Inviability\n(postzygotic)" fillcolor="@orangeWash"]; z [label="Sterility\n(postzygotic)" fillcolor="@orangeWash"]
-        edge [dir=back arrowtail=tee]
+        w [label="Timing, behavior\n(prezygotic)" fillcolor="@blueWash"]; x [label="Gamete mismatch\n(prezygotic)" fillcolor="@blueWash"]; y [label="Inviability\n(postzygotic)" fillcolor="@orangeWash"]; z [label="Sterility\n(postzygotic)" fillcolor="@orangeWash"]
+        nodesep=0.5; edge [dir=back arrowtail=nonetee arrowsize=1.1 color="@red"]
         {rank=same; a -> w} {rank=same; b -> x} {rank=same; c -> y} {rank=same; d -> z}
       }
 questions:
@@ -158,7 +158,7 @@ questions:
 
       ![](fig:anticodon)
 
-      A tRNA pairs with its codon in antiparallel fashion, just as the two strands of DNA do. The bases opposite U, G, and G are A, C, and C, running from 3′ to 5′. Sequences are conventionally written from the 5′ end, so 3′-ACC-5′ must be turned around to give 5′-CCA-3′.
+      A tRNA pairs with its codon in antiparallel fashion, just as the two strands of DNA do. The bases opposite U, G, and G are A, C, and C, running from 3′ to 5′. Sequences are conventionally written from the 5′ end, so 3′-ACC-5′ must be turned around to give 5′-CCA-3′. Labeling both ends before pairing any bases prevents this common slip.
     wrong:
       A: These are the complementary bases, but written as though the strands were parallel.
       B: This is the mRNA codon itself.

@@ -6,8 +6,9 @@ figures:
     alt: The hypothalamus releases TRH, the pituitary releases TSH, and the thyroid releases thyroxine, which inhibits both. With little iodine, thyroxine is low and TRH and TSH are high.
     dot: |
       digraph {
+        ranksep=0.5; nodesep=0.5
         h [label="Hypothalamus\nTRH ↑" fillcolor="@orangeWash"]; p [label="Anterior pituitary\nTSH ↑" fillcolor="@orangeWash"]; t [label="Thyroid, short of iodine\nT₄ ↓" fillcolor="@blueWash"]
-        h -> p -> t [weight=10]; t -> p [arrowhead=tee style=dashed]; t -> h [arrowhead=tee style=dashed label=" weak\n feedback"]
+        h -> p -> t [weight=10]; t -> p [arrowhead=nonetee arrowsize=1.1 color="@red" style=dashed]; t -> h [arrowhead=nonetee arrowsize=1.1 color="@red" style=dashed label=" weak\n feedback"]
       }
   valves:
     caption: Between the dashed lines, ventricular pressure is above atrial but below aortic, so both valves are shut.

@@ -6,8 +6,8 @@ figures:
     alt: Proteins pass from rough ER to Golgi. With a tag and receptor they go to an endosome and lysosome. Lacking either, they are secreted.
     dot: |
       digraph {
-        a [label="Rough ER"]; s [label="Secreted" fillcolor="@orangeWash"]; Lysosome [fillcolor="@greenWash"]
-        a -> Golgi; Golgi -> Endosome [label=" tag and\n receptor "]; Endosome -> Lysosome; Golgi -> s [label=" either one\n missing"]
+        a [label="Rough ER"]; s [label="Either missing:\nsecreted" fillcolor="@orangeWash"]; Lysosome [fillcolor="@greenWash"]
+        a -> Golgi; Endosome [label="With tag and receptor:\nendosome"]; Golgi -> Endosome; Endosome -> Lysosome; Golgi -> s
       }
   rescue:
     caption: Line 2 makes a good tag and line 1 has a good receptor, so rescue runs in one direction.
@@ -41,14 +41,14 @@ figures:
     alt: Illustrative binding rises from near zero at pH 5 to near full at pH 6.6. A normal endosome lies on the low part and a neutralized endosome on the high part.
     vegaLite:
       encoding:
-        x: {field: x, type: quantitative, title: Compartment pH, scale: {domain: [5, 7], nice: false, zero: false}}
-        y: {field: v, type: quantitative, title: Receptor occupied (%), scale: {domain: [0, 120], nice: false, zero: false}}
+        x: {field: x, type: quantitative, title: Compartment pH, scale: {domain: [5, 7], nice: false, zero: false}, axis: {values: [5, 5.5, 6, 6.5, 7]}}
+        y: {field: v, type: quantitative, title: Receptor occupied (%), scale: {domain: [0, 120], nice: false, zero: false}, axis: {values: [0, 50, 100]}}
       layer:
       - data: {sequence: {start: 5, stop: 7.01, step: 0.02, as: x}}
         transform:
         - {calculate: '100/(1+pow(10,3*(6-datum.x)))', as: v}
         mark: {type: line, color: '@blue', clip: true}
-      - {data: {values: [{x: 5.38, v: 36}]}, mark: {type: text, text: ['Acidic endosome:', cargo released], color: '@green', fontSize: 12}}
+      - {data: {values: [{x: 5.48, v: 72}]}, mark: {type: text, text: ['Acidic endosome:', cargo released], color: '@green', fontSize: 12}}
       - {data: {values: [{x: 6.45, v: 109}]}, mark: {type: text, text: 'Neutralized: still bound', color: '@red', fontSize: 12}}
   leak:
     caption: A cytosolic marker appears outside only when the plasma membrane is broken.
@@ -179,7 +179,7 @@ passages:
     choices:
       A: synthesized more hydrolase than the normal cells did.
       B: released hydrolase through damaged plasma membranes.
-      C: secreted all proteins from the Golgi at an increased rate.
+      C: secreted all Golgi proteins at an increased rate.
       D: relied on fermentation for most of their ATP.
     answer: B
     explanation:

@@ -87,11 +87,11 @@ figures:
         a -> b -> d -> f; a -> c -> e; c -> f
       }
   succinate:
-    caption: Complex II removes two hydrogen atoms from succinate, leaving a trans double bond and reducing FAD.
+    caption: Complex II removes two hydrogen atoms from succinate, leaving a trans double bond and reducing FAD. Both are drawn in their acid forms.
     alt: Succinate has a central carbon–carbon single bond; fumarate has a trans double bond.
     smiles:
-    - {smiles: '[O-]C(=O)CCC(=O)[O-]', label: Succinate (+ FAD)}
-    - {smiles: '[O-]C(=O)/C=C/C(=O)[O-]', label: Fumarate (+ FADH₂)}
+    - {smiles: OC(=O)CCC(=O)O, label: Succinate (+ FAD)}
+    - {smiles: OC(=O)/C=C/C(=O)O, label: Fumarate (+ FADH₂)}
 passages:
 - id: bb-mitochondrial-respiration
   body: |
@@ -99,7 +99,7 @@ passages:
 
     Researchers tested two candidate pesticides, compounds J and K, on mitochondria isolated from rat liver. The organelles were suspended in a sealed chamber containing an isotonic buffer, excess inorganic phosphate, and an oxygen electrode. Fuel was supplied either as a mixture of pyruvate and malate, whose oxidation generates NADH in the matrix, or as succinate. Under the conditions used, further oxidation of the product formed from succinate was negligible.
 
-    Oxygen consumption was recorded first with fuel alone and then after the addition of excess ADP. Separate samples received ADP together with J, K, or oligomycin, an antibiotic that blocks the proton channel of ATP synthase. Each sample contained the same amount of mitochondrial protein. The results are shown in Table 1.
+    Oxygen consumption was recorded first with fuel alone and then after the addition of excess ADP. Separate samples received ADP together with J, K, or oligomycin, an antibiotic that blocks the proton channel of ATP synthase. Each sample contained the same amount of mitochondrial protein and was stirred continuously at 30°C. The results are shown in Table 1.
 
     | Addition | Pyruvate + malate | Succinate |
     | --- | --: | --: |
@@ -154,9 +154,11 @@ passages:
       reasoning: |
         The hypothesis says that protons carried by K cross the bilayer itself, without using ATP synthase. A direct test is to close the usual route and ask whether K still works.
 
-        ![](fig:trace)
+        ![](fig:circuit)
 
         Oligomycin closes the channel of ATP synthase. The gradient builds, pumping becomes harder, and oxygen use falls, although the electron carriers are undamaged. If K provides an independent path, it will drain the gradient and respiration will speed up again. If K instead acted by making the synthase turn faster, oligomycin would abolish its effect.
+
+        ![](fig:trace)
       wrong:
         A: Cyanide blocks complex IV. A proton carrier cannot restore electron flow to oxygen past that block.
         B: Dependence on ADP would imply that the protons still pass through ATP synthase.

@@ -168,7 +168,7 @@ passages:
     stem: 'Compared with the control, the number of vesicles released per nerve impulse in the presence of toxin Y is:'
     choices:
       A: about the same.
-      B: about half as large.
+      B: about one-tenth as large.
       C: about one-fourth as large.
       D: about four times as large.
     answer: A
@@ -181,7 +181,7 @@ passages:
 
         For the control, 40 mV ÷ 0.8 mV = 50 vesicles. With toxin Y, 10 mV ÷ 0.2 mV = 50 vesicles. Release is unchanged; each vesicle simply has one-quarter of its usual effect. The response to applied ACh also falls to one-quarter, confirming that Y acts on the muscle side of the synapse.
       wrong:
-        B: No measurement was halved. The EPP and mEPP both fell to one-quarter, so their ratio did not change.
+        B: This is the result for toxin X, with which an impulse releases only 5 vesicles.
         C: This compares EPPs alone and ignores the smaller effect of each vesicle.
         D: This divides the control EPP by the toxin Y mEPP, mixing two conditions.
       skill: Derive a quantity that was not measured from two that were.
@@ -194,7 +194,7 @@ passages:
     stem: 'In a preparation exposed only to toxin Y, nerve-evoked contraction would most likely be restored by a drug that inhibits:'
     choices:
       A: hydrolysis of ACh in the synaptic cleft.
-      B: uptake of choline by the nerve terminal.
+      B: reuptake of choline by the nerve terminal.
       C: assembly of SNARE proteins on vesicles.
       D: breakdown of amines by monoamine oxidase.
     answer: A

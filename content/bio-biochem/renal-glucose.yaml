@@ -41,10 +41,10 @@ figures:
         <path d="M128 106L212 138M207 133L212 138L205 139" fill="none" stroke="@green" stroke-width="1.5"/>
         <text x="152" y="60" text-anchor="middle" font-size="12">Low Na⁺</text>
         <text x="150" y="142" text-anchor="middle" font-size="12">Glucose</text>
-        <path d="M278 52L304 52M298 49L304 52L298 55" fill="none" stroke="@ink" stroke-width="1.5"/>
-        <text x="322" y="56" text-anchor="middle" font-size="12">3 Na⁺</text>
-        <path d="M304 68L278 68M284 71L278 68L284 65" fill="none" stroke="@ink" stroke-width="1.5"/>
-        <text x="322" y="73" text-anchor="middle" font-size="12">2 K⁺</text>
+        <path d="M278 52L298 52M292 49L298 52L292 55" fill="none" stroke="@ink" stroke-width="1.5"/>
+        <text x="319" y="56" text-anchor="middle" font-size="12">3 Na⁺</text>
+        <path d="M298 68L278 68M284 71L278 68L284 65" fill="none" stroke="@ink" stroke-width="1.5"/>
+        <text x="316" y="73" text-anchor="middle" font-size="12">2 K⁺</text>
         <path d="M278 140L320 140M314 137L320 140L314 143" fill="none" stroke="@ink" stroke-width="1.5"/>
       </svg>
   osmotic:
@@ -197,8 +197,8 @@ passages:
     stem: Which mechanism best explains the drug’s effect on urine flow?
     choices:
       A: Greater filtration at the glomerulus delivers more water to the tubule.
-      B: Lower plasma glucose suppresses the release of vasopressin.
-      C: Solute retained in the tubule reduces the reabsorption of water.
+      B: Lower plasma glucose suppresses the release of antidiuretic hormone.
+      C: Solute left in the tubule reduces the reabsorption of water.
       D: Greater aldosterone release reduces the reabsorption of sodium.
     answer: C
     explanation:

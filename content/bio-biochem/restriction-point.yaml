@@ -69,9 +69,10 @@ figures:
     alt: Drug P inhibits cyclin D–CDK4, which inhibits Rb, which inhibits E2F. E2F promotes S phase.
     dot: |
       digraph {
+        nodesep=0.5; ranksep=0.45
         p [label="Drug P" fillcolor="@orangeWash"]; k [label="Cyclin D–CDK4" fillcolor="@greenWash"]; r [label="Rb (the brake)" fillcolor="@redWash"]; s [label="S phase"]
-        {rank=same; p -> k [arrowhead=tee]}
-        k -> r [arrowhead=tee]; r -> E2F [arrowhead=tee]
+        {rank=same; p -> k [arrowhead=nonetee arrowsize=1.1 color="@red"]}
+        k -> r [arrowhead=nonetee arrowsize=1.1 color="@red"]; r -> E2F [arrowhead=nonetee arrowsize=1.1 color="@red"]
         {rank=same; E2F -> s}
       }
   hits:
