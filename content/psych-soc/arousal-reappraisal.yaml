@@ -25,7 +25,7 @@ figures:
       <path d="M30 15V175H330" fill="none" stroke="@muted"/><text transform="translate(18 95) rotate(-90)">Performance →</text><text x="180" y="196">Arousal →</text>
       <path d="M38 170Q135-30 232 170" fill="none" stroke="@orange" stroke-width="2.5"/><path d="M100 170Q212-85 324 170" fill="none" stroke="@blue" stroke-width="2.5"/>
       <path d="M212 43V175" stroke="@muted" stroke-dasharray="4 3"/><circle cx="212" cy="43" r="4" fill="@blue"/><circle cx="212" cy="133" r="4" fill="@orange"/>
-      <text x="100" y="60" fill="@orange">Difficult, new task</text><text x="222" y="28" fill="@blue">Easy, practiced task</text></svg>
+      <text x="96" y="58" fill="@orange">Difficult, new task</text><text x="244" y="104" fill="@muted">Same</text><text x="244" y="119" fill="@muted">arousal</text><text x="222" y="28" fill="@blue">Easy, practiced task</text></svg>
 
 passages:
   - id: ps-arousal-reappraisal

@@ -10,7 +10,7 @@ figures:
       <path d="M50 6h120v26H50z" fill="@orangeWash"/><path d="M170 6h120v26H170z" fill="@blueWash"/><text x="110" y="24">Left field</text><text x="230" y="24">Right field</text>
       <g fill="none"><circle cx="120" cy="75" r="24" stroke="@muted"/><circle cx="220" cy="75" r="24" stroke="@muted"/>
       <path d="M144 75A24 24 0 0 1 120 99M244 75A24 24 0 0 1 220 99M137 92L205 170V212M237 92L213 165V212" stroke="@orange" stroke-width="3"/><path d="M96 75A24 24 0 0 0 120 99M196 75A24 24 0 0 0 220 99M203 92L135 170V212M103 92L127 165V212" stroke="@blue" stroke-width="3"/></g>
-      <circle cx="120" cy="53" r="5" fill="@muted"/><circle cx="220" cy="53" r="5" fill="@muted"/><text x="62" y="78">Left eye</text><text x="282" y="78">Right eye</text><text x="170" y="172">Chiasm</text><path d="M194 190h30" stroke="@red" stroke-width="4"/><text x="278" y="194" fill="@red">Right tract cut</text>
+      <circle cx="120" cy="53" r="5" fill="@muted"/><circle cx="220" cy="53" r="5" fill="@muted"/><text x="62" y="78">Left eye</text><text x="282" y="78">Right eye</text><path d="M178 130H244" stroke="@muted" stroke-dasharray="2 3"/><text x="270" y="134">Chiasm</text><path d="M194 190h30" stroke="@red" stroke-width="4"/><text x="278" y="194" fill="@red">Right tract cut</text>
       <rect x="60" y="212" width="104" height="30" rx="8" fill="@blueWash"/><rect x="176" y="212" width="104" height="30" rx="8" fill="@orangeWash"/><text x="112" y="231">Left cortex</text><text x="228" y="231">Right cortex</text></svg>
   curve-a:
     alt: Recall is high for the first words, low in the middle and high for the last words.

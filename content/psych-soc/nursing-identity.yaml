@@ -8,7 +8,7 @@ figures:
     svg: |
       <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 200" font-size="12" text-anchor="middle">
       <path d="M36 10h146v76H36z" fill="@orangeWash" stroke="@orange"/><path d="M186 10h146v76H186zM36 90h146v76H36zM186 90h146v76H186z" fill="@grayWash"/><path d="M30 8V172H334" fill="none" stroke="@muted"/><text transform="translate(18 88) rotate(-90)">Commitment →</text><text x="184" y="192">Exploration →</text>
-      <g font-weight="600"><text x="109" y="44">Foreclosure</text><text x="259" y="44">Achievement</text><text x="109" y="124">Diffusion</text><text x="259" y="124">Moratorium</text></g><text x="109" y="62">“It was always the plan.”</text><text x="259" y="62">“I looked, then chose.”</text><text x="109" y="142">“I haven’t thought.”</text><text x="259" y="142">“I’m still looking.”</text></svg>
+      <g font-weight="600"><text x="109" y="44">Foreclosure</text><text x="259" y="44">Achievement</text><text x="109" y="124">Diffusion</text><text x="259" y="124">Moratorium</text></g><text x="109" y="62">“It was set for me.”</text><text x="259" y="62">“I looked, then chose.”</text><text x="109" y="142">“I haven’t thought.”</text><text x="259" y="142">“I’m still looking.”</text></svg>
   looking-glass:
     caption: The looking-glass self is built from imagined judgments. What the other person actually thinks may never enter it.
     alt: Imagining how I appear leads to imagining how I am judged and then to a feeling about myself. The other person’s real opinion is linked only by a dashed line.
@@ -51,7 +51,7 @@ passages:
 
       Student Y said, “I can do every procedure on the list, even the hard ones. But whether you pass comes down to which examiner you draw and what mood she is in.”
 
-      Many students also described incompatible demands on their time. The researchers distinguished tensions that arose within the position of student nurse from those that arose between that position and others that a student held. Only the first kind became more frequent as training progressed.
+      Many students also described expectations that they found hard to meet at the same time. The researchers coded each of these accounts as either role strain or role conflict, and repeated the interviews after every later placement. Reports of role strain became more frequent as training progressed, whereas reports of role conflict did not.
     questions:
       - id: ps-nursing-identity-1
         topic: 8A
@@ -120,12 +120,15 @@ passages:
       - id: ps-nursing-identity-4
         topic: 8C
         skill: 2
-        stem: Which statement is an example of the kind of tension that became more frequent as training progressed?
-        choices:
-          A: “I am expected to work evening shifts, but also to be home to put my young son to bed.”
-          B: “I am expected to listen to each patient, but also to finish my rounds on time.”
-          C: “I am expected to study on weekends, but also to lead my church choir.”
-          D: “I am expected to think like a nurse, but I still miss being an athlete.”
+        stem: |
+          Which statements illustrate the kind of tension that became more frequent as training progressed?
+
+          I. “I am expected to listen to each patient, but also to finish my rounds on time.”
+
+          II. “I am expected to follow physicians’ orders, but also to question them on my patients’ behalf.”
+
+          III. “I am expected to work evening shifts, but also to be home to put my son to bed.”
+        choices: { A: III only, B: I and II only, C: I and III only, D: 'I, II and III' }
         answer: B
         explanation:
           takeaway: '**Role strain** is tension among the demands of one status. **Role conflict** is tension between the demands of two or more.'
@@ -134,10 +137,10 @@ passages:
 
             ![](fig:strain-conflict)
 
-            The passage says that the tensions that increased were those arising within the position of student nurse, so the answer must be a case of role strain. Listening to patients and finishing rounds on time are both duties of a student nurse. Time given to one is taken from the other, and no second status is involved.
+            The passage says that only role strain increased. In statement I, listening to patients and finishing rounds are both duties of a student nurse. In statement II, so are following orders and speaking up for patients. Both are role strain. In statement III, the shift belongs to the status of student nurse and bedtime to the status of parent, which makes it role conflict.
           wrong:
-            A: Student nurse and parent are two statuses, so this is role conflict.
-            C: Student and choir leader are two statuses, so this is role conflict, even though the second is voluntary.
-            D: Missing a former identity is part of role exit. It is not a second demand of the nursing role.
-          skill: Recognize the concept behind the passage’s description, then count the statuses in each new example.
-          evidence: [tensions that arose within the position of student nurse, Only the first kind became more frequent as training progressed]
+            A: This swaps the terms. Statement III involves two statuses, so it is role conflict.
+            C: This takes role strain to mean a shortage of time. What defines it is that both demands come from one status.
+            D: This counts every competing demand as role strain, but being a parent is a separate status.
+          skill: Find which concept the result concerns, then count the statuses in each new example.
+          evidence: [Reports of role strain became more frequent as training progressed]

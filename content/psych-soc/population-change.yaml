@@ -10,9 +10,11 @@ figures:
       transform: [{ fold: [Births, Deaths] }]
       encoding:
         x: { field: x, type: ordinal, title: Year, axis: { labelAngle: 0 } }
-        y: { field: value, type: quantitative, title: 'Per 1,000 people per year', scale: { domain: [0, 50] } }
-        color: { field: key, type: nominal, title: null }
-      mark: { type: line, point: true }
+        y: { field: value, type: quantitative, title: 'Per 1,000 people per year', scale: { domain: [0, 50] }, axis: { grid: false } }
+      layer:
+        - { mark: { type: line, point: true }, encoding: { color: { field: key, type: nominal, title: null } } }
+        - { transform: [{ filter: { field: key, equal: Births } }], mark: { type: text, dx: 5, dy: -11 }, encoding: { text: { field: value } } }
+        - { transform: [{ filter: { field: key, equal: Deaths } }], mark: { type: text, dx: -6, dy: 12 }, encoding: { text: { field: value } } }
   transition-stages:
     caption: Deaths fall first and births fall later. The shaded gap between them is the rate of natural increase.
     alt: Across four stages, the death rate falls in stage 2 and the birth rate falls in stage 3. The gap is narrow in stages 1 and 4 and widest between stages 2 and 3.

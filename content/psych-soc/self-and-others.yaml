@@ -14,7 +14,7 @@ figures:
     caption: Other people can block helping at different steps. Seeing them stay calm affects interpretation; merely knowing that they exist affects responsibility.
     alt: Helping requires noticing, interpreting an emergency, taking responsibility and acting. Pluralistic ignorance blocks interpretation and diffusion of responsibility blocks taking responsibility.
     dot: |
-      digraph { a [label="Notice the event", group=m]; b [label="See it as an\nemergency", group=m]; c [label="Take\nresponsibility", group=m]; d [label="Help", fillcolor="@greenWash", group=m]; p [label="Pluralistic ignorance\n“No one looks worried”", fillcolor="@blueWash"]; r [label="Diffusion\n“Someone else will”", fillcolor="@orangeWash"]; a -> b -> c -> d; {rank=same; b -> p [dir=back, arrowtail=tee]} {rank=same; c -> r [dir=back, arrowtail=tee]} }
+      digraph { a [label="Notice the event", group=m]; b [label="See it as an\nemergency", group=m]; c [label="Take\nresponsibility", group=m]; d [label="Help", fillcolor="@greenWash", group=m]; p [label="Pluralistic ignorance\n“No one looks worried”", fillcolor="@blueWash"]; r [label="Diffusion\n“Someone else will”", fillcolor="@orangeWash"]; a -> b -> c -> d; {rank=same; b -> p [dir=back, label="blocks"]} {rank=same; c -> r [dir=back, label="blocks"]} }
   moral-steps:
     caption: Each level of moral reasoning appeals to a wider standard. The level is set by the reason given, not by the decision.
     alt: Three rising steps. Preconventional reasoning concerns punishment and reward, conventional reasoning concerns approval and law, and postconventional reasoning concerns rights and principles.

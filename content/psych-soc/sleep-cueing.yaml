@@ -59,7 +59,7 @@ figures:
       data: { values: [{ m: Scalp EEG, t: 0.005, s: 25 }, { m: fMRI, t: 2, s: 2 }, { m: PET, t: 60, s: 6 }] }
       encoding:
         x: { field: t, type: quantitative, title: Shortest event resolved (s), scale: { type: log, domain: [0.001, 1000] }, axis: { values: [0.001, 0.1, 10, 1000], format: '~g' } }
-        y: { field: s, type: quantitative, title: Smallest region resolved (mm), scale: { domain: [0, 30] } }
+        y: { field: s, type: quantitative, title: Smallest region resolved (mm), scale: { domain: [0, 30] }, axis: { grid: false } }
       layer:
         - mark: { type: circle, size: 160, opacity: 1 }
         - { mark: { type: text, align: left, dx: 11 }, encoding: { text: { field: m } } }

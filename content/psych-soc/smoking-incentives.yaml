@@ -24,7 +24,7 @@ figures:
     caption: A neutral cue that reliably comes before a drug acquires a response of its own.
     alt: Smoke in the mouth, the unconditioned stimulus, causes reflex salivation. The pack, repeatedly followed by smoke, becomes a conditioned stimulus that causes learned salivation.
     dot: |
-      digraph { c [label="Sight of the pack\nconditioned\nstimulus", fillcolor="@orangeWash"]; u [label="Smoke in mouth\nunconditioned\nstimulus", fillcolor="@blueWash"]; r [label="Salivation\nconditioned\nresponse", fillcolor="@orangeWash"]; v [label="Salivation\nunconditioned\nresponse", fillcolor="@blueWash"]; {rank=same; c -> u [label="predicts", style=dashed]} c -> r [label="  learned"]; u -> v [label="  reflex"]; }
+      digraph { c [label="Sight of the pack\n(conditioned\nstimulus)", fillcolor="@orangeWash"]; u [label="Smoke in mouth\n(unconditioned\nstimulus)", fillcolor="@blueWash"]; r [label="Salivation\n(conditioned\nresponse)", fillcolor="@orangeWash"]; v [label="Salivation\n(unconditioned\nresponse)", fillcolor="@blueWash"]; {rank=same; c -> u [label="predicts", style=dashed]} c -> r [label="  learned"]; u -> v [label="  reflex"]; }
   recovery-curve:
     caption: A conditioned response fades when the cue is presented alone, then partly returns after a rest with no new pairings.
     alt: A response curve falls during extinction. After a rest interval it restarts at an intermediate height, labeled spontaneous recovery, and falls again.
@@ -81,7 +81,7 @@ passages:
       - id: ps-smoking-incentives-2
         topic: 7C
         skill: 4
-        stem: Compared with continuous reinforcement, the other schedule of reinforcement in Study 1 is best described as which of the following?
+        stem: Which of the following best describes Group 2’s reinforcement schedule and its effects relative to Group 1’s?
         choices:
           A: A variable-interval schedule that produced faster acquisition and faster extinction
           B: A variable-interval schedule that produced slower acquisition and slower extinction
