@@ -7,7 +7,6 @@ import type { Drawing } from './source';
 process.env.FONTCONFIG_FILE = fileURLToPath(new URL('fonts/fonts.conf', import.meta.url));
 process.env.PANGOCAIRO_BACKEND = 'fontconfig';
 
-const POINTS_PER_INCH = 72;
 const PIXELS_PER_POINT = 3;
 const MAX_SIDE_PIXELS = 2400;
 const MAX_MEGAPIXELS = 50;
@@ -44,11 +43,11 @@ export async function measure(
 async function toWebp(input: Buffer, finish: (image: Sharp) => Sharp): Promise<Raster> {
   const { format, width, height } = await measure(input);
   if (format === 'svg') refuseOutsideContent(input.toString());
-  const scale = Math.min(PIXELS_PER_POINT, MAX_SIDE_PIXELS / Math.max(width, height));
-  const bytes = await finish(
-    sharp(input, { autoOrient: true, density: Math.max(1, POINTS_PER_INCH * scale) }),
-  )
-    .resize(MAX_SIDE_PIXELS, MAX_SIDE_PIXELS, { fit: 'inside', withoutEnlargement: true })
+  // sharp draws an SVG at the size asked for. Its `density` would scale one sized in points twice.
+  const wanted = format === 'svg' ? PIXELS_PER_POINT : 1;
+  const scale = Math.min(wanted, MAX_SIDE_PIXELS / Math.max(width, height));
+  const bytes = await finish(sharp(input, { autoOrient: true }))
+    .resize(Math.ceil(width * scale))
     .webp(format === 'jpeg' ? { quality: 85 } : { lossless: true, effort: 1 })
     .toBuffer();
   return { bytes, width, height };
