@@ -68,7 +68,7 @@ export function skillsOf(section: Section | undefined): SkillKey[] {
 }
 
 export function findSkill(text: string, section: Section | undefined): number | undefined {
-  const name = bareName(text);
+  const name = bareName(text.replace(/\.0+$/, ''));
   const [, digits] = /^(?:skill|sirs|cars|s)?(\d+)/.exec(name) ?? [];
   const index = skillsOf(section).findIndex((key, at) =>
     digits ? Number(digits) === at + 1 : SKILL_SPELLINGS[key].test(name),

@@ -13,21 +13,25 @@ import { hasErrors, InputError, type ProblemLog } from './problems';
 import { validate } from './validate';
 import { readYamlFile } from './yamlFile';
 
+const ZIP_MARK = 'PK\x03\x04';
+
 async function readRecords(
   file: string,
   options: ReadOptions,
   log: ProblemLog,
 ): Promise<OutsideRecord[]> {
-  if (/\.xlsx$/i.test(file)) {
-    const { readWorkbook } = await import('./outside/workbook');
-    return sheetRecords(file, await readWorkbook(await readBytes(file)), options, log);
-  }
-  if (!/\.(csv|tsv|txt|json|jsonl|ndjson)$/i.test(file)) {
+  if (!/\.(xlsx|csv|tsv|txt|json|jsonl|ndjson)$/i.test(file)) {
     throw new InputError(
       'This kind of file cannot be read. Save it as XLSX, CSV, TSV, JSON, JSON Lines or YAML.',
     );
   }
-  const text = decode(await readBytes(file), options.encoding);
+  const bytes = await readBytes(file);
+  // People also "convert" a workbook by renaming it to .csv.
+  if (/xlsx$/i.test(file) || bytes.toString('latin1', 0, ZIP_MARK.length) === ZIP_MARK) {
+    const { readWorkbook } = await import('./outside/workbook');
+    return sheetRecords(file, await readWorkbook(bytes), options, log);
+  }
+  const text = decode(bytes, options.encoding);
   if (/jsonl?$/i.test(file)) return jsonRecords(file, text, options, log);
   return sheetRecords(file, [readDelimited(text, options)], options, log);
 }

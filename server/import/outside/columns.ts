@@ -5,14 +5,14 @@ import type { ReadOptions } from '../options';
 /** Each field's names without case, spaces or punctuation. Where a file has several, the first wins. */
 const FIELD_NAMES = {
   id: 'id questionid qid itemid uid uuid questionnumber questionno qno number no sno srno slno',
-  section: 'section mcatsection examsection subject',
-  topic: 'topiccode aamccategory contentcategory topic category',
+  section: 'section mcatsection examsection subject subjectname',
+  topic: 'topiccode aamccategory contentcategory topic topicname category',
   skill: 'skill reasoningskill skillnumber sirs',
   seconds: 'seconds baseseconds',
   passageId: 'passageid passagenumber passageno',
   passage: 'passage passagetext passagebody context article',
   passageImage: 'passageimage passagefigure',
-  stem: 'stem questionstem questiontext question mcq prompt questions questiontitle ques q',
+  stem: 'stem questionstem questiontext question mcq prompt questions questiontitle ques q text',
   image: 'image questionimage stemimage imagefile imagepath imageurl figure picture img',
   imageAlt: 'imagealt alt alttext',
   choices: 'choices options answerchoices answeroptions answers alternatives',

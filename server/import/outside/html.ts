@@ -1,6 +1,8 @@
 /** Turns the HTML of course systems into Markdown. It is only parsed, so nothing in it ever runs. */
 import { escapeMarkdown, plainText } from '@stemlark/domain/richText/text';
 import { parseFragment, type DefaultTreeAdapterTypes } from 'parse5';
+import { LIMITS } from '../limits';
+import { InputError } from '../problems';
 
 type Node = DefaultTreeAdapterTypes.ChildNode;
 
@@ -9,10 +11,9 @@ export type ShowImage = (file: string, alt?: string) => string;
 
 const TAGS =
   'a|b|blockquote|br|caption|center|code|col|colgroup|div|em|figcaption|figure|font|h[1-6]|hr|i|iframe|img|li|ol|p|pre|script|small|span|strong|style|sub|sup|table|tbody|td|tfoot|th|thead|tr|u|ul';
-const SURELY_HTML = new RegExp(
-  `</(?:${TAGS})>|<(?:br|p)\\s*/?>|<img\\s[^<>]*src=|&(?:[a-z]{2,8}\\d{0,2}|#\\d+|#x[\\da-f]+);`,
-  'i',
-);
+const OPENING_TAG = new RegExp(`<(?:${TAGS})[\\s>]`, 'i');
+const CLOSING_TAG = new RegExp(`</(?:${TAGS})>`, 'i');
+const LONE_MARK = /<(?:br|p)\s*\/?>|<img\s[^<>]*src=|&(?:[a-z]{2,8}\d{0,2}|#\d+|#x[\da-f]+);/i;
 /** As in "a<b and c>d", which a browser would take for a tag. */
 const LESS_THAN = new RegExp(`<(?!!--|/?(?:${TAGS})(?:\\s*/?>|\\s[^<>=]*=[^<>]*>))`, 'gi');
 
@@ -23,11 +24,17 @@ const SHIFTS = {
 };
 
 export function looksLikeHtml(text: string): boolean {
-  return SURELY_HTML.test(text);
+  return LONE_MARK.test(text) || (CLOSING_TAG.test(text) && OPENING_TAG.test(text));
 }
 
 function childrenOf(node: Node): Node[] {
   return 'childNodes' in node ? node.childNodes : [];
+}
+
+function assertShallow(nodes: readonly Node[], depth = 0): void {
+  if (depth > LIMITS.nesting)
+    throw new InputError(`Its HTML nests deeper than the limit of ${LIMITS.nesting}.`);
+  for (const node of nodes) assertShallow(childrenOf(node), depth + 1);
 }
 
 function wordsIn(node: Node): string {
@@ -121,6 +128,7 @@ export function htmlToMarkdown(html: string, showImage: ShowImage): string {
   // Where no tag lays out the text, its own line breaks do.
   const laidOut = /<(p|div|br|li|tr)\b/i.test(html) ? html : html.replaceAll('\n', '<br>');
   const { childNodes } = parseFragment(laidOut.replace(LESS_THAN, '&lt;'));
+  assertShallow(childNodes);
   const [rich, plain] = [
     convert(childNodes, showImage, true),
     convert(childNodes, showImage, false),

@@ -77,20 +77,14 @@ class RecordFinder {
     const holdsQuestions = entries.some(
       ([name, inner]) => this.isQuestion(inner) || (name === 'questions' && Array.isArray(inner)),
     );
-    if (
-      holdsQuestions ||
-      !(hasChoices(columns) || typeof entries[columns.fields.stem ?? -1]?.[1] === 'string')
-    ) {
-      return this.inWrapper(value, path, inherited);
-    }
-    const layout =
-      'stem' in columns.fields
-        ? columns
-        : this.columnsOf(names.map((name) => (name === 'text' ? 'stem' : name)));
+    const [stemName, stem] = entries[columns.fields.stem ?? -1] ?? [];
+    const asks = hasChoices(columns) || (typeof stem === 'string' && stemName !== 'text');
+    if (holdsQuestions || !asks) return this.inWrapper(value, path, inherited);
+    const place = { file: this.file, record: path || 'record 1' };
     const record = toRecord(
-      { file: this.file, record: path || 'record 1' },
+      place,
       entries.map(([, inner]) => inner),
-      layout,
+      columns,
     );
     return [{ ...record, fields: { ...inherited, ...record.fields } }];
   }
@@ -121,6 +115,7 @@ class RecordFinder {
     const inner = Object.entries(value).flatMap(([name, item]) =>
       this.inValue(item, path ? `${path}, ${name}` : name, fields),
     );
+    if (path) inner[0]?.unread.push(...record.unread);
     const standsAlone = inner.length === 0 && passage && passageId && /passage/i.test(path);
     return standsAlone ? [{ ...record, choices: [] }] : inner;
   }

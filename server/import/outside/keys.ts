@@ -8,7 +8,7 @@ import type { Choice, OutsideRecord } from './record';
 const LETTER = /^(?:(?:option|choice|answer|ans)[\s_.:-]*)?[([]?([a-j])[.):\]]?$/i;
 const PREFIXED = /^(?:\(([a-j])\)|([a-j])[.):])\s*(\S.*)$/is;
 const NUMBER = /^(\d+)(?:\.0+)?$/;
-const SEVERAL = /^(?:[a-e\d](?:\s*(?:[,;|/&+\s]|and|or)\s*[a-e\d])+|[A-E]{2,5})$/i;
+const SEVERAL = /^(?:[a-e\d](?:(?:[,;|/&+\s]|and|or)+[a-e\d])+|[a-e]{2,5})$/i;
 
 function letterIndex(letter: string): number {
   return letter.toLowerCase().charCodeAt(0) - 'a'.charCodeAt(0);
@@ -87,6 +87,15 @@ export function decideSpelling(records: readonly OutsideRecord[]): KeySpelling {
       bothCount && keys.some((key, index) => key !== undefined && best.keys[index] === undefined)
     );
   });
+  // A few numbers among many unreadable keys are more likely to be texts than positions.
+  const single = keyed.filter(
+    ({ fields, choices }) => choices.length > 1 && !SEVERAL.test(fields.key ?? ''),
+  );
+  if (best.spelling.endsWith('-based') && best.fits * 2 < single.length) {
+    throw new InputError(
+      `Most keys name no choice. Say how they are written with --key ${KEY_SPELLINGS.join('|')}.`,
+    );
+  }
   if (rivals.length === 0) return best.spelling;
 
   const names = [best, ...rivals].map(({ spelling }) => spelling);

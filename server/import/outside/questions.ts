@@ -8,7 +8,7 @@ import { InputError, type ProblemLog } from '../problems';
 import { choiceTexts, decideSpelling, readKey } from './keys';
 import { markupWarnings, TextReader } from './markup';
 import { gatherPassages, identify } from './passages';
-import { warnOfUnread, type OutsideRecord } from './record';
+import { columnWarnings, type OutsideRecord } from './record';
 
 function assertFourChoices({ choices }: OutsideRecord): void {
   if (choices.length !== CHOICE_LETTERS.length) {
@@ -85,9 +85,11 @@ export function draftQuestions(
   options: ReadOptions,
   log: ProblemLog,
 ): DraftQuestion[] {
-  warnOfUnread(file, records, log);
-  for (const warning of options.markup ? [] : markupWarnings(records))
-    log.warn({ file, record: null }, warning);
+  const warnings = [
+    ...columnWarnings(records, options.map),
+    ...(options.markup ? [] : markupWarnings(records)),
+  ];
+  for (const warning of warnings) log.warn({ file, record: null }, warning);
   const spelling = options.key ?? decideSpelling(records);
   const passages = gatherPassages(records, options, log);
 

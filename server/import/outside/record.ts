@@ -1,7 +1,8 @@
 /** A row of a sheet or an object of a JSON file, sorted into fields but not yet interpreted. */
 import { parseDocument } from 'yaml';
 import { bareName } from '../labels';
-import { quoted, someOf, type Place, type ProblemLog } from '../problems';
+import type { ReadOptions } from '../options';
+import { quoted, someOf, type Place } from '../problems';
 import type { Columns, Field } from './columns';
 
 export interface Choice {
@@ -17,6 +18,7 @@ export interface OutsideRecord {
   place: Place;
   fields: Partial<Record<Field, string>>;
   choices: Choice[];
+  columnNames: readonly string[];
   /** The columns in which it has something that no field takes. */
   unread: string[];
 }
@@ -47,6 +49,15 @@ function textOf(value: unknown): string {
   if (Array.isArray(value)) return value.map(textOf).join('\n');
   if (isObject(value)) return textOf(property(value, TEXT_NAMES));
   return String((value as string | number | boolean | null | undefined) ?? '').trim();
+}
+
+/** An explanation may come in named parts, such as one for each choice. */
+function partsOf(value: unknown): string {
+  if (!isObject(value)) return textOf(value);
+  const parts = Object.entries(value).map(
+    ([name, part]) => (TEXT_NAMES.includes(name) ? '' : `${name}: `) + partsOf(part),
+  );
+  return parts.join('\n\n');
 }
 
 function choiceOf(value: unknown, label?: string): Choice {
@@ -112,27 +123,34 @@ export function toRecord(
   columns: Columns,
 ): OutsideRecord {
   const texts = Object.entries(columns.fields).map(
-    ([field, column]) => [field, textOf(values[column])] as const,
+    ([field, column]) =>
+      [field, (field === 'explanation' ? partsOf : textOf)(values[column])] as const,
   );
   return {
     place,
     fields: Object.fromEntries(texts.filter(([, text]) => text)),
     choices: choicesOf(values, columns),
+    columnNames: columns.names,
     unread: columns.unread
       .filter((column) => values[column])
       .map((column) => columns.names[column] || `column ${column + 1}`),
   };
 }
 
-export function warnOfUnread(
-  file: string,
+/** Columns that nothing reads, and names in --map that match no column. */
+export function columnWarnings(
   records: readonly OutsideRecord[],
-  log: ProblemLog,
-): void {
-  const names = [...new Set(records.flatMap((record) => record.unread))];
-  if (names.length === 0) return;
-  log.warn(
-    { file, record: null },
-    `Not imported: ${someOf(names.map(quoted), 12)}. To use one, pass --map FIELD=COLUMN.`,
-  );
+  map: ReadOptions['map'] = [],
+): string[] {
+  const unread = [...new Set(records.flatMap((record) => record.unread))].map(quoted);
+  const present = [...new Set(records.map((record) => record.columnNames))].flat().map(bareName);
+  const warnings = map
+    .filter(([, column]) => !present.includes(bareName(column)))
+    .map(
+      ([field, column]) =>
+        `There is no column ${quoted(column)} for --map ${field}. Check its spelling.`,
+    );
+  if (unread.length > 0)
+    warnings.push(`Not imported: ${someOf(unread, 12)}. To use one, pass --map FIELD=COLUMN.`);
+  return warnings;
 }

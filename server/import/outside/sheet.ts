@@ -20,6 +20,7 @@ export interface Sheet {
 
 /** How far down a title and notes may push the header. */
 export const HEADER_SEARCH_ROWS = 50;
+const CELL_ERROR = /^#(NAME\?|REF!|VALUE!|DIV\/0!|NUM!|ERROR!|N\/A)$/;
 const BARE_COLUMNS = ['stem', 'A', 'B', 'C', 'D', 'key'];
 
 export function widthOf({ cells }: Pick<Row, 'cells'>): number {
@@ -60,6 +61,19 @@ function bareColumns(rows: readonly Row[], options: ReadOptions): Columns {
   );
 }
 
+function faultIn(row: Row, columns: Columns): string | undefined {
+  if (widthOf(row) > columns.names.length) {
+    return 'It has more cells than there are columns. Put quotation marks around a text that holds the separator.';
+  }
+  const spoiled = row.cells.find(
+    (cell, column) => CELL_ERROR.test(cell) && !columns.unread.includes(column),
+  );
+  return (
+    spoiled &&
+    `A cell reads ${spoiled}, because a spreadsheet took its text for a formula. Retype it after an apostrophe.`
+  );
+}
+
 function readSheet(
   file: string,
   { name, rows }: Sheet,
@@ -80,10 +94,7 @@ function readSheet(
     const place = { file, record: `${name} row ${row.number}`.trim() };
     if (index < first && !header) log.warn(place, 'It was taken for a title and left out.');
     if (index < first || row.cells.join() === headerText) return [];
-    const overflow =
-      widthOf(row) > columns.names.length &&
-      'It has more cells than there are columns. Put quotation marks around a text that holds the separator.';
-    const fault = row.fault ?? overflow;
+    const fault = row.fault ?? faultIn(row, columns);
     if (!fault) return toRecord(place, row.cells, columns);
     log.error(place, fault);
     return [];
