@@ -4,12 +4,12 @@ import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { after, beforeEach, test } from 'node:test';
 import { startDevApi } from '../../dev/server/api';
-import { plainQuestions, stockBank } from '../../test/server/bank';
+import { fakeBank } from '../../test/fake/fakeBank';
+import { stockBank } from '../../test/server/bank';
 import { callerWithToken } from '../../test/server/students';
 import { startTestServer } from '../../test/server/testServer';
 import { completeSet, postSet, push } from '../../test/server/work';
 import { openDatabase } from '../db/connection';
-import { passages } from '../db/schema/bank';
 import { tutorUsage } from '../db/schema/tutor';
 import { createTutorModel } from './model';
 import { INSTRUCTIONS } from './prompt';
@@ -35,33 +35,17 @@ const settings = { baseUrl: `http://127.0.0.1:${modelServer.address().port}/v1`,
 const tutorModel = createTutorModel({ ...settings, apiKey: 'model-key' });
 const server = await startTestServer({ tutorModel });
 
-const [plain, other] = plainQuestions(2);
-const curve = {
-  caption: 'Figure 1',
-  alt: 'A rising curve.',
-  width: 1,
-  height: 1,
-  light: 'a',
-  dark: 'b',
-  onCard: false,
-};
-await server.db
-  .insert(passages)
-  .values({
-    id: 'p1',
-    section: 'BioBiochem',
-    body: 'Rates rose.\n\n![](fig:curve)',
-    figures: { curve },
-    math: {},
-    version: 1,
-    contentHash: '',
-  });
-const explanation = {
-  ...plain.explanation,
+const bank = fakeBank(2);
+const [question] = bank.questions;
+const curve = { ...question.figures.f, caption: 'Figure 1', alt: 'A rising curve.' };
+Object.assign(bank.passages[0], { body: 'Rates rose.\n\n![](fig:curve)', figures: { curve } });
+question.choices = ['Alanine', 'Serine', 'Cysteine', 'Proline'];
+const explanation = Object.assign(question.explanation, {
   takeaway: 'Methyl is small.',
+  reasoning: 'It is alanine.',
   choiceNotes: [null, 'Serine is polar.', null, null],
-};
-await stockBank(server.db, [{ ...plain, passageId: 'p1', explanation }, other]);
+});
+await stockBank(server.db, bank);
 
 beforeEach(() => {
   received = [];
@@ -91,12 +75,12 @@ async function secondServer(t, model, student) {
 
 test('the model gets the question, the stored explanation and that one thread, and nothing else', async () => {
   const student = await server.student();
-  await completeSet(student, { q0: 1 });
-  await ask(student, 'In another thread', 'q1');
-  await ask(await server.student(), 'From another student', 'q0');
-  await ask(student, 'Quick check', 'q0');
+  await completeSet(student, { q1: 1 });
+  await ask(student, 'In another thread', 'q2');
+  await ask(await server.student(), 'From another student', 'q1');
+  await ask(student, 'Quick check', 'q1');
   await student.call('POST', '/tutor', {
-    questionId: 'q0',
+    questionId: 'q1',
     explanation: 'An outdated copy',
     text: 'B',
   });
@@ -106,7 +90,7 @@ test('the model gets the question, the stored explanation and that one thread, a
   const system = [
     INSTRUCTIONS,
     '# Passage\nRates rose.\n\n(Figure: Figure 1 A rising curve.)',
-    '# Question\nQuestion 0\nA. Alanine\nB. Serine\nC. Cysteine\nD. Proline',
+    '# Question\nStem 1\nA. Alanine\nB. Serine\nC. Cysteine\nD. Proline',
     '# Key\nA',
     '# Takeaway\nMethyl is small.',
     '# Explanation\nIt is alanine.',
@@ -139,14 +123,14 @@ test('a reply comes with its formulas typeset, bad ones left out, and is kept fo
   const text = String.raw`\(k_\text{cat}\) and $\nope$ \[v = \frac{d}{t}\]`;
   respond = saying(text);
   const student = await server.student();
-  const { body } = await ask(student, 'Deep\0dive', 'q0');
+  const { body } = await ask(student, 'Deep\0dive', 'q1');
   assert.equal(body.text, text);
   assert.deepEqual(
     Object.values(body.math).map(({ label }) => label),
     ['k sub cat', 'v equals d over t'],
   );
 
-  const { messages } = (await student.call('GET', '/tutor/messages?questionId=q0')).body;
+  const { messages } = (await student.call('GET', '/tutor/messages?questionId=q1')).body;
   assert.deepEqual(
     messages.map((each) => [each.role, each.text, each.math]),
     [
@@ -156,8 +140,8 @@ test('a reply comes with its formulas typeset, bad ones left out, and is kept fo
   );
   assert.deepEqual((await overview(student)).threads, [
     {
-      questionId: 'q0',
-      subject: { section: 'BioBiochem', topic: '1A', stem: 'Question 0' },
+      questionId: 'q1',
+      subject: { section: 'BioBiochem', topic: '1A', stem: 'Stem 1' },
       lastAsked: 'Deep\uFFFDdive',
       updatedAt: messages[1].createdAt,
     },
@@ -238,12 +222,12 @@ test('the allowance starts afresh at midnight UTC', async () => {
 
 test('an open Exam set blocks help until it ends, and a key once seen stays open', async () => {
   const student = await server.student();
-  const set = await postSet(student, ['q0']);
-  assert.equal((await ask(student, 'Which is it?', 'q0')).status, 403);
-  assert.equal((await ask(student, 'And this?', 'q1')).status, 200);
+  const set = await postSet(student, ['q1']);
+  assert.equal((await ask(student, 'Which is it?', 'q1')).status, 403);
+  assert.equal((await ask(student, 'And this?', 'q2')).status, 200);
   await push(student, [{ entity: 'end', setId: set.id }]);
-  await postSet(student, ['q0']);
-  assert.equal((await ask(student, 'Why?', 'q0')).status, 200);
+  await postSet(student, ['q1']);
+  assert.equal((await ask(student, 'Why?', 'q1')).status, 200);
 });
 
 test('empty, over-long and padded requests are refused before the model is called', async () => {
