@@ -20,7 +20,11 @@ export type RootParams = {
   Builder: Prefill | undefined;
   Player: { setId: string };
   Results: { setId: string };
-  Review: { setId: string; filter?: 'all' | 'incorrect' | 'flagged'; questionId?: string };
+  Review: {
+    setId: string;
+    filter?: 'all' | 'incorrect' | 'flagged' | 'omitted';
+    questionId?: string;
+  };
   TutorThread: { questionId?: string } | undefined;
 };
 

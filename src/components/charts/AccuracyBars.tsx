@@ -1,0 +1,62 @@
+import { percentOf, type Group } from '@stemlark/domain/breakdown';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+import { radius, size, space } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Row';
+import { Tappable } from '../ui/Tappable';
+import { Text } from '../ui/Text';
+
+const BAR = { height: 6, rx: 3 };
+
+interface Props {
+  groups: readonly Group[];
+  onPractice: (group: Group) => void;
+}
+
+export function AccuracyBars({ groups, onPractice }: Props): ReactElement {
+  const { colors, tones } = useTheme();
+  return (
+    <View>
+      {groups.map((group) => {
+        const [count, percent] = [`${group.correct} of ${group.total}`, `${percentOf(group)}%`];
+        return (
+          <Tappable
+            key={group.key}
+            aria-label={`${group.name}, ${count}, ${percent}. Practice`}
+            activeColor={colors.raised}
+            onPress={() => onPractice(group)}
+            style={styles.row}
+          >
+            <Row>
+              <Text style={styles.name}>{group.name}</Text>
+              <Text variant="small">{count}</Text>
+              <Text variant="strong" style={styles.percent}>
+                {percent}
+              </Text>
+              <Icon name="chevron-forward" size={14} color="inkMuted" />
+            </Row>
+            <Svg aria-hidden width="100%" height={BAR.height}>
+              <Rect {...BAR} width="100%" fill={colors.hairline} />
+              <Rect {...BAR} width={percent} fill={tones[group.section ?? 'brand'].ink} />
+            </Svg>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: size.target,
+    gap: space.xs,
+    padding: space.sm,
+    marginHorizontal: -space.sm,
+    borderRadius: radius.sm,
+  },
+  name: { flex: 1 },
+  percent: { minWidth: 42, textAlign: 'right' },
+});
