@@ -67,8 +67,17 @@ export function check(
       : `Set ${setId} should be ${JSON.stringify(wanted)} but is ${JSON.stringify(found)}.`;
   });
 
+  // Neither sets nor responses come in any promised order.
   const plain = (sets: Iterable<PracticeSet>) =>
-    JSON.parse(JSON.stringify([...sets].sort((a, b) => a.id.localeCompare(b.id))));
+    new Map(
+      [...sets].map((set) => [
+        set.id,
+        {
+          ...set,
+          responses: new Map(set.responses.map((response) => [response.questionId, response])),
+        },
+      ]),
+    );
   devices.forEach((sets, index) => {
     if (!isDeepStrictEqual(plain(sets.values()), plain(server)))
       faults.push(`Device ${index} differs from the server.`);
