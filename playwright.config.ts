@@ -5,11 +5,9 @@ import { defineConfig } from '@playwright/test';
 const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 
 function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  const onPath = BROWSER_NAMES.flatMap((name) =>
-    PATH.split(path.delimiter).map((folder) => path.join(folder, name)),
-  );
-  const found = (CHROMIUM_PATH ? [CHROMIUM_PATH] : onPath).find(existsSync);
+  const folders = (process.env.PATH ?? '').split(path.delimiter);
+  const onPath = BROWSER_NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name)));
+  const found = (process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : onPath).find(existsSync);
   if (!found) throw new Error('Chromium was not found. Put it on PATH, or set CHROMIUM_PATH.');
   return found;
 }

@@ -93,7 +93,6 @@ export const ERROR_STATUS = {
   plan_required: 402,
   forbidden: 403,
   not_found: 404,
-  conflict: 409,
   too_large: 413,
   rate_limited: 429,
   internal: 500,

@@ -13,7 +13,7 @@ const webUrl = z.url({ protocol: /^https?$/, error: 'must be an http:// or https
 const origin = webUrl.transform((url) => new URL(url).origin);
 
 const databaseSchema = z.object({
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// address'),
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }),
 });
 
 const settingsSchema = databaseSchema
@@ -75,8 +75,8 @@ export function readSettings(env: Environment = environment()): Settings {
 }
 
 /** The one setting that the command-line tools need. */
-export function readDatabaseUrl(): string {
-  return check(databaseSchema, environment()).DATABASE_URL;
+export function readDatabaseUrl(env: Environment = environment()): string {
+  return check(databaseSchema, env).DATABASE_URL;
 }
 
 export function webOrigins(settings: Settings): string[] {

@@ -13,8 +13,8 @@ import { SetupError } from '../../server/settings';
 import { startDevApi } from './api';
 import { claimDatabase } from './claimDatabase';
 import { relayTo, runExpo } from './expo';
-import { seedLogins } from './logins';
 import { localDatabaseUrl } from './postgres';
+import { seedLogins } from './seedLogins';
 import { standInTutor } from './standInTutor';
 
 const LOOPBACK = '127.0.0.1';
@@ -70,13 +70,13 @@ async function launch(): Promise<void> {
   await loadBank(database.db, process.env.CONTENT_FOLDER || 'content');
   await seedLogins(database.db);
 
-  const { TUTOR_BASE_URL, TUTOR_MODEL, TUTOR_API_KEY } = process.env;
+  const tutorSettings = Object.entries(process.env).filter(([name]) => name.startsWith('TUTOR_'));
   const api = await startDevApi({
     database: { ...database, url },
     tutorModel: standInTutor,
     host: lan ? '0.0.0.0' : LOOPBACK,
     port: apiPort,
-    env: { OTHER_ORIGINS: `${phoneUrl} ${desktopUrl}`, TUTOR_BASE_URL, TUTOR_MODEL, TUTOR_API_KEY },
+    env: { OTHER_ORIGINS: `${phoneUrl} ${desktopUrl}`, ...Object.fromEntries(tutorSettings) },
   });
   const expo = runExpo(
     ['start', '--web', lan ? '--lan' : '--localhost', '--port', `${phonePort}`],

@@ -1,13 +1,13 @@
 import { userInfo } from 'node:os';
 import type pg from 'pg';
 import { withConnection } from '../../server/db/connection';
+import { readDatabaseUrl } from '../../server/settings';
 
 /** DATABASE_URL, or an ordinary local PostgreSQL, entered the way `psql` would enter it. */
 export function localDatabaseUrl(): string {
-  const { DATABASE_URL, PGUSER = userInfo().username, PGPORT = '5432' } = process.env;
-  return (
-    DATABASE_URL ?? `postgres://${encodeURIComponent(PGUSER)}@localhost:${PGPORT}/stemlark_dev`
-  );
+  if (process.env.DATABASE_URL) return readDatabaseUrl(process.env);
+  const user = encodeURIComponent(process.env.PGUSER ?? userInfo().username);
+  return `postgres://${user}@localhost:${process.env.PGPORT ?? 5432}/stemlark_dev`;
 }
 
 /** The same server and login, with another database. */
