@@ -38,7 +38,7 @@ export function prefillLike(
   };
 }
 
-function topicsOf(entries: readonly CatalogEntry[]): string[] {
+export function topicsOf(entries: readonly CatalogEntry[]): string[] {
   return [...new Set(entries.map((entry) => entry.topic))];
 }
 

@@ -16,6 +16,8 @@ export interface Builder {
   available: number;
   /** The very questions that `create` will put in the set. */
   drawn: CatalogEntry[];
+  /** What the set will be called; null while no question matches. */
+  name: string | null;
   change(change: Partial<Plan>): void;
   /** The new set's id, or null if it could not be saved or has been made already. */
   create(options: { download: boolean }): Promise<string | null>;
@@ -36,24 +38,30 @@ export function useBuilder(prefill: Prefill = {}): Builder {
   const shuffled = useMemo(() => shuffleBank(catalog?.entries ?? [], Math.random), [catalog]);
   const pool = useMemo(() => poolOf(shuffled, history, sets.values()), [shuffled, history, sets]);
   const drawn = useMemo(() => drawSet(pool, plan), [pool, plan]);
+  const taken = useMemo(
+    () => [...sets.values()].flatMap((set) => (set.deleted ? [] : set.name)),
+    [sets],
+  );
+  const name = drawn.length > 0 ? nameFor(drawn, taken) : null;
 
   return {
     plan,
     pool,
     drawn,
+    name,
     available: availableCount(pool, plan),
     change: (change) => setPlan((current) => revised(current, change, surface)),
 
     async create({ download }) {
       // Stays set after a success: the second tap of a double tap can land as the screen leaves.
-      if (created.current) return null;
+      if (created.current || name === null) return null;
       created.current = true;
       const setId = newId();
-      const names = [...sets.values()].flatMap((set) => (set.deleted ? [] : set.name));
+
       created.current = await study.save({
         entity: 'create',
         setId,
-        name: nameFor(drawn, names),
+        name,
         questionIds: drawn.map((entry) => entry.id),
         mode: plan.mode,
         timing: plan.timing,

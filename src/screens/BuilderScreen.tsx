@@ -1,24 +1,23 @@
 import type { ReactElement } from 'react';
-import { CountPicker } from '../components/builder/CountPicker';
 import { CreateBar } from '../components/builder/CreateBar';
-import { PaceNote } from '../components/builder/PaceNote';
-import { ModePicker, TimingPicker } from '../components/builder/PacePickers';
+import { FilterFields, SittingFields } from '../components/builder/PlanFields';
 import { Presets } from '../components/builder/Presets';
-import { SectionTiles } from '../components/builder/SectionTiles';
-import { SourcePicker } from '../components/builder/SourcePicker';
-import { TopicFilter } from '../components/builder/TopicFilter';
+import { SetOutline } from '../components/builder/SetOutline';
 import { FirstSync } from '../components/sets/FirstSync';
+import { Card } from '../components/ui/Card';
 import { Columns } from '../components/ui/Columns';
 import { Group } from '../components/ui/Group';
 import { Screen } from '../components/ui/Screen';
+import { Text } from '../components/ui/Text';
 import { space } from '../constants/theme';
 import { useBuilder } from '../hooks/useBuilder';
+import { useLayout } from '../hooks/useLayout';
 import { useStudy } from '../hooks/useStudy';
 import type { RootScreenProps } from '../navigation/routes';
 
 export function BuilderScreen({ navigation, route }: RootScreenProps<'Builder'>): ReactElement {
   const builder = useBuilder(route.params);
-  const { plan, change } = builder;
+  const { wide } = useLayout();
   const synced = useStudy((state) => state.catalog !== null);
   const frame = { title: 'New set', width: 'wide', onBack: () => navigation.goBack() } as const;
 
@@ -29,49 +28,39 @@ export function BuilderScreen({ navigation, route }: RootScreenProps<'Builder'>)
       </Screen>
     );
   }
+
+  const sitting = <SittingFields builder={builder} />;
+  const create = (
+    <CreateBar builder={builder} onCreated={(setId) => navigation.replace('Player', { setId })} />
+  );
+  const summary = (
+    <Group label="Your set">
+      <Card accent>
+        <Text variant="numeral">{builder.name ?? 'Nothing to draw'}</Text>
+        {create}
+      </Card>
+    </Group>
+  );
+
+  // A wide window has every field on the left, and keeps Create near them instead of at its foot.
   return (
-    <Screen
-      {...frame}
-      action={<Presets builder={builder} />}
-      footer={
-        <CreateBar
-          builder={builder}
-          onCreated={(setId) => navigation.replace('Player', { setId })}
-        />
-      }
-    >
+    <Screen {...frame} action={<Presets builder={builder} />} footer={!wide && create}>
       <Columns
-        gap={space.lg}
+        gap={wide ? space.xl : space.lg}
         left={
           <>
-            <Group
-              label="Sections"
-              note={plan.sections.length === 0 ? 'All four, until you choose' : undefined}
-            >
-              <SectionTiles builder={builder} />
-              <TopicFilter builder={builder} />
-            </Group>
-            <Group label="Draw from">
-              <SourcePicker builder={builder} />
-            </Group>
+            <FilterFields builder={builder} />
+            {wide && sitting}
           </>
         }
         right={
           <>
-            <Group label="Questions">
-              <CountPicker builder={builder} />
-            </Group>
-            <Group label="Mode">
-              <ModePicker label="Mode" value={plan.mode} onChange={(mode) => change({ mode })} />
-            </Group>
-            <Group label="Timing">
-              <TimingPicker
-                label="Timing"
-                value={plan.timing}
-                onChange={(timing) => change({ timing })}
-              />
-              <PaceNote builder={builder} />
-            </Group>
+            {wide ? summary : sitting}
+            {builder.drawn.length > 0 && (
+              <Group label="In this set">
+                <SetOutline drawn={builder.drawn} />
+              </Group>
+            )}
           </>
         }
       />

@@ -22,7 +22,7 @@ export function SetsScreen(): ReactElement {
   const locked = useSession((session) => !session.user?.subscriptionActive);
   const scrolling = {
     refreshControl: usePullToRefresh(useStudyActions().sync),
-    contentContainerStyle: [pageColumn(), styles.list],
+    contentContainerStyle: [pageColumn('wide'), styles.list],
   };
 
   const nothing =
@@ -49,11 +49,12 @@ export function SetsScreen(): ReactElement {
   return (
     <Screen
       title="Sets"
+      width="wide"
       scroll={false}
       onBack={locked ? navigation.goBack : undefined}
       action={!locked && <NewSetButton />}
     >
-      <View style={[pageColumn(), styles.top]}>
+      <View style={[pageColumn('wide'), styles.top]}>
         {locked && (
           <Notice
             icon="lock-closed-outline"

@@ -13,7 +13,7 @@ export function SignInScreen(): ReactElement {
   const signIn = useSignIn();
   return (
     <Doorway
-      headline="Practice like it’s test day"
+      headline="Practice like it’s&nbsp;test&nbsp;day"
       lead="A question bank for students preparing for the MCAT. Sign in to start a set."
       aside={<Benefits />}
     >

@@ -20,14 +20,15 @@ interface Props {
 
 export function CreateBar({ builder, onCreated }: Props): ReactElement {
   const { surface } = useServices();
-  const { narrow, twoColumns } = useLayout();
+  const layout = useLayout();
+  const oneLine = layout.twoColumns && !layout.wide;
   const empty = builder.drawn.length === 0;
   const create = (download: boolean): void =>
     void builder.create({ download }).then((setId) => setId !== null && onCreated(setId));
 
   return (
-    <View style={[styles.bar, twoColumns && styles.oneLine]}>
-      <View role="status" aria-live="polite" style={twoColumns && styles.fill}>
+    <View style={[styles.bar, oneLine && styles.oneLine]}>
+      <View role="status" aria-live="polite" style={oneLine && styles.fill}>
         {empty ? <NoMatch builder={builder} /> : <Preview builder={builder} />}
       </View>
       <Row>
@@ -35,7 +36,7 @@ export function CreateBar({ builder, onCreated }: Props): ReactElement {
           <Button
             label="Create & download"
             variant="secondary"
-            icon={narrow ? undefined : 'download-outline'}
+            icon={layout.narrow ? undefined : 'download-outline'}
             compact
             disabled={empty}
             onPress={() => create(true)}
@@ -46,7 +47,7 @@ export function CreateBar({ builder, onCreated }: Props): ReactElement {
           label="Create"
           disabled={empty}
           onPress={() => create(false)}
-          style={twoColumns ? styles.roomy : styles.grow}
+          style={oneLine ? styles.roomy : styles.grow}
         />
       </Row>
     </View>

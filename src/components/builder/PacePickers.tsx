@@ -9,7 +9,7 @@ const MODE_DETAILS: Record<Mode, string> = { tutor: 'Explain as I go', exam: 'Re
 
 const TIMING_DETAILS: Record<Timing, string> = {
   unlimited: 'No clock',
-  x1: 'Test day',
+  x1: 'Test\u00a0day',
   x125: '+25%',
   x15: '+50%',
   x2: 'Double',

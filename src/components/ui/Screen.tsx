@@ -68,7 +68,7 @@ export function Screen({
     <KeyboardAvoidingView role="main" behavior="padding" style={styles.page}>
       <View style={[styles.fill, sides, { paddingTop: insets.top + (wide ? space.lg : 0) }]}>
         {title !== undefined && (
-          <View style={[column, styles.header, short && styles.squeezed]}>
+          <View style={[column, styles.header, wide && styles.airy, short && styles.squeezed]}>
             {onBack && (
               <IconButton variant="disc" icon="chevron-back" label="Back" onPress={onBack} />
             )}
@@ -127,5 +127,6 @@ const useStyles = themedStyles(({ colors }) => ({
   content: { flexGrow: 1, paddingTop: space.xs, gap: space.md },
   bar: { backgroundColor: colors.sheet, borderTopWidth: 1, borderColor: colors.hairline },
   footer: { paddingTop: space.md, paddingBottom: space.md, gap: space.sm },
+  airy: { paddingBottom: space.lg },
   squeezed: { minHeight: 0, paddingTop: 6, paddingBottom: 6 },
 }));

@@ -27,8 +27,12 @@ interface Props<T> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Roughly the widest that a character of a label runs. */
-const CHARACTER_WIDTH = 8;
+/** Widths are equal until that would break a word, at about 8 points a letter, or 7 in a detail. */
+function leastWidth({ label, detail = '' }: Segment<unknown>): number {
+  const longestWord = (text: string): number =>
+    Math.max(...text.split(' ').map((word) => word.length));
+  return Math.max(longestWord(label) * 8, longestWord(detail) * 7);
+}
 
 export function Segmented<T extends string | number>({
   label,
@@ -44,8 +48,7 @@ export function Segmented<T extends string | number>({
       {options.map((option) => {
         const chosen = option.value === value;
         const color = chosen ? 'brandInk' : 'inkSoft';
-        // Widths are equal until that would break a word.
-        const longestWord = Math.max(...option.label.split(' ').map((word) => word.length));
+
         return (
           <Tappable
             key={option.value}
@@ -57,7 +60,7 @@ export function Segmented<T extends string | number>({
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
-              { minWidth: longestWord * CHARACTER_WIDTH },
+              { minWidth: leastWidth(option) },
               chosen && styles.chosen,
               option.disabled && styles.disabled,
             ]}

@@ -20,6 +20,9 @@ interface Props {
   maxWidth?: number;
 }
 
+/** In a lower window, a pinned header and the keyboard would leave no room for the children. */
+const PIN_HEADER_FROM = 700;
+
 /** Rises from the bottom of a phone, and floats in the middle of a wide window. */
 export function Sheet({
   visible,
@@ -32,7 +35,8 @@ export function Sheet({
   maxWidth = size.sheetWidth,
 }: Props): ReactElement {
   const styles = useStyles();
-  const { wide } = useLayout();
+  const { wide, height } = useLayout();
+  const pinned = height >= PIN_HEADER_FROM;
   return (
     <Overlay
       visible={visible}
@@ -47,12 +51,13 @@ export function Sheet({
         </Text>
         <IconButton icon="close" label="Close" onPress={onClose} />
       </View>
-      {header ? <View style={styles.header}>{header}</View> : null}
+      {header && pinned ? <View style={styles.header}>{header}</View> : null}
       <ScrollView
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.body}
       >
+        {!pinned && header}
         {children}
       </ScrollView>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
