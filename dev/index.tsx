@@ -7,10 +7,14 @@ import { localBilling } from './app/localBilling';
 import { actsAsPhone, phoneInBrowser } from './app/phoneInBrowser';
 import { TestLogins } from './app/TestLogins';
 
-const release = releaseServices(process.env.EXPO_PUBLIC_API_URL);
+const inBrowser = Platform.OS === 'web';
+// To a real phone, localhost is the phone itself.
+const release = releaseServices(
+  inBrowser ? process.env.EXPO_PUBLIC_API_URL : process.env.EXPO_PUBLIC_LAN_API_URL,
+);
 
 const services: Services = {
-  ...(Platform.OS === 'web' && actsAsPhone() ? phoneInBrowser(release) : release),
+  ...(inBrowser && actsAsPhone() ? phoneInBrowser(release) : release),
   createBilling: localBilling,
   SignInAside: TestLogins,
 };
