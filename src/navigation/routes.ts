@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Prefill } from '@stemlark/domain/builder/plan';
+import type { ReviewFilter } from '@stemlark/domain/review';
 
 export type TabParams = {
   Home: undefined;
@@ -22,7 +23,7 @@ export type RootParams = {
   Results: { setId: string };
   Review: {
     setId: string;
-    filter?: 'all' | 'incorrect' | 'flagged' | 'omitted';
+    filter?: ReviewFilter;
     questionId?: string;
   };
   TutorThread: { questionId?: string } | undefined;

@@ -1,0 +1,88 @@
+import type { Question } from '@stemlark/domain/content';
+import type { HighlightTool } from '@stemlark/domain/richText/highlights';
+import type { Work } from '@stemlark/domain/sitting';
+import { memo, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../constants/theme';
+import { useSetPeers } from '../../hooks/useSetPeers';
+import { RichText } from '../rich-text/RichText';
+import { Text } from '../ui/Text';
+import { Choice } from './Choice';
+import { Pane, type PaneHandle } from './Pane';
+import { Reveal } from './Reveal';
+import { useMarks } from './useMarks';
+
+/** About what the verdict and the takeaway need. */
+const VERDICT_HEIGHT = 260;
+
+interface Props {
+  setId: string;
+  question: Question;
+  title: string | undefined;
+  work: Work;
+  justRevealed: boolean;
+  tool: HighlightTool | null;
+  onChoose(choice: number): void;
+  onStrike(choice: number): void;
+  onShowEvidence: (() => void) | undefined;
+}
+
+export const QuestionPane = memo(function QuestionPane({
+  setId,
+  question,
+  title,
+  work: { chosenIndex, struck, verdict },
+  justRevealed,
+  tool,
+  onChoose,
+  onStrike,
+  onShowEvidence,
+}: Props): ReactElement {
+  const marks = useMarks(setId, question.id);
+  const { peers } = useSetPeers(setId);
+  const pane = useRef<PaneHandle>(null);
+  const peerStat = verdict && peers?.stats.find((stat) => stat.questionId === question.id);
+
+  return (
+    <Pane ref={pane} label="Question" subject={question.id}>
+      {title !== undefined && (
+        <Text variant="label" level={2}>
+          {title}
+        </Text>
+      )}
+      <RichText {...marks} text={question.stem} assets={question} variant="stem" tool={tool} />
+      <View role="radiogroup" aria-label="Choices" style={styles.choices}>
+        {question.choices.map((_, index) => (
+          <Choice
+            key={index}
+            question={question}
+            index={index}
+            chosen={index === chosenIndex}
+            struck={struck.includes(index)}
+            revealed={verdict !== null}
+            pickRate={peerStat?.pickRates[index]}
+            onChoose={onChoose}
+            onStrike={onStrike}
+          />
+        ))}
+      </View>
+      {verdict && (
+        <Reveal
+          key={question.id}
+          setId={setId}
+          question={question}
+          chosenIndex={chosenIndex}
+          verdict={verdict}
+          peerPercent={peerStat?.percentCorrect}
+          fresh={justRevealed}
+          onPlaced={(y) => pane.current?.bringIntoView(y, VERDICT_HEIGHT)}
+          onShowEvidence={onShowEvidence}
+        />
+      )}
+    </Pane>
+  );
+});
+
+const styles = StyleSheet.create({
+  choices: { gap: space.sm },
+});

@@ -1,0 +1,50 @@
+import type { Question } from '@stemlark/domain/content';
+import { filtersFor, matching, type ReviewFilter } from '@stemlark/domain/review';
+import { progressOf, type Progress } from '@stemlark/domain/sitting';
+import { useState } from 'react';
+import type { RootParams } from '../navigation/routes';
+import { useSetView } from './useOpenSet';
+
+interface Place {
+  filter: ReviewFilter;
+  /** Fixed when the filter is chosen, so that unflagging a question doesn't snatch it away. */
+  shown: number[];
+  /** Within `shown`. */
+  position: number;
+}
+
+export interface Review extends Place {
+  progress: Progress[];
+  setFilter(filter: ReviewFilter): void;
+  goTo(index: number): void;
+  step(by: 1 | -1): void;
+}
+
+/** The student's way through a completed set. */
+export function useReview(start: RootParams['Review'], questions: readonly Question[]): Review {
+  const progress = useSetView(start.setId, progressOf);
+
+  function placeIn(filter: ReviewFilter, questionId?: string): Place {
+    const shown = matching(progress, filter);
+    const position = shown.findIndex((index) => questions[index]?.id === questionId);
+    return { filter, shown, position: Math.max(0, position) };
+  }
+  const [place, setPlace] = useState(() =>
+    placeIn(
+      filtersFor(progress).find((filter) => filter === start.filter) ?? 'all',
+      start.questionId,
+    ),
+  );
+
+  function moveTo(position: number): void {
+    if (position in place.shown) setPlace({ ...place, position });
+  }
+
+  return {
+    ...place,
+    progress,
+    setFilter: (filter) => setPlace(placeIn(filter)),
+    goTo: (index) => moveTo(place.shown.indexOf(index)),
+    step: (by) => moveTo(place.position + by),
+  };
+}

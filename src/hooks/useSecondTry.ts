@@ -1,0 +1,39 @@
+import type { Question } from '@stemlark/domain/content';
+import { afterChoosing, afterStriking, type Work } from '@stemlark/domain/sitting';
+import { useState } from 'react';
+
+const UNTRIED: Work = { chosenIndex: null, struck: [], verdict: null };
+
+interface SecondTry {
+  hiding: boolean;
+  /** The stored answer, or the second try while answers are hidden. */
+  work: Work;
+  toggle(): void;
+  choose(choice: number): void;
+  strike(choice: number): void;
+  reveal(): void;
+}
+
+/** Review's "Hide answers". A second try is kept in memory alone, so no score can change. */
+export function useSecondTry(question: Question, stored: Work): SecondTry {
+  const [tries, setTries] = useState<ReadonlyMap<string, Work> | null>(null);
+  const work = tries ? (tries.get(question.id) ?? UNTRIED) : stored;
+
+  function update(change: Partial<Work>): void {
+    if (tries && !work.verdict) setTries(new Map(tries).set(question.id, { ...work, ...change }));
+  }
+
+  return {
+    hiding: tries !== null,
+    work,
+    toggle: () => setTries(tries ? null : new Map()),
+    choose: (choice) => update(afterChoosing(work, choice)),
+    strike: (choice) => update(afterStriking(work, choice)),
+    reveal() {
+      if (work.chosenIndex === null) return;
+      const isCorrect = work.chosenIndex === question.correctIndex;
+      const seconds = stored.verdict?.seconds ?? 0;
+      update({ verdict: { isCorrect, seconds, answeredVersion: question.version } });
+    },
+  };
+}
