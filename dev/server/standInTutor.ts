@@ -8,7 +8,27 @@ import type { Turn, TutorModel } from '../../server/tutor/model';
 const DISCLOSURE =
   '*This is a development stand-in, not a language model. Set TUTOR_BASE_URL to connect one.*';
 const NO_QUESTION =
-  'I can only teach from a stored explanation. Open a question in Tutor Mode or Review, and choose **Ask tutor**.';
+  '*No question is attached, so this is a sample lesson on buffers. Choose “Ask tutor” after a question to work on that one.*';
+
+const SAMPLE: Lesson = {
+  question: null,
+  explanation: {
+    takeaway:
+      'A buffer’s pH equals its pKₐ when the acid and its conjugate base are **equal** in concentration.',
+    reasoning: String.raw`A weak acid gives up protons and its conjugate base takes them back, so their **ratio** sets the pH:
+
+$$\text{pH} = \text{p}K_a + \log\frac{[\ce{A-}]}{[\ce{HA}]}$$
+
+[HA] is the acid and [A⁻] its conjugate base, both in mol/L, so the units cancel. For 1.0 M acetate with 0.10 M acetic acid, whose pKₐ is 4.8:
+
+$$\text{pH} = 4.8 + \log\frac{1.0}{0.10} = 5.8$$
+
+With more base than acid, the pH must come out **above** the pKₐ, and it does.`,
+    choiceNotes: [],
+    skillNote:
+      'The ratio is usually a power of ten. Each factor of ten moves the pH one unit from the pKₐ.',
+  },
+};
 
 type Parts = (string | null | false)[];
 
@@ -86,7 +106,6 @@ function mark({ answer, why }: Check, attempt: string): Parts {
 }
 
 function respond(lesson: Lesson, turns: readonly Turn[]): Parts {
-  if (!lesson.question) return [NO_QUESTION];
   const asked = turns.at(-1)?.text ?? '';
   const checks = checksOf(lesson);
   if (asked === QUICK_PROMPTS.formula) return walkThrough(lesson);
@@ -104,6 +123,10 @@ function respond(lesson: Lesson, turns: readonly Turn[]): Parts {
 }
 
 export const standInTutor: TutorModel = {
-  reply: (lesson, turns) =>
-    Promise.resolve([...respond(lesson, turns), DISCLOSURE].filter(Boolean).join('\n\n')),
+  reply(lesson, turns) {
+    const parts = lesson.question
+      ? respond(lesson, turns)
+      : [...respond(SAMPLE, turns), NO_QUESTION];
+    return Promise.resolve([...parts, DISCLOSURE].filter(Boolean).join('\n\n'));
+  },
 };

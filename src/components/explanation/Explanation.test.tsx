@@ -1,5 +1,8 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Explanation } from './Explanation';
+
+beforeAll(() => Ionicons.loadFont());
 
 const layered = {
   takeaway: 'Methyl is small.',

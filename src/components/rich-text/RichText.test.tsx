@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { highlighters } from '../../constants/colors';
 import { useFigureSource } from '../../hooks/useFigureSource';
@@ -5,6 +6,8 @@ import { NO_ASSETS } from './context';
 import { RichText } from './RichText';
 
 jest.mock('../../hooks/useFigureSource');
+
+beforeAll(() => Ionicons.loadFont());
 
 const piece = {
   glyphs: 'M0 0h500v-500z',

@@ -1,13 +1,13 @@
 import { MAX_MESSAGE_LENGTH, QUICK_PROMPTS, TUTOR_NOTICES } from '@stemlark/domain/tutor';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import type { TutorChat } from '../../hooks/useTutorChat';
-import { Chip } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
 import { TextField } from '../ui/TextField';
 import { draftFieldProps } from './draftField';
+import { QuickPrompts } from './QuickPrompts';
 
 export function Composer({ chat }: { chat: TutorChat }): ReactElement {
   const text = chat.draft.trim();
@@ -22,18 +22,7 @@ export function Composer({ chat }: { chat: TutorChat }): ReactElement {
   return (
     <>
       <Trouble chat={chat} />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        tabIndex={idle ? undefined : 0}
-        style={styles.prompts}
-        contentContainerStyle={styles.promptRow}
-      >
-        {Object.values(QUICK_PROMPTS).map((prompt) => (
-          <Chip key={prompt} label={prompt} disabled={!idle} onPress={() => chat.send(prompt)} />
-        ))}
-      </ScrollView>
+      <QuickPrompts disabled={!idle} onSend={chat.send} />
       <View style={styles.entry}>
         <TextField
           {...draftFieldProps(submit)}
@@ -82,8 +71,6 @@ function Trouble({ chat }: { chat: TutorChat }): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  prompts: { flexGrow: 0, marginHorizontal: -space.lg },
-  promptRow: { gap: space.xs, paddingHorizontal: space.lg },
   entry: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
   field: { flex: 1 },
 });
