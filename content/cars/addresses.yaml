@@ -40,10 +40,10 @@ passages:
         skill: 1
         stem: "The passage's final sentence most strongly implies that some governments:"
         choices:
-          A: leave districts unrecorded in order to avoid obligations to them.
-          B: lack the trained staff needed to map fast-growing settlements.
-          C: keep districts off the map out of respect for residents' wish for privacy.
-          D: rely on the police to gather what surveyors have been unable to learn.
+          A: leave a district unrecorded in order to avoid providing for its residents.
+          B: are kept ignorant by residents who work hard at staying obscure.
+          C: leave a district unrecorded so that the police can act there unwatched.
+          D: find it cheaper to govern a district through its local notables.
         answer: A
         explanation:
           takeaway: When an author denies that something is an accident, look nearby for the motive that makes it deliberate.
@@ -54,9 +54,9 @@ passages:
 
             Paragraph 5 explains the convenience. To register an address is to admit that a dwelling stands on a street. Streets must be drained and lit, and their inhabitants are harder to remove when the land is wanted. By leaving the district off the map, a government keeps the ability to police it while avoiding the duties that official recognition would bring.
           wrong:
-            B: This is the "failure of surveying" that the sentence says is seldom the cause.
-            C: The residents are petitioning to be recorded, and it is officials who refuse.
-            D: The police are mentioned to show that the state already knows where the district is.
+            B: This is the moral of the school in paragraph 2. Here the residents petition to be recorded, and the police find the district perfectly well.
+            C: The police are mentioned only to show that the government knows where the district is. Nothing is said about hiding their conduct.
+            D: Notables appear in paragraph 4 as a cost of the old shelter, never as agents through whom a government rules.
           skill: Draw the implication by joining an understated ending to the explanation in the paragraph before.
           evidence:
             - But a government may also find it convenient not to know.
@@ -66,10 +66,10 @@ passages:
         skill: 2
         stem: Why would it be "awkward" (paragraph 3) for the school of thought in question to say that petitioning residents misunderstand their own interests?
         choices:
-          A: It has conceded that modern states no longer seek to control the poor.
-          B: It has drawn its evidence from Europe and knows little of other regions.
-          C: It has argued that an institution's origin does not determine its value.
-          D: It has staked its case on the ability of ordinary people to judge their own affairs.
+          A: It has faulted governments for leaving the petitions of the poor unanswered.
+          B: It has counted painting one's own house number as an act of resistance.
+          C: It has denied that the members of a community share any interests at all.
+          D: It has generally held that local people understand their own affairs quite well.
         answer: D
         explanation:
           takeaway: A defense is self-undermining if it saves a theory's conclusion by giving up one of the theory's own commitments.
@@ -80,9 +80,9 @@ passages:
 
             The easy escape would be to say that today's residents are mistaken. But then the theorists would be claiming to know better from a distance than local people do, which is the very attitude they criticize in the state. They cannot trust local judgment only when it agrees with them. With that escape closed, the author offers a different explanation.
           wrong:
-            A: The school makes no such concession. Control is the heart of its theory.
-            B: The early examples are European, but the awkwardness is tied to admiring local knowledge.
-            C: That is the author's claim, offered against the school.
+            A: The complaint about unanswered petitions is the author's own, in the last two paragraphs. The school fears a state that attends too closely.
+            B: The school's example of resistance is smearing numbers with mud. Self-painted numbers are the fact that it has trouble explaining.
+            C: It is the author, in paragraph 4, who divides the community. The school treats the weak as sharing one interest in obscurity.
           skill: Spot the internal inconsistency that the author hints at by setting the reply beside the theory's own premise.
           evidence:
             - this would be an awkward thing for admirers of local knowledge to say
@@ -117,10 +117,10 @@ passages:
         skill: 2
         stem: 'The author notes that "the middle of the ocean" has a coordinate in order to emphasize that location codes:'
         choices:
-          A: reach places that official surveys have been unable to cover.
-          B: carry no acknowledgment that a place is someone's home.
-          C: are too imprecise to distinguish one dwelling from the next.
-          D: are of little practical use to those who have them.
+          A: escape the political boundaries that ordinary addresses serve to enforce.
+          B: can be assigned to a spot without implying that anyone has a home there.
+          C: leave no place on earth in which a person could still choose to hide.
+          D: replace the shared memories by which neighbors once knew their places.
         answer: B
         explanation:
           takeaway: A label that applies to everything equally cannot confer a special status on anything.
@@ -131,9 +131,9 @@ passages:
 
             An address is different because a public authority has to grant it, and in doing so admits that there is a dwelling on a street. That admission supports claims to drains, lighting, and protection from removal. The ocean example thus separates being locatable from being recognized, and shows why technology has not ended the dispute.
           wrong:
-            A: Wide coverage is real, but the remark is made to show what codes lack.
-            C: The codes pick out a few square meters and can bring a parcel to a shack.
-            D: The author says that they are useful and that residents use them.
+            A: Codes need no official's permission, but the ocean is chosen because nobody lives there, not because no state governs it.
+            C: This carries the school's fear of being found over to the codes. The author's point is that a code does too little, not too much.
+            D: The vanished tamarind tree of paragraph 1 invites this nostalgia, but paragraph 5 contrasts codes with a public register, not with memory.
           skill: An illustration takes its purpose from the contrast in which it sits. Read the sentences on both sides.
           evidence:
             - A coordinate is true of a spot whether anyone lives there or not
@@ -143,10 +143,10 @@ passages:
         skill: 3
         stem: Suppose that a government cuts services to a poor district and begins using its address register mainly to conscript young men, whereupon residents take down their house numbers. How would this affect the author's argument?
         choices:
-          A: It would weaken it, by showing that an institution's first purpose fixes its value.
-          B: It would weaken it, by showing that poor households sometimes prefer obscurity.
+          A: It would weaken it, since being found is said to have become a lasting benefit.
+          B: It would weaken it, since neglectful states are said to prefer keeping no records.
           C: It would fit it, since households are said to weigh what being found brings them.
-          D: It would fit it, since local notables are said to turn their neighbors against the state.
+          D: It would fit it, since a register is said never to outgrow its first purpose.
         answer: C
         explanation:
           takeaway: A conditional claim is not refuted when the conditions change and the outcome changes with them.
@@ -157,9 +157,9 @@ passages:
 
             In the supposed district, the helpful traffic has stopped and the harmful traffic has grown. Taking down the numbers is just what the author's account predicts. The last paragraph even allows that there are still places where the government that wants to know everything is the one to fear.
           wrong:
-            A: The residents respond to a change in present use. Their numbers stayed up while the register brought services.
-            B: The author says that obscurity can be wise, and that in some places the knowing state is still the thing to fear.
-            D: The verdict is right, but the case involves no notables and the passage makes no such claim.
+            A: The author says that an institution's value is not fixed. It depends on who comes looking, and that can change in either direction.
+            B: The author says only that a government may prefer not to know, and grants that the all-knowing kind is still to be feared in places.
+            D: 'The verdict is right, but the reason reverses paragraph 3: the origin of an institution does not fix its value.'
           skill: Check the scope of the author's claim before treating an opposite outcome as a counterexample.
           evidence:
             - The same door admits them all, and the household must judge the traffic as a whole.
@@ -169,10 +169,10 @@ passages:
         skill: 3
         stem: Which finding would most weaken the author's explanation of why residents continue to petition for addresses?
         choices:
-          A: Officials resist registering settlements most firmly where the land is valuable.
-          B: Petitions cease wherever banks and ambulances begin accepting private codes.
-          C: Registered settlements obtain drains and lights sooner than unregistered ones.
-          D: Residents who sign petitions also use private codes to receive their parcels.
+          A: Petitions are most frequent on land that officials most want to redevelop.
+          B: Petitions cease wherever banks and ambulances have begun accepting the private codes.
+          C: Petitions continue even where parcels already reach every door by private code.
+          D: Residents who win addresses go on directing their visitors by the old landmarks.
         answer: B
         explanation:
           takeaway: If people stop seeking something once one of its benefits is supplied another way, that benefit was probably what they wanted.
@@ -183,9 +183,9 @@ passages:
 
             A rival explanation is that residents only want to be reachable, and that codes are not yet accepted widely enough. If petitions stopped as soon as banks and ambulances took the codes, the rival would be favored. Residents would have dropped their demand while still lacking any official recognition, so recognition could hardly have been what kept them petitioning.
           wrong:
-            A: This supports the idea that an address makes residents harder to remove.
-            C: This confirms that registration creates obligations, which is the author's point.
-            D: "The author says as much: residents use the codes and go on petitioning."
+            A: This is what the author would predict, since an address makes residents harder to describe as never having been there.
+            C: This would weaken the idea that residents only want deliveries. The author says that they want public recognition, so it supports the explanation.
+            D: The author never says that residents petition in order to find their way. They want the entry in the register, however they give directions.
           skill: Find the result that separates the author's explanation from its nearest rival and favors the rival.
           evidence:
             - Yet they go on petitioning, and officials go on refusing, and both know why.

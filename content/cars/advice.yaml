@@ -36,10 +36,10 @@ passages:
         skill: 1
         stem: 'The author says that most advisers "report what they would do if you were they" (paragraph 3). This means that they:'
         choices:
-          A: recommend a course that they would be afraid to follow themselves.
-          B: tell the listener whatever she already seems to want to hear.
-          C: substitute their own temperament for that of the person they advise.
-          D: recite general facts without committing themselves to an opinion.
+          A: recommend the course that they regret not having taken themselves.
+          B: enter so fully into the listener's aims that they cannot question them.
+          C: recommend whatever suits their own character and circumstances.
+          D: speak of an imagined case so as to avoid answering for a real one.
         answer: C
         explanation:
           takeaway: When an author reverses a familiar phrase, work out what the original means and then what the reversal changes.
@@ -50,9 +50,9 @@ passages:
 
             The next sentence gives the illustration: "The bold recommend boldness." A bold adviser urges a risk because he could bear it, without asking whether she could. The author counts this as a failure whatever the result, because the adviser claimed to have considered her case and considered only his own.
           wrong:
-            A: This describes hypocrisy. The bold sincerely recommend what they themselves would do.
-            B: Flattery attends too closely to the listener. These advisers hardly attend to her at all.
-            D: That describes the timetable or the scrupulous professional. These advisers do recommend something.
+            A: The phrase concerns what advisers would do, not what they wish they had done. The bold recommend boldness; the timid do not.
+            B: This reverses the complaint. Taking up the listener's aims is what the author asks for and seldom finds.
+            D: Evading responsibility is the fault in paragraphs 1 and 4. The advisers here do recommend, but for the wrong person.
           skill: Interpret a compressed phrase with the help of the short example that follows it.
           evidence:
             - to have taken up your aims, your means, and your tolerance for disappointment
@@ -62,10 +62,10 @@ passages:
         skill: 2
         stem: 'The author argues against the view that responsibility is "a fixed quantity" chiefly by:'
         choices:
-          A: denying that people are really free to ignore their friends.
-          B: observing that people drop the view when there is credit to be had.
-          C: warning that no one would give advice if the view were widely accepted.
-          D: showing that an adviser's share of an outcome cannot be measured.
+          A: showing that a choice made on a friend's urging is never wholly one's own.
+          B: observing that people reason differently when their advice succeeds.
+          C: observing that guilt does not shrink when it is shared by accomplices.
+          D: noting that advisers feel remorse even when they have done no wrong.
         answer: B
         explanation:
           takeaway: One way to discredit a principle is to show that its holders apply it only when it suits them.
@@ -76,9 +76,9 @@ passages:
 
             So in good times we accept that two people can each be responsible without dividing a fixed amount. Using the opposite rule only after failures looks like convenience, hence "probably not a principle." This clears the ground for the thesis that deciding and advising are separate acts, each with its own answerable author.
           wrong:
-            A: The author grants the friend's freedom and calls her wholly answerable for deciding.
-            C: That warning concerns having to guarantee results, a different idea in paragraph 3.
-            D: This still treats responsibility as something cut into shares. The author says each party is wholly answerable for a different act.
+            A: The author grants that the friend is wholly answerable for deciding. The adviser answers for something else.
+            C: This would be an argument against the view, but the author does not make it. The example used is a success, not a crime.
+            D: The blameless adviser appears in paragraph 5, after the view has been dismissed, and is said to owe presence, not remorse.
           skill: Describe the form of the argument, here an appeal to inconsistency, and keep it apart from arguments made elsewhere.
           evidence:
             - But we do not reason this way when things turn out well.
@@ -88,10 +88,10 @@ passages:
         skill: 3
         stem: "After carefully weighing a student's goals and finances, a teacher recommends a graduate program. A year later the program closes without warning. The author would most approve of the teacher's saying:"
         choices:
-          A: '"I steered you wrong, and I hope that you can forgive me."'
-          B: '"No one could have known, and you did make the choice yourself."'
-          C: '"I had better keep my opinions out of your plans from now on."'
-          D: '"That is hard news, and we should look at where you can go next."'
+          A: '"I had a hand in this, and I am sorry that I steered you there."'
+          B: '"You chose well on what we knew, so neither of us need dwell on it."'
+          C: '"I will gladly list other programs, but this time I won''t lean on you."'
+          D: '"That is hard news. Let me help you work out which program is best now."'
         answer: D
         explanation:
           takeaway: For this author, a blameless adviser owes no apology for bad luck but does owe continued attention.
@@ -102,9 +102,9 @@ passages:
 
             The author rules out two responses to it. Apologizing claims a fault that does not exist, and stepping away abandons an affair that the adviser had made partly her own. What remains is "to turn up" and think through the new situation together. Only the offer to consider next steps does that.
           wrong:
-            A: The teacher advised well, so the author would call an apology false and possibly presumptuous.
-            B: Both statements are true, but so are those in the opening excuse that the author condemns.
-            C: This retreats into the self-protective neutrality of paragraph 4 at the moment when help is owed.
+            A: It sounds responsible, but the author says that after good advice an apology would be false, and perhaps presumptuous.
+            B: The first half is true, but the second closes the matter. The author says the adviser must help think through the new situation.
+            C: This retreats to laying out options, the false delicacy of paragraph 4. She should deliberate with the student as she did before.
           skill: Match the new case to one of the author's categories, then apply the verdict given for that category.
           evidence:
             - I have done no wrong, and an apology would be false
@@ -114,10 +114,10 @@ passages:
         skill: 2
         stem: 'The remark that professional delicacy "invariably leaves the professional in the clear" (paragraph 4) serves mainly to:'
         choices:
-          A: concede a practical advantage that justifies withholding an opinion.
-          B: explain why frightened clients tend to treat suggestions as orders.
-          C: distinguish the duties of paid advisers from those of friends.
-          D: cast doubt on the stated motive for withholding an opinion.
+          A: shift the blame from individuals to the rules of their professions.
+          B: suggest that a neutral list steers a client without seeming to.
+          C: explain why strangers can afford to be franker than friends.
+          D: cast doubt on the reason that is given for withholding an opinion.
         answer: D
         explanation:
           takeaway: Pointing out who reliably benefits from a practice is a way of questioning the reason given for it.
@@ -128,9 +128,9 @@ passages:
 
             The quoted remark is the second. Its contrast is between an uncertain benefit to the client ("whatever it does") and a certain one to the professional ("invariably"). The reader is invited to suspect that avoiding blame is the real attraction. That ties the silent professional to the friend of paragraph 1, since both try to escape answering for advice.
           wrong:
-            A: This misses the irony. The advantage is raised as a ground for suspicion.
-            B: Those clients appear in an earlier concession. The remark concerns what the professional gains.
-            C: The author applies one standard to both and never discusses payment.
+            A: No rules are mentioned. The remark points at the adviser's own convenience.
+            B: The author's complaint is that the professional really does withhold guidance, not that he slips it in unseen.
+            C: 'The professional described is less frank than a friend: he will not say what he thinks best.'
           skill: Use tone to identify function. A dry aside beginning "And I notice" adds to the criticism before it.
           evidence:
             - it goes by the name of respect for autonomy
@@ -140,10 +140,10 @@ passages:
         skill: 3
         stem: In which situation would the author be most likely to approve of a physician's declining to say which of two treatments she favors?
         choices:
-          A: The patient has read widely and is likely to dispute her opinion.
-          B: The treatment she favors could fail, and she might then be blamed.
-          C: The patient is so anxious to please that he agrees to all she says.
-          D: The patient has explained priorities that differ sharply from her own.
+          A: The patient has studied the options and has a firm preference.
+          B: The patient will have to live with a result she cannot guarantee.
+          C: The patient holds her judgment in such awe that he never questions it.
+          D: The patient has priorities that she would not choose for herself.
         answer: C
         explanation:
           takeaway: An author who criticizes a general policy may still endorse it in a stated exception.
@@ -154,9 +154,9 @@ passages:
 
             A patient who agrees to everything the physician says fits that description. In each of the other situations the patient is still able to decide for himself, so the ordinary duty holds: the physician should take up his aims and tell him what she thinks would serve them best.
           wrong:
-            A: A patient who argues can plainly hear an opinion and keep his own judgment.
-            B: This is the self-protection that the author suspects behind professional neutrality.
-            D: Differing aims call for reasoning from the patient's aims. They give no reason for silence.
+            A: Such a patient can hear an opinion with his judgment intact, so silence would be the "curious form of respect" that the author mocks.
+            B: Advising never commits one to being right. If uncertainty excused silence, no one would advise at all.
+            D: Different priorities are no reason for silence. The adviser's job is to take up the other person's aims as though they were her own.
           skill: Locate the concession, state its condition, and find the new case that meets it.
           evidence:
             - There are listeners so frightened, or so overawed, that a suggestion falls on them with the force of an order
@@ -165,10 +165,10 @@ passages:
         skill: 3
         stem: "A financial planner urges every client to buy the same risky stock that he holds himself, and the stock triples. The author would most likely judge that the planner:"
         choices:
-          A: advised well, because he exposed himself to the same risk as his clients.
-          B: advised well, because the result served the aims that his clients had.
+          A: advised well, because he stood to share any loss that his clients suffered.
+          B: advised well, because he committed himself where others would have hedged.
           C: advised badly, because he gave no weight to the differences among his clients.
-          D: advised badly, because he went beyond setting out his clients' options.
+          D: advised badly, because his own stake kept him from judging the stock coolly.
         answer: C
         explanation:
           takeaway: If a standard concerns how a judgment was reached, a lucky result cannot satisfy it.
@@ -179,9 +179,9 @@ passages:
 
             The planner does both. His clients surely differ in what they can afford to lose, and he has ignored that. The rise in the stock makes no difference to the verdict, since the author says that such an adviser has failed you even when the gamble pays.
           wrong:
-            A: Sharing a risk shows sincerity. It does not show that he considered whether the clients could bear it.
-            B: This judges by outcome, but an adviser can fail you "even if the gamble happens to pay."
-            D: The verdict is right and the reason wrong. The author wants advisers to make recommendations.
+            A: Sharing the risk shows sincerity, but the author's test is whether the adviser considered the other person's case. He reported only his own.
+            B: The author dislikes hedging, but an opinion is not enough. Like the timetable, he told everyone the same thing.
+            D: The verdict is right, but conflict of interest is not the author's reason. The advice would fail the test if he owned no shares.
           skill: Apply the author's criterion to a new case, checking the reason in each choice as well as the verdict.
           evidence:
             - An adviser claims to have considered your case

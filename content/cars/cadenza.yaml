@@ -54,10 +54,10 @@ passages:
         skill: 1
         stem: Which of the following best states the central claim of the passage?
         choices:
-          A: Improvised cadenzas have a vitality that makes them finer music than prepared ones.
-          B: Improvised cadenzas let audiences hear a concerto as its composer meant it to be heard.
-          C: Improvised cadenzas are the fairest test of a soloist's musical skill.
-          D: Improvised cadenzas renew an audience's sense of the composer's choices.
+          A: The prepared cadenza is a symptom of lost skill that passes for reverence.
+          B: To be faithful to a composer's intentions, a soloist must depart from the score.
+          C: The risk of failure gives improvised music a beauty that polish destroys.
+          D: Improvised cadenzas help an audience to appreciate the written parts of a concerto.
         answer: D
         explanation:
           takeaway: A main idea includes the author's reason for a position. Several choices may share the position and supply the wrong reason.
@@ -68,9 +68,9 @@ passages:
 
             A well-known work sounds as if it could not have been otherwise. Hearing its themes led elsewhere reminds listeners that the composer made decisions. The later paragraphs all depend on this claim: seamless imitation hides the effect, fakery wears it out, and familiar works need it most.
           wrong:
-            A: This assumes that favoring improvisation means thinking it better music. Paragraph 3 concedes the opposite.
-            B: The history in paragraph 1 is background. The author never rests the case on the composer's wishes.
-            C: "Skill is not the measure: the author prefers a clumsier player who lets the seam show."
+            A: 'This is the "usual explanation" that paragraph 2 reverses: reverence came first, and incapacity followed.'
+            B: The author makes no appeal to fidelity, and faults the specialists who do. The benefit claimed is to the listener.
+            C: The author concedes that prepared cadenzas are better music. Risk matters only because it keeps the audience's trust.
           skill: Look for the claim that the other paragraphs depend on. It often comes just after a concession.
           evidence:
             - Its real service is to the music around it.
@@ -80,10 +80,10 @@ passages:
         skill: 2
         stem: "The author mentions improvisation in drawing rooms (paragraph 2) in order to show that:"
         choices:
-          A: the ability to improvise outlasted its use in concertos.
-          B: private audiences were more discerning than public ones.
-          C: improvisation is best suited to informal occasions.
-          D: conservatories had misjudged what their students needed.
+          A: a lack of skill was not what ended improvising in concertos.
+          B: the growth of concert halls cost music its former intimacy.
+          C: amateurs kept alive an art that professionals had given up.
+          D: what seemed spontaneous on stage had been tried out in private.
         answer: A
         explanation:
           takeaway: A cause must come before its effect. Showing that the supposed cause came later defeats the explanation.
@@ -94,9 +94,9 @@ passages:
 
             If pianists improvised brilliantly in private for decades after they began preparing their cadenzas, then the skill was still there when the public practice faded. Its loss cannot have been the cause. That clears the way for the author's own sequence, in which reverence for the masterpiece ended the demand, teaching stopped, and only then did the ability disappear.
           wrong:
-            B: The two settings are compared to establish a date. Nothing is said about whose taste was better.
-            C: This is close to the reverent attitude that the author opposes. The author wants improvisation on the platform.
-            D: Conservatories are called practical. They responded accurately to what the major stages wanted.
+            B: What changed, on the author's account, was the standing of the concerto, not the size of the room.
+            C: The same pianists improvised in drawing rooms and played prepared cadenzas on the platform. No amateurs appear.
+            D: Faked spontaneity belongs to paragraph 5. The drawing rooms are evidence that real improvisation survived.
           skill: To find an example's job, read the claim immediately before it and ask how the example proves it.
           evidence:
             - This seems to me to have the order of events backward.
@@ -106,10 +106,10 @@ passages:
         skill: 1
         stem: 'In saying that the old reverence "has merely learned to think on its feet" (paragraph 4), the author means that some specialists:'
         choices:
-          A: improvise while still effacing themselves before the composer.
-          B: pass off memorized cadenzas as inventions of the moment.
-          C: have found new arguments for playing the printed cadenzas.
-          D: adapt the composer's harmonies to the tastes of a modern audience.
+          A: improvise, but only in ways that the composer might have.
+          B: now worship spontaneity as blindly as others did the score.
+          C: have grown so fluent that they no longer run any real risk.
+          D: use historical research as a cover for their own modern tastes.
         answer: A
         explanation:
           takeaway: A figurative phrase often joins two ideas from earlier in the passage. Translate each half before choosing.
@@ -120,9 +120,9 @@ passages:
 
             The specialists do improvise, but they aim to sound so much like the composer that nobody notices. They are therefore still keeping themselves out of the work. That is why the author welcomes them only to a degree: an improvisation that no one detects cannot show that the music might have gone differently.
           wrong:
-            B: That is the actor of paragraph 5. The specialists really do improvise.
-            C: This takes "think on its feet" to mean debating. The specialists have revived improvisation.
-            D: They do the reverse, allowing no harmony that the composer could not have used.
+            B: Their reverence has not found a new object. It is the old one, for the composer, expressed through a new skill.
+            C: Their skill is called astonishing, but the complaint is that they hide the seam, not that they are safe.
+            D: The author takes their historical scruples at face value. Those scruples are the very thing objected to.
           skill: This asks for meaning in context. The word "old" tells you to retrieve an idea introduced earlier.
           evidence:
             - count it the highest praise that a listener could not tell where the score left off
@@ -131,10 +131,10 @@ passages:
         skill: 3
         stem: Which of the following practices would serve a purpose most like the one the author assigns to the cadenza?
         choices:
-          A: A museum repairs a famous fresco so that the new paint cannot be told from the old.
-          B: A theater inserts a comic interlude so that the audience can rest before a tragedy's last act.
-          C: A teacher has students propose other endings for a famous poem before rereading it.
-          D: A publisher adds a newly found chapter, as polished as the rest, to a famous novel.
+          A: A museum leaves a fresco's repairs visible so that no one is misled about what is original.
+          B: An acrobat works without a net so that spectators will feel that the evening is unique.
+          C: A teacher has her students propose other endings for a famous poem before they read it again.
+          D: A director leaves one scene unscripted so that the actors can make the play their own.
         answer: C
         explanation:
           takeaway: To match an analogy, state the function in general terms first, then ignore surface likeness.
@@ -145,9 +145,9 @@ passages:
 
             The poetry exercise has all three. The students' endings will probably be worse than the poet's, just as an improvisation is generally worse than a composed passage, but that does not matter. Having seen that the poem could have ended otherwise, they can admire the ending that the poet picked.
           wrong:
-            A: This matches the specialists, whose hidden seam defeats the purpose.
-            B: This shares the cadenza's position near the end, but offers relief and reveals no alternatives.
-            D: This supplies more good material, the job that the author says the cadenza does not have.
+            A: The visible seam is a surface likeness. Its purpose here is honesty about authorship, not showing that the original could have been otherwise.
+            B: Risk matters to the author only as a guarantee. The cadenza's purpose is to change how the surrounding work is heard.
+            D: This resembles a cadenza in form, but serves the performers. The author's cadenza serves the audience's view of the written work.
           skill: You carry a relationship from the passage into a new field. Match what the practice does for its audience.
           evidence:
             - we cannot admire a decision that we no longer recognize as one
@@ -157,10 +157,10 @@ passages:
         skill: 3
         stem: Which finding would most weaken the author's reply to the "awkward objection" in paragraph 5?
         choices:
-          A: First-time listeners can seldom distinguish rehearsed hesitations from real ones.
-          B: Listeners who have seen a soloist break down are more absorbed by her later cadenzas.
-          C: Soloists who fake spontaneity are usually exposed within a season by recordings.
-          D: Listeners who know that hesitations are staged still hear the score afresh.
+          A: Even expert listeners cannot tell rehearsed hesitations from real ones on one hearing.
+          B: Soloists' best improvisations turn out, in transcription, to be full of stock figures.
+          C: Listeners who witness a soloist's breakdown rate that evening's concert very poorly.
+          D: Listeners who are told that a soloist's hesitations are staged still hear the score afresh.
         answer: D
         explanation:
           takeaway: To weaken a reply, attack what it adds to the debate. Confirming a point that it concedes does no damage.
@@ -171,9 +171,9 @@ passages:
 
             If listeners who know that the hesitations are staged still hear the written music afresh, the second step fails. The benefit would not depend on trust at all, so exposure would cost nothing, and a rehearsed cadenza could do the job night after night without anyone taking a risk.
           wrong:
-            A: The author already admits that a counterfeit can work for one evening.
-            B: This supports the claim that a disaster vouches for other nights.
-            C: The reply predicts exactly this, since audiences compare notes and recordings circulate.
+            A: The author admits as much, "for one evening." The reply rests on what happens once audiences find out.
+            B: Paragraph 3 concedes that improvisations mark time. Their quality is no part of the reply about trust.
+            C: The author calls it a disaster too. Its value is said to lie in vouching for the other nights.
           skill: Break the reply into its steps, then test each new finding against them.
           evidence:
             - The counterfeit spends a trust that only real risk can replenish
@@ -182,10 +182,10 @@ passages:
         skill: 2
         stem: The author's remark that printed cadenzas "will do very well" for an unknown concerto relies on which assumption?
         choices:
-          A: Unknown concertos are seldom good enough to repay a soloist's risk.
-          B: Music heard for the first time does not yet seem bound to go as it does.
-          C: Soloists cannot improvise well on themes that they have only lately learned.
-          D: Audiences are less forgiving of mistakes in a work that is new to them.
+          A: Listeners cannot notice a departure from themes that they have only just met.
+          B: Music that is being heard for the first time does not yet seem predictable.
+          C: A work must earn its standing before anyone may take liberties with it.
+          D: To an audience that has never heard it, a printed cadenza sounds improvised.
         answer: B
         explanation:
           takeaway: When an author exempts a case from a remedy, the likely assumption is that the problem is absent there.
@@ -196,9 +196,9 @@ passages:
 
             That division makes sense only if an unfamiliar work does not suffer from the ailment. Try denying it: if a concerto sounded inevitable even on first hearing, it would need its other possible routes shown just as much as an old favorite does, and the author would have no ground for the exception.
           wrong:
-            A: This swaps familiarity for quality. The author does not say that obscure works are worse.
-            C: The argument turns on what listeners know, and it tolerates clumsy playing.
-            D: Nothing links tolerance of mistakes to novelty. The issue is whether the remedy is needed.
+            A: The author needs no claim that improvising would go unnoticed, only that an unknown work does not yet need the remedy.
+            C: On the author's history, standing is what made liberties seem an impertinence. It was never a license for them.
+            D: The printed cadenza will do because the concerto does not yet sound inevitable, not because anyone is fooled.
           skill: Test an assumption by negating it. If the author's remark no longer follows, the assumption was needed.
           evidence:
             - A familiar work comes to sound inevitable

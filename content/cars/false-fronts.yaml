@@ -45,10 +45,10 @@ passages:
         skill: 1
         stem: 'By saying "we have mistaken the tense" (paragraph 3), the author means that false fronts have been:'
         choices:
-          A: judged by present standards when they should be judged by those of their day.
-          B: treated as lasting structures when they were meant to be moved on short notice.
-          C: read as descriptions when they should be read as statements of intent.
-          D: admired as innovations when they were really imitations of an older style.
+          A: seen as relics of a finished era when the habit behind them is still alive.
+          B: taken as boasts about a new town when they were memories of an old one.
+          C: read as descriptions of a town when they were statements of its intentions.
+          D: judged in light of a collapse that their builders could not have foreseen.
         answer: C
         explanation:
           takeaway: A claim about the present can be a lie, while the same image offered as a claim about the future is a promise.
@@ -59,9 +59,9 @@ passages:
 
             Moving from present to future changes the kind of statement being made. The front becomes a declaration that its owner means to stay and build. That is why the author goes on to speak of hostages and promises, and can later argue that a promise that fails need not have been a lie.
           wrong:
-            A: This is a common complaint about critics, but the tense in question is that of the building's own message.
-            B: Tents and stock could be moved. The front mattered because it could not.
-            D: The critics do not admire them, and looking backward is the mark of the modern copies.
+            A: This takes "tense" as past against present. The author denies that the modern copies continue the original practice.
+            B: The closing mention of Cincinnati names an ambition, not a memory. Pointing to the past is the fault of the modern copies.
+            D: Failed towns are discussed in paragraph 5. The mistake about tense is hearing "this is a city" for "this is going to be one."
           skill: When a paragraph opens with a cryptic sentence, expect the next sentence to translate it.
           evidence:
             - The false front did not say that this was a city; it said that this was going to be one.
@@ -70,10 +70,10 @@ passages:
         skill: 2
         stem: "The author's reply to the critics in paragraph 2 depends on the premise that:"
         choices:
-          A: a false appearance is not a fraud if those who see it already know the truth.
-          B: a building's exterior ought to reveal the arrangement of its interior.
-          C: a dishonest practice is excusable if competitors all engage in it.
-          D: travelers were more observant than the residents of the towns.
+          A: a false appearance is not a fraud unless somebody is taken in by it.
+          B: every building presents a face that differs from what lies behind it.
+          C: a fiction stops being false once enough people agree to act on it.
+          D: those who help to create an illusion are the readiest to believe in it.
         answer: A
         explanation:
           takeaway: When several details all establish one fact, the premise is whatever links that fact to the conclusion.
@@ -84,9 +84,9 @@ passages:
 
             The conclusion is that the fronts were no swindle. To get there the author needs the principle that a swindle requires a victim who believes it, and the paragraph's last sentence says nearly that. A critic who held that a false appearance is dishonest whether or not anyone is taken in could accept every detail and remain unmoved.
           wrong:
-            B: This is the critics' doctrine, which the author questions in paragraph 4.
-            C: The customers' own building is cited to show what they knew. The author denies that there was dishonesty to excuse.
-            D: Both groups are said to have known the truth, and they are not ranked.
+            B: The author does not say that all architecture pretends. The reply is that this pretense was plain to everyone.
+            C: The author never says that the fronts became true by agreement. They were still false, and everyone knew it.
+            D: Customers who "held the ladder" are cited as people who could not have been fooled.
           skill: Separate the evidence from the conclusion and name the general rule that connects them.
           evidence:
             - If we are to speak of deception we must produce someone who was deceived.
@@ -95,10 +95,10 @@ passages:
         skill: 3
         stem: Which of the following is most like the merchant who "had given a hostage" (paragraph 3)?
         choices:
-          A: A contractor who rents a luxury car so that clients will think he is wealthy
-          B: A musician who reassures wavering bandmates by getting a tattoo of the band's name
-          C: A caterer who impresses her new partners by buying ovens that hold their resale value
-          D: A shopkeeper who calms her lenders by insuring the premises against fire
+          A: A young lawyer who dresses for the partnership that she hopes one day to be offered
+          B: A musician who reassures his wavering bandmates by getting a large tattoo of the band's name
+          C: A caterer who shows her new partners her faith by sinking her savings into a delivery van
+          D: A shopkeeper who must keep enlarging his sign because his rivals keep enlarging theirs
         answer: B
         explanation:
           takeaway: A commitment is believable when it is visible to others and would be wasted if the person walked away.
@@ -109,9 +109,9 @@ passages:
 
             The tattoo has the same structure. The band's members are each unsure whether the others are committed, and one of them takes a visible, useless, and irreversible step that will be worthless if the group breaks up. Its lack of any other value is what makes it informative.
           wrong:
-            A: This depends on fooling someone, and a rented car can be handed back.
-            C: This is the merchant with extra stock. A useful, resalable purchase leaves her free to go.
-            D: Insurance reduces what she would lose from a failure. A hostage increases it.
+            A: This catches the future tense but not the hostage. The clothes can go with her to another firm, so they bind her to nothing.
+            C: The outlay is large, but a van can be driven off or resold. It matches the stock that can be loaded on a wagon.
+            D: This is wasteful competition, the "mere advertisement" of paragraph 4. It assures no one that he means to stay.
           skill: List the features that make the passage's example work, and choose the case that has them all.
           evidence:
             - kept off no rain and could be resold to no one if the town should fail
@@ -121,10 +121,10 @@ passages:
         skill: 3
         stem: "A survey finds that nearly all original false fronts still standing are in towns that dwindled after a brief boom. The author would most likely say that this finding:"
         choices:
-          A: shows that the expense of the fronts helped to ruin the towns.
+          A: is to be expected, since the shakiest towns had most need to look solid.
           B: is to be expected, since towns that thrived replaced their fronts.
-          C: suggests that most fronts were put up by dishonest land speculators.
-          D: is surprising, since the fronts should have persuaded settlers to stay.
+          C: is misleading, since many fronts in such towns were added for tourists.
+          D: is misleading, since thriving towns kept their fronts under a skin of brick.
         answer: B
         explanation:
           takeaway: What survives is not always a fair sample of what existed. Ask what removed the rest.
@@ -135,9 +135,9 @@ passages:
 
             The fronts that remain are therefore "a biased collection," found chiefly where the promise did not come true. A survey of standing examples would give this result whether or not the fronts helped their towns, so the author would accept the finding and deny that it says anything against the builders.
           wrong:
-            A: This reads a cause into a sample that was selected by the outcome.
-            C: The author admits that some promoters were selling lots, but denies that failure proves a lie.
-            D: The author predicts this very pattern and never claims that a pledge could outlast the ore.
+            A: This supposes that doomed towns built more fronts. The author says that prosperous towns built them too, then pulled them down.
+            C: The survey counts original fronts, and the only copies that the author mentions are in a shopping village.
+            D: The wooden fronts were pulled down, not covered. Only their outline survived in the brick buildings.
           skill: Before deciding that new evidence hurts an argument, check whether the author has already predicted it.
           evidence:
             - the form survives chiefly in the places where it did not come true
@@ -146,10 +146,10 @@ passages:
         skill: 2
         stem: Which observation does the author offer as evidence that false fronts were more than a means of competing for customers?
         choices:
-          A: They were built to about the same height and line.
-          B: They sometimes had windows with no room behind them.
-          C: They could be seen by travelers from a long way off.
-          D: They were later copied accurately from photographs.
+          A: They were built to about the same height along a street.
+          B: They were put on churches and houses as well as on shops.
+          C: They were raised even by merchants who had no local rival.
+          D: They were kept in repair long after the ore had given out.
         answer: A
         explanation:
           takeaway: Evidence counts against an explanation when that explanation predicts the opposite.
@@ -160,9 +160,9 @@ passages:
 
             That sameness is puzzling as competition but natural as cooperation. Each front was one panel of a larger work, the wall of a street that made the camp feel like a town. The other observations all appear in the passage in some form, but each is attached to a different step of the argument.
           wrong:
-            B: This detail in paragraph 1 illustrates the apparent lie. It would suit an advertisement equally well.
-            C: Travelers saw the backs first, a point used against the charge of deception.
-            D: The copies mark the limit of the author's defense and say nothing of the first builders' motives.
+            B: That would be good evidence, but the passage mentions only merchants' buildings.
+            C: The passage reports no such merchants. The only builder without neighbors is the modern developer.
+            D: The fronts are said to survive in failed towns, but nothing is said of anyone maintaining them.
           skill: Several choices may be mentioned in the passage. Match the evidence to the particular claim in the question.
           evidence:
             - This also explains a sameness that would be puzzling in mere advertisement.

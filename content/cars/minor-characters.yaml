@@ -39,10 +39,10 @@ passages:
         skill: 1
         stem: 'A book that "has lost its outside" (paragraph 2) is one that no longer:'
         choices:
-          A: describes the public events of the period in which it is set.
+          A: leaves its readers any part of the story to invent for themselves.
           B: suggests that there are lives going on beyond the story it tells.
-          C: keeps to a plot compact enough for its readers to follow with ease.
-          D: allows its readers to see the heroine's faults for themselves.
+          C: has a shape distinct enough to set it apart from ordinary life.
+          D: offers a standpoint from which its heroine's conduct can be judged.
         answer: B
         explanation:
           takeaway: An abstract phrase at the end of an example usually names the effect that the example has just shown.
@@ -53,9 +53,9 @@ passages:
 
             The author says that the effect "depends entirely on our not following him home." If the driver gets a chapter, his life is brought inside the book and he becomes another person whom we understand. Nothing is then left to point beyond the story's limits.
           wrong:
-            A: This takes "outside" to mean historical background. The driver's trouble is entirely private.
-            C: The book does grow longer, but the author's worry is not length or confusion.
-            D: The driver puts her troubles in proportion. He reveals no fault in her.
+            A: The author does not want us to invent the driver's story. The effect lies in crediting a life without knowing it.
+            C: This reads "outside" as outline. What is lost is the sense of a world beyond the plot, which makes a book more like life.
+            D: The driver passes no judgment on the heroine. To him she is simply a fare.
           skill: Interpret the metaphor by asking what was present before the change that the author describes and absent after it.
           evidence:
             - The effect depends entirely on our not following him home.
@@ -64,10 +64,10 @@ passages:
         skill: 3
         stem: Which of the following minor characters in a detective novel would best pass the test proposed in paragraph 4?
         choices:
-          A: A clerk who hands over a file while glancing at a child's shoe on her desk, which is never explained
-          B: A porter who seems oddly nervous about his umbrella, which later proves to be the murder weapon
-          C: A landlady who appears in nearly every chapter, always to announce the detective's latest visitor
-          D: A constable whose unhappy marriage is recounted from his own point of view in a lengthy digression
+          A: A clerk who hands over a file and grumbles that she will be late for choir practice
+          B: A porter whom everyone overlooks, and whose one idle remark turns out to solve the case
+          C: A landlady who shows in each visitor in silence, and about whom nothing is ever learned
+          D: A constable whose marriage, though irrelevant to the case, gets a chapter of its own
         answer: A
         explanation:
           takeaway: For this author, a minor character succeeds through a hint of private concern that the story neither uses nor explains.
@@ -78,9 +78,9 @@ passages:
 
             The clerk performs her function by handing over the file, but her attention is on something that belongs to her own life and is never explained. Like the cab driver with the doctor at home, she seems to have been interrupted in the middle of another story, which the reader must credit without being shown.
           wrong:
-            B: The detail looks stray at first, but the plot turns out to have a use for it.
-            C: The test is not the number of lines. All of hers serve a function.
-            D: This gives the driver his chapter. A life fully shown no longer has to be taken on trust.
+            B: The remark only seems idle. Once the plot has a use for it, the porter is exhausted by his function.
+            C: Mere blankness is not enough. She has no concern of her own, like the servants who exist to bring in letters.
+            D: The plot has no use for it, but a chapter makes him one more person whom we understand. The test is to be met "in no more space."
           skill: Apply a stated criterion to new cases, and notice those that meet only half of it.
           evidence:
             - whether the figure is permitted some scrap of concern for which the plot has no use
@@ -90,10 +90,10 @@ passages:
         skill: 2
         stem: "The author responds to the retellers' reply in paragraph 5 by:"
         choices:
-          A: sharing its aims while disputing its account of the classics.
-          B: accepting it and withdrawing the moral case for minor characters.
-          C: granting its complaint while limiting what follows from it.
-          D: setting it aside as a matter of politics, not art.
+          A: arguing that to be left unknown can be a privilege, not a slight.
+          B: showing that it assumes the very ranking of people that it attacks.
+          C: granting its complaint while limiting what can be concluded from it.
+          D: conceding it as a point about life while denying that it bears on art.
         answer: C
         explanation:
           takeaway: An author can accept an objection as true and still deny that it reaches the thesis.
@@ -104,9 +104,9 @@ passages:
 
             The objection justifies "changing who stands at the edge," so there should be novels about cooks. It cannot justify "having no edge," because every novel, including the cook's, will have minor figures of its own. The author's thesis concerns the value of having an edge, and so it survives the concession untouched.
           wrong:
-            A: The author says "I accept this" of the claim that obscurity has been unfairly distributed.
-            B: The claim stands, and the last paragraph applies it to the lady.
-            D: The author calls the unfairness an excellent reason for writing novels about cooks.
+            A: The author accepts that always leaving the cook in obscurity teaches something harmful.
+            B: The author finds no contradiction in the reply, and calls it a strong one.
+            D: 'The author says that it does bear on art: it is an excellent reason for writing novels about cooks.'
           skill: After a concession, find the "but" and identify exactly what the author keeps.
           evidence:
             - I accept this.
@@ -116,9 +116,9 @@ passages:
         skill: 3
         stem: Which research finding would most challenge the argument of paragraph 3?
         choices:
-          A: Stories that disclose every character's thoughts do the most to increase regard for strangers.
-          B: Readers feel more sympathy for a story's narrator than for characters who are seen only briefly.
-          C: Readers often invent histories for characters about whom a story has told them very little.
+          A: Stories that disclose every character's thoughts most increase readers' regard for strangers.
+          B: Readers who are most moved by characters' inner lives are no kinder to strangers than others are.
+          C: Readers recall far less about a story's minor characters than about its central ones.
           D: People are more willing to help a stranger after they have heard an engaging account of his life.
         answer: A
         explanation:
@@ -130,8 +130,8 @@ passages:
 
             Stories that disclose everyone's thoughts contain no such glimpsed figures. If those stories did the most to increase regard for strangers, then sympathy learned from open minds would carry over to closed ones after all. The minor character would not be the only source of that training, or even the best.
           wrong:
-            B: This fits the author's worry that sympathy goes to those whose thoughts are displayed.
-            C: This suggests that readers do credit unseen lives, as the author hopes.
+            B: This challenges the common claim that the author is questioning. It is just what paragraph 3 fears.
+            C: The argument needs readers to credit a life that they are not shown, not to remember as much about it.
             D: This illustrates the habit of waiting for people to prove interesting, which the author describes.
           skill: Notice exclusive words such as "alone." They show where an argument is most exposed to new evidence.
           evidence:
@@ -141,10 +141,10 @@ passages:
         skill: 1
         stem: "The retelling imagined in the final paragraph would appeal to the author because it:"
         choices:
-          A: grants the lady a sorrow of her own without stopping to explain it.
-          B: shows that the cook is as indifferent to the lady as the lady was to her.
-          C: restores the lady to the central place that she held in the original.
-          D: exposes the lady's troubles as trivial beside the cook's labor.
+          A: lets the lady keep a life of her own that goes unexplained.
+          B: shows that servants see more of their masters than masters see of them.
+          C: lets two women share a moment of sympathy across the line of class.
+          D: reveals that dwelling on feelings is a luxury that workers are denied.
         answer: A
         explanation:
           takeaway: A closing image often acts out the thesis. Match its details to the earlier examples.
@@ -155,9 +155,9 @@ passages:
 
             This satisfies both of the author's commitments. It changes who stands at the edge, as fairness requires, and it keeps an edge, where a person is glimpsed as having a life that the story does not use. It also avoids the fault of retellings in which the lady has "only the duty of being obtuse."
           wrong:
-            B: The cook "notices, and wonders." She is busy, which is different from being indifferent.
-            C: The lady passes through only once. The cook remains the center.
-            D: That would put the lady to work on the cook's case, which is the fault found in many retellings.
+            B: The cook notices, but learns nothing. The scene is not about her superior insight.
+            C: Nothing is shared. The lady passes through, and the cook goes back to her sauce.
+            D: That would put the lady to work on the cook's case, which is the author's complaint against retellings.
           skill: Infer the point of an unexplained ending from the pattern that the passage has already set up.
           evidence:
             - the lady passes through the kitchen once, on some errand, with her eyes red
@@ -167,10 +167,10 @@ passages:
         skill: 3
         stem: "A painter wishes to apply the author's principles to a large picture of a coronation. She would most likely:"
         choices:
-          A: show one guard looking at something beyond the picture's frame.
-          B: give every face in the crowd the same size and finish as the monarch's.
-          C: turn each onlooker so as to lead the viewer's eye toward the crown.
-          D: place a servant at the center and caricature the nobles around her.
+          A: show one guard at the edge frowning at a letter that the viewer cannot read.
+          B: leave the faces in the crowd blank so that viewers can supply their own.
+          C: hide the monarch and convey the event wholly through the onlookers' awe.
+          D: put a servant at the center, with each noble's pose showing neglect of her.
         answer: A
         explanation:
           takeaway: To carry a principle into another art, keep the relationship between center and margin and change only the medium.
@@ -181,9 +181,9 @@ passages:
 
             A guard looking at something outside the frame does this in paint. He remains a small figure at a great event, but his attention belongs to something that we will never see. As the heroine's catastrophe is only a fare to the driver, the coronation is only a day's duty to him.
           wrong:
-            B: This tries to have no edge, which the author thinks neither possible nor desirable.
-            C: These figures would be exhausted by their function, like servants who only bring in letters.
-            D: This copies the ungenerous retellings, in which everyone else serves the new heroine's case.
+            B: A blank figure has no concern of its own. The author wants one who seems to have been interrupted.
+            C: However novel the composition, every onlooker would still be exhausted by serving the main event.
+            D: This is the ungenerous retelling, in which everyone else is put to work on the new heroine's case.
           skill: Restate the literary claim in general terms, then find its counterpart in a different medium.
           evidence:
             - A careless author makes a character who is exhausted by his function.

@@ -38,10 +38,10 @@ passages:
         skill: 1
         stem: Which of the following best expresses the author's main conclusion about old laws?
         choices:
-          A: They show which offenses were most common, provided that they were often reissued.
-          B: They show what officials feared, but leave the governed beyond our reach.
-          C: They show how people behaved, provided that the offense is a plausible one.
-          D: They show how people contested a rule, but not how many of them broke it.
+          A: They describe a society best at just the points where they failed to govern it.
+          B: They record what officials feared, not anything that the governed did.
+          C: They were ceremonies of authority that no one expected to be obeyed.
+          D: They can preserve some of the arguments that ordinary people made to officials.
         answer: D
         explanation:
           takeaway: When a passage rejects two opposed positions, its thesis is usually the narrower claim that follows both.
@@ -52,9 +52,9 @@ passages:
 
             Detailed amendments preserve the excuses that real people tried, so they let us hear part of an argument between the council and the town. The author attaches a limit at once: they "will not give us a census," since a few householders could have provoked them all. The right answer has to include both the gain and the limit.
           wrong:
-            A: This is the apprentice's trick. Paragraph 3 denies that repetition is a safe guide.
-            B: This is the colleagues' position, which the author says gives up too soon.
-            C: Paragraph 2 objects that this merely returns our own assumptions to us.
+            A: This is the apprentice's trick of paragraph 1, which the author has given up.
+            B: This is the colleagues' view in paragraph 4, which the author says gives up too soon.
+            C: Paragraph 3 says that reissuing might be routine, not that the laws were empty. The amendments show them being enforced.
           skill: Keep track of whose view each paragraph reports, so that a position described is not mistaken for one held.
           evidence:
             - Such amendments will not give us a census.
@@ -64,10 +64,10 @@ passages:
         skill: 2
         stem: "The author refers to laws against raising storms in order to show that historians:"
         choices:
-          A: have underestimated how many people once attempted witchcraft.
-          B: pay more attention to sensational offenses than to everyday ones.
+          A: forget that an impossible offense can still be sincerely attempted.
+          B: can learn more from an age's delusions than from its realities.
           C: apply their method only when it agrees with what they already believe.
-          D: are too quick to dismiss the fears of earlier ages as having been irrational.
+          D: overlook the power of a law to create the offense that it names.
         answer: C
         explanation:
           takeaway: A case in which everyone refuses to use a method can reveal that something other than the method is producing the conclusions.
@@ -78,9 +78,9 @@ passages:
 
             The two documents are of the same kind, so the difference must come from the historian, who finds one offense believable and the other not. That is the force of the closing question, which asks what the document has told us "that we did not bring to it." The method appears to yield discoveries while only confirming prior beliefs.
           wrong:
-            A: This applies the trick that the example is meant to discredit.
-            B: The contrast is between offenses we think impossible and those we think likely. Attention is not at issue.
-            D: The author agrees that these laws record only a fear, and wants the same caution used elsewhere.
+            A: A fair point, but not the author's. The example concerns how historians choose between fear and fact.
+            B: This is closer to the history of official anxiety, which the author declines to settle for.
+            D: The passage never suggests that prohibitions produce offenders. It says that they may record offenses never committed.
           skill: Follow an extreme example through to the general lesson drawn from it at the end of the paragraph.
           evidence:
             - It is only when the offense strikes us as likely that we promote the fear to a fact
@@ -90,8 +90,8 @@ passages:
         stem: A future historian is studying a college's dormitory rules. By the author's reasoning, which rule would be the best evidence of something that students had actually done?
         choices:
           A: A ban on candles that is reprinted without change in thirty annual handbooks
-          B: A ban on secret societies that describes their rituals as a grave moral danger
-          C: A ban on gambling that carries the heaviest penalty of any rule in the handbook
+          B: A ban on hazing that is adopted abruptly and describes the rituals in vivid terms
+          C: A ban on gambling whose penalty is doubled by each of three successive deans
           D: A ban on pets that is revised to cover animals said to be only visiting for the day
         answer: D
         explanation:
@@ -104,8 +104,8 @@ passages:
             The revision about animals that are only visiting is just like the clause about the brother's pig. It reads as a reply, and we can reconstruct the remark that provoked it: some student, found with an animal, claimed that it did not live there. It would not tell the historian how many students kept pets.
           wrong:
             A: An order copied word for word "tells me little," since reissuing may be routine.
-            B: Broad and lurid language is what fear produces when left to itself.
-            C: A heavy penalty measures the authorities' alarm, which may have no basis in conduct.
+            B: Lurid strokes are the mark of fear, which may come from an event at some distant college.
+            C: Rising penalties measure the deans' alarm. They do not answer any excuse that a student offered.
           skill: Extract the author's test for good evidence and apply it to documents of another period.
           evidence:
             - Someone stood before him and tried them.
@@ -115,10 +115,10 @@ passages:
         skill: 3
         stem: Which discovery would most weaken the author's argument about the amendments described in paragraph 4?
         choices:
-          A: Court rolls show that only three households were ever fined for keeping pigs.
-          B: Pigs remained common in the streets long after the last amendment was issued.
-          C: Clerks took such clauses from manuals of imaginary cases devised for law students.
-          D: The amendments were issued at irregular dates unrelated to the arrival of new mayors.
+          A: Court rolls show that a single stubborn family provoked every one of the added clauses.
+          B: Excavations show that pigs were rare in the town throughout the years in question.
+          C: The town clerk owned an older lawyers' manual listing the same clauses as exercises.
+          D: The councillors who drafted the added clauses kept pigs in the street themselves.
         answer: C
         explanation:
           takeaway: An inference from an effect to its cause is weakened by another cause that would produce the same effect.
@@ -129,9 +129,9 @@ passages:
 
             Manuals of imaginary cases would be exactly such a source. If clerks copied the tethered pig and the brother's pig from classroom exercises, the clauses could appear in a town where no one had ever offered those excuses. The amendments would then reveal only the minds of lawyers, as the author's skeptical colleagues maintain.
           wrong:
-            A: The author allows that a handful of householders could have provoked every amendment.
-            B: The argument concerns what prompted the amendments. It does not claim that they worked.
-            D: This would help the author, by suggesting that the amendments answered events and were no ritual.
+            A: The author grants that a handful of householders could have provoked them all. Someone still tried the excuses.
+            B: The author no longer expects the statute book to say how many pigs there were.
+            D: Hypocrisy in the council would not show that the clauses were dreamed up without anyone having tried the excuses.
           skill: Look for an alternative explanation of the author's evidence, and discard findings that the author has conceded.
           evidence:
             - No councillor dreamed these things in his chamber.
@@ -175,9 +175,9 @@ passages:
         stem: "Suppose that a town's order against dice was proclaimed nine times, always in the week when a new magistrate took office and always along with its other ordinances. This would most directly support the author's suggestion that:"
         choices:
           A: reissuing a law need not mean that it was being defied.
-          B: laws are often provoked by reports of events in distant places.
+          B: a law may record a fear of something that never happened.
           C: a few stubborn offenders can give rise to a great deal of law.
-          D: officials tend to exaggerate the offenses they fear.
+          D: it takes an opponent to make a lawgiver tedious.
         answer: A
         explanation:
           takeaway: If an act's timing follows an official routine, the routine explains it better than events outside do.
@@ -188,9 +188,9 @@ passages:
 
             The two readings predict different timing. Orders provoked by defiance should appear when trouble arises and should single out the offense. Orders repeated as ceremony should coincide with new magistrates and come in a batch. The supposed record shows the second pattern, so the repetitions give no reason to think that the law was failing.
           wrong:
-            B: That suggestion is in paragraph 2, but nothing here shows why the order was first made.
+            B: The author says so in paragraph 2, but the timing of these proclamations shows routine, not fear.
             C: That concerns amendments answering excuses. These proclamations follow the calendar of office.
-            D: Dice received no special emphasis. The order was read out with all the rest.
+            D: That remark is about detailed amendments. Unchanged repetition needs no opponent at all.
           skill: Work out which of the author's several claims a new fact bears on, using the details of the fact.
           evidence:
             - incoming magistrates might proclaim the whole stock afresh

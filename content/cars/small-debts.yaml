@@ -37,9 +37,9 @@ passages:
         skill: 1
         stem: "In calling the villagers' ignorance \"an accomplishment\" (paragraph 3), the author suggests that they:"
         choices:
-          A: have succeeded at farming without learning to keep accounts.
-          B: have found a discreet way to profit at their neighbors' expense.
-          C: have learned to forgive the blunders of newcomers.
+          A: know exactly who is ahead, but have the tact never to say so.
+          B: have learned to hide their dealings from outsiders who would tax them.
+          C: have come to trust one another too well to care about repayment.
           D: take some trouble to keep their balances from becoming clear.
         answer: D
         explanation:
@@ -51,9 +51,9 @@ passages:
 
             The purpose is stated too. A known balance could be paid off, ending the connection, whereas an uncertain one keeps swinging from one household to the other. The villagers' exact memory for the price of a calf confirms that their vagueness about flour is cultivated and does not come from inability.
           wrong:
-            A: They recall market prices to the penny, so they can keep accounts when they wish.
-            B: Repayments are slightly too large. No one is using the vagueness to come out ahead.
-            C: The ignorance concerns balances between neighbors, and newcomers are in fact met with coolness.
+            A: 'Paragraph 3 goes further than tact: repayments are arranged so that neither party can know the balance.'
+            B: The balance is hidden from the two parties themselves. No outside authority appears.
+            C: They care enough to repay, and slightly to excess. What they avoid is an exact reckoning.
           skill: Define a surprising word by the sentences that follow it, where an author usually unpacks it.
           evidence:
             - If both parties knew the balance, either could pay it and be gone.
@@ -63,10 +63,10 @@ passages:
         skill: 2
         stem: "The example of the borrowed salt bears on the economists' explanation by:"
         choices:
-          A: showing that the web of debts fails to protect households in bad months.
-          B: pointing to a kind of borrowing that material need does not account for.
-          C: confirming that households build up reserves against future shortages.
-          D: suggesting that the goods exchanged are too cheap to be worth insuring.
+          A: showing that households test their insurance before they need to rely on it.
+          B: pointing to a common kind of borrowing that material need does not account for.
+          C: showing that the well supplied feign need in order to escape being asked.
+          D: revealing that what looks like insurance in fact protects no one from want.
         answer: B
         explanation:
           takeaway: An example can show that a theory is incomplete without showing that it is false.
@@ -77,9 +77,9 @@ passages:
 
             Her request must therefore be doing something else, namely reopening a relationship. The author is careful about how much this proves. The web does insure, but the explanation "leaves a remainder," and the salt is part of that remainder. It prepares for the claim that debts supply an excuse to knock on the door.
           wrong:
-            A: This turns a limit into a refutation. The author grants, "No doubt it does insure."
-            C: The borrowing follows quarrels. Stockpiling would not explain that timing.
-            D: Salt is cheap, but the point is that the borrower already has some.
+            A: This would rescue the economists' account. The author offers the salt as the "remainder" that it does not explain.
+            C: She borrows most reliably after a quarrel. Her aim is to reopen dealings, not to avoid them.
+            D: The author says of the web, "No doubt it does insure." The explanation is incomplete, not false.
           skill: Decide both the direction and the strength of an example. This one limits a rival view and leaves part of it standing.
           evidence:
             - No doubt it does insure, but the explanation leaves a remainder.
@@ -89,10 +89,10 @@ passages:
         skill: 1
         stem: "The observers mentioned at the end of paragraph 4 have overlooked the cost of:"
         choices:
-          A: the interest that builds up in a shopkeeper's ledger.
-          B: the fellowship that a village loses when cash arrives.
-          C: the deference that comes with a neighbor's generosity.
-          D: the labor that goes into growing produce to give away.
+          A: having one's poverty set down in a written record.
+          B: having to return each favor with a slightly larger one.
+          C: having to stay agreeable to a generous neighbor.
+          D: having to wait until a neighbor has something to spare.
         answer: C
         explanation:
           takeaway: An implied point is often spelled out by the example just before it.
@@ -103,9 +103,9 @@ passages:
 
             The widow shows what it is. Unable to return the plums, she "pays in other ways," laughing at her benefactor's jokes and backing him in disputes. Because the debt is unwritten, no amount of this ever clears it. A shop's price, by contrast, can be paid in full, which makes buying a sensible way to keep her independence.
           wrong:
-            A: This is another money cost, the kind that the observers do count, and no interest is mentioned.
-            B: That is the sentimental view. It would make shopping look still less wise, whereas the author is defending it.
-            D: This is a cost to the giver. The choice being explained is the poor recipient's.
+            A: "The written ledger is part of the shop's appeal: unlike the unwritten account, it can be discharged."
+            B: That is how equals take turns. The widow has nothing to return.
+            D: The widow gets her plums every autumn. The trouble is what she pays for them in deference.
           skill: This is a local inference. Ask what the missing cost must be for the author's defense of the poor to work.
           evidence:
             - She laughs at her benefactor's jokes, and takes his side in the dispute over the well.
@@ -115,10 +115,10 @@ passages:
         skill: 3
         stem: "A prosperous farmer regularly gives firewood to a poor neighbor and wants the two of them to remain close, as equals. The passage suggests that he would do best to:"
         choices:
-          A: ask the neighbor from time to time for help with his animals.
-          B: assure the neighbor that nothing will ever be expected in return.
+          A: call on the neighbor now and then to work in his barn.
+          B: say that the wood is surplus that would otherwise go to rot.
           C: vary the kind and timing of his gifts so that no total can be kept.
-          D: give a little more wood each winter than he gave the winter before.
+          D: name a fair price for each load and let the neighbor pay at once.
         answer: A
         explanation:
           takeaway: On this author's account, an open debt produces equality only if each party is sometimes the one who asks.
@@ -129,9 +129,9 @@ passages:
 
             The farmer's gifts now run in one direction, like the plums given to the widow. To keep the tie and remove the inequality, he has to let the debt change sides. Asking for help does that, since it gives the neighbor something to give and makes the farmer the petitioner. The passage's mention of hoeing shows that labor counts as a return.
           wrong:
-            B: Nothing is demanded of the widow either, and that is why her obligation has no limit.
+            B: A tactful story leaves the gifts running one way. Equality needs the debt to change sides.
             C: Vagueness helps only when giving goes both ways. Here it leaves a one-sided debt that cannot be discharged.
-            D: This misapplies overshooting, which describes a repayment. Larger gifts from the same side deepen the imbalance.
+            D: This would free the neighbor, but squaring an account at once is how to need no further conversation. They would not stay close.
           skill: Apply the mechanism, and check that its conditions hold. Several choices borrow the villagers' methods without the alternation.
           evidence:
             - to ask for something is to place oneself a little below the person asked

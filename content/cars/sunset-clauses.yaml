@@ -50,9 +50,9 @@ passages:
         stem: 'The statement that the burden of proof "has crossed the aisle" (paragraph 3) means that:'
         choices:
           A: those who oppose the law are now the ones who must make a case.
-          B: those who first backed the law have since come to doubt it.
-          C: control of the legislature has passed from one party to the other.
-          D: the law's wording now keeps it in force unless it is repealed.
+          B: a power created by one party has come to be defended by its rival.
+          C: legislators now depend for evidence on the office that they oversee.
+          D: the law's backers must now show results where promises once sufficed.
         answer: A
         explanation:
           takeaway: A contrast between "on paper" and "in practice" signals that a formal rule and its real effect have parted.
@@ -63,9 +63,9 @@ passages:
 
             The law now has staff, contractors, and a public that regards it as normal. A legislator who votes no is seen as removing a protection and will be blamed for what follows. Renewal has become the expected course, and it is the doubters who must explain themselves. The burden has passed from one side of the debate to the other.
           wrong:
-            B: It is the burden that changes sides. No one is said to change opinion.
-            C: This takes "the aisle" as a reference to elections, which the passage never discusses.
-            D: The formal rule is unchanged "on paper." The shift is political.
+            B: This takes "the aisle" to divide parties. Here it divides the law's supporters from its doubters.
+            C: An office has been staffed, but the passage says nothing of its controlling the evidence.
+            D: That is where the burden rests on paper. The author's point is that in practice it has moved to the doubters.
           skill: Resolve a metaphor by finding what moves, from whom, and to whom.
           evidence:
             - now she must remove a protection, and be blamed for whatever happens next
@@ -75,10 +75,10 @@ passages:
         skill: 2
         stem: "In rejecting the critics' conclusion in paragraph 2, the author assumes that:"
         choices:
-          A: laws renewed in bundles have already been examined one by one.
+          A: a threat can shape an agency's conduct without ever being carried out.
           B: experienced politicians can generally tell which provisions matter.
-          C: a device admired by opposing factions probably serves the public interest.
-          D: more laws are allowed to expire than the critics have realized.
+          C: a device that opposing factions both admire cannot be serving either.
+          D: a law's renewal without debate is a sign that it has proved its worth.
         answer: B
         explanation:
           takeaway: An argument that infers importance from people's behavior assumes that those people know what they are doing.
@@ -89,9 +89,9 @@ passages:
 
             The step works only if politicians' efforts are a fair guide to what matters. If veterans routinely fought over empty provisions, their bargaining would be no evidence of anything and the critics' conclusion would stand. The author signals the assumption with "it would be odd" but never argues for it.
           wrong:
-            A: The author accepts that renewal is careless and disputes only what follows from that.
-            C: The claim is that the clauses have effects. Several of those effects turn out to be harmful.
-            D: The author agrees that most expiring laws are renewed.
+            A: The author locates the effect at the law's passage, not in how agencies behave under a deadline.
+            C: The factions' admiration is the opening observation. The reply to the critics rests on how fiercely politicians bargain.
+            D: The author agrees with the critics that bundled renewals are no review on the merits.
           skill: Find the gap between the stated evidence and the conclusion, then negate each choice to see which one the step needs.
           evidence:
             - it would be odd for seasoned politicians to bargain so fiercely over a provision that did nothing
@@ -100,9 +100,9 @@ passages:
         skill: 3
         stem: Based on the passage, which expiring law is most likely to receive a searching review?
         choices:
-          A: The authority to operate the national power grid, which a strong faction opposes
-          B: A modest tariff on imported sugar, which large candy makers resent paying
-          C: A small grant to county archives, which an expert panel has found wasteful
+          A: A costly air traffic system, whose failures a powerful faction has denounced
+          B: A modest tariff on imported sugar, which several large candy makers resent paying
+          C: A small grant to county archives, which three expert panels have found wasteful
           D: A licensing fee for street musicians, which a few scattered performers dislike
         answer: B
         explanation:
@@ -114,8 +114,8 @@ passages:
 
             The sugar tariff has both. Large manufacturers are influential and would save money if it ended, and the end of a modest tariff would be no public emergency. Its supporters would therefore have to take the deadline seriously, and each side would have a use for evidence.
           wrong:
-            A: There is an opponent, but a lapse would be intolerable. As with the airports, no one would believe the threat.
-            C: A lapse is tolerable, but no influential party gains from it. The finding becomes another unread report.
+            A: There is an influential opponent, but expiry would be intolerable, so the threat would not be believed.
+            C: Lapse would be tolerable, but nobody with influence gains from it, so the reports go unread.
             D: Some people would gain from a lapse, but they have neither influence nor organization.
           skill: Turn the author's generalization into a checklist and run each new case through all of it.
           evidence:
@@ -126,9 +126,9 @@ passages:
         stem: "The comparison to a landlord (paragraph 4) is used to support the idea that:"
         choices:
           A: the power to refuse is worth keeping even if it is seldom used.
-          B: long dealings between two parties build a sense of mutual duty.
-          C: those with short tenure take poor care of what they are lent.
-          D: regular renewals give an owner the chance to correct his errors.
+          B: an arrangement renewed often enough becomes ownership in all but name.
+          C: those whose tenure is short have little reason to invest for the future.
+          D: whoever grants a favor comes to depend on the party that receives it.
         answer: A
         explanation:
           takeaway: An analogy supports one particular claim. Map its parts onto that claim and leave other associations aside.
@@ -139,9 +139,9 @@ passages:
 
             The legislator corresponds to the landlord, the industry to the tenant, and a permanent concession to the deed. So long as refusal remains possible, the industry returns "attentive and generous." A high renewal rate therefore does not show that the deadline is worthless to those who control it.
           wrong:
-            B: The landlord keeps the deed to retain control. Loyalty is not the point.
-            C: This is a familiar thought about tenants, but the comparison concerns the landlord's motive.
-            D: That is the textbook account of review on the merits, which this paragraph replaces.
+            B: 'The comparison says the opposite: however often he renews, the landlord keeps the deed.'
+            C: The next sentence says this of firms, but the landlord illustrates why legislators value the ritual.
+            D: The landlord stands for the party with the upper hand, not for one who has been captured.
           skill: Identify the objection that an analogy answers, then pair each of its parts with a part of the real case.
           evidence:
             - any more than a landlord's habit of renewing leases makes him willing to hand over the deed
@@ -150,10 +150,10 @@ passages:
         skill: 3
         stem: Which finding would most challenge the author's claim about where the effect of a sunset clause is to be found?
         choices:
-          A: Laws with sunset clauses stay in force about as long as laws without them.
-          B: Debates on renewing a law are much shorter than debates on first passing it.
+          A: Laws with sunset clauses stay in force just as long as laws without them.
+          B: Agencies facing an expiry date behave no differently from permanent ones.
           C: Undecided legislators are no likelier to back a bill once a sunset clause is added.
-          D: Agencies created by temporary laws begin lobbying for renewal within their first year.
+          D: Legislators who voted for a law with misgivings seldom oppose its renewal.
         answer: C
         explanation:
           takeaway: To challenge a causal claim, look for evidence that the outcome is the same with and without the supposed cause.
@@ -164,9 +164,9 @@ passages:
 
             If adding a clause made undecided legislators no more willing to vote yes, the first step would be missing. The same bills would pass either way, and the clause could not be blamed for leaving us with more permanent laws. The other findings all concern what happens after passage, and agree with the author's account.
           wrong:
-            A: The author expects this, having argued that the effect is not at the end of a law's life.
-            B: This fits the account of renewal as routine.
-            D: This supports the claim that a law creates its own constituency.
+            A: The author agrees that the clause does little at the end of a law's life.
+            B: The author claims no effect on agencies' conduct. The effect claimed is on the vote that passes the law.
+            D: 'This is what paragraph 3 predicts: the question that returns is not the one that was postponed.'
           skill: Pin down the claim being tested. Evidence that the clauses fail as advertised does not harm an author who says so too.
           evidence:
             - It is to be found at the beginning.
@@ -176,10 +176,10 @@ passages:
         skill: 3
         stem: "A legislature proposes that an independent evaluation be published six months before any law expires. The author would most likely predict that the evaluations will:"
         choices:
-          A: cause most ineffective laws to be dropped at their first deadline.
+          A: make renewal easier by giving it the appearance of having been earned.
           B: carry weight mainly where a powerful group already wants the law ended.
-          C: be studied most closely where expiry would halt an essential service.
-          D: go unused even where organized interests are contesting the renewal.
+          C: come to be written by the very interests that they were meant to judge.
+          D: be heeded mainly on minor laws in which no organized group has a stake.
         answer: B
         explanation:
           takeaway: If an author says that motive is what is lacking, more information will help only where the motive already exists.
@@ -190,9 +190,9 @@ passages:
 
             The author stops short of saying that evidence never counts. It "begins to matter when somebody has a use for it," which is to say when an influential party would gain from a lapse and can credibly press for one. The evaluations should therefore become weapons in those contests, and be ignored elsewhere.
           wrong:
-            A: This is the hope of the reformers who, in the author's view, have misjudged the shortage.
-            C: Where expiry is unthinkable, no official even prepares a defense.
-            D: This overextends the remark about unread reports. Evidence does matter when somebody has a use for it.
+            A: The author expects reports to go unread, not to serve as cover.
+            C: The author does not doubt the experts' independence. What is lacking is someone with a use for their evidence.
+            D: This reverses paragraph 5. Where expiry would please nobody in particular, no one prepares an attack.
           skill: Extend the author's view to a new proposal while keeping its qualification intact.
           evidence:
             - Legislatures are already well supplied with unread reports. Evidence begins to matter when somebody has a use for it.

@@ -40,10 +40,10 @@ passages:
         skill: 1
         stem: "The author's hope that employees will be \"ingenious about something different each week\" (paragraph 6) is best understood as a hope that:"
         choices:
-          A: staff will be rotated before any one of them becomes irreplaceable.
-          B: closely scripted jobs will be redesigned to offer more variety.
-          C: procedures will become complete enough to make patching needless.
-          D: problems will be cured at the source once they have been patched.
+          A: no one will stay at a task long enough to become irreplaceable.
+          B: clever fixes will be kept from hardening into official rules.
+          C: enough will be left unscripted for workers to keep their pride.
+          D: the same problem will not have to be dealt with repeatedly.
         answer: D
         explanation:
           takeaway: An author who accepts a practice in one form and criticizes it in another is drawing a line. Find where it falls.
@@ -54,9 +54,9 @@ passages:
 
             If employees are ingenious about something different each week, then last week's problem must have been reported and repaired. The closing sentences draw the same line. A first clever fix deserves praise, whereas a hundredth shows that someone with authority has failed to remove the cause. The phrase describes an organization that learns from its patches.
           wrong:
-            A: This changes the people and leaves the defects. It is the problems that should change.
-            B: Scripted work explains why patches are satisfying, but relieving boredom is not the aim here.
-            C: The author says that an institution will never be finished with improvisation.
+            A: The difficulties are supposed to change, not the people. A new nurse would meet the same empty shelf.
+            B: The author's worry is that the defect persists, not that the patch becomes official.
+            C: Pride is the obstacle of paragraph 4. New gaps open anyway; the hope is that old ones get closed.
           skill: Read a wry phrase together with the sentences around it, which state the contrast more plainly.
           evidence:
             - new gaps open as old ones close
@@ -66,10 +66,10 @@ passages:
         skill: 2
         stem: "The managers' astonishment at the collapse of a department (paragraph 3) is offered as support for the claim that:"
         choices:
-          A: organizations do too little to retain their most experienced staff.
-          B: managers prefer to ignore defects that would be costly to repair.
+          A: the knowledge that matters most cannot be put in writing.
+          B: those in charge take care not to learn what they would have to fix.
           C: capable workers can keep a system's faults from being seen.
-          D: a patch in one unit tends to shift the shortage onto another.
+          D: an employee's rank is a poor guide to her real importance.
         answer: C
         explanation:
           takeaway: Surprise is evidence of what someone did not know. Ask what kept the knowledge from them.
@@ -80,9 +80,9 @@ passages:
 
             A department that collapses when one clerk leaves must have been defective for a long time, with the clerk quietly making up the difference. The managers' sincere surprise shows that no sign of this had reached them. The retirement removes the patch and lets the message through at last, revealing how much one person's competence had concealed.
           wrong:
-            A: Keeping the clerk would only have hidden the defects for longer.
-            B: They are "sincerely" astonished. They did not know, so they were not choosing to ignore anything.
-            D: That is a separate point, illustrated by the ward next door.
+            A: The author thinks that what workers know can be reported, and asks why it is not.
+            B: The managers are "sincerely" astonished. The message was intercepted, not refused.
+            D: The clerk may suggest this, but the paragraph's claim is about defects hidden from above.
           skill: Link an example to the generalization that it follows, and attend to qualifiers such as "sincerely."
           evidence:
             - The abler the staff, the better the system looks from above, and the longer its defects can mature.
@@ -91,10 +91,10 @@ passages:
         skill: 3
         stem: "A regulator plans to rank hospitals by the number of supply problems that their staff record, and to penalize those with the most. The author would most likely object that the plan:"
         choices:
-          A: would lead nurses to halt patient care whenever supplies ran short.
-          B: would burden nurses with reports on matters too small to deserve notice.
-          C: would blame managers for shortages that ward staff are better placed to cure.
-          D: would favor hospitals in which defects are hidden over those that face them.
+          A: would punish hospitals for failures that begin with outside suppliers.
+          B: would draw effort toward countable problems and away from patients.
+          C: would stamp out the informal fixes on which good care depends.
+          D: would give its best ranks to the hospitals whose staff cope most quietly.
         answer: D
         explanation:
           takeaway: A count of recorded problems measures willingness to record as well as the number of problems.
@@ -105,9 +105,9 @@ passages:
 
             A hospital that gets its staff to speak up "should be prepared to look worse," because its count will climb and compare badly with that of a rival where everyone is coping. The plan would penalize the hospital that is learning and reward the one that is not. It would also give every hospital a reason to go back to intercepting its own messages.
           wrong:
-            A: Stoppages would draw attention to problems. The penalty encourages quiet patching.
-            B: The author thinks that small failures carry important messages and wants them reported.
-            C: The passage says that the person who finds the empty shelf can seldom repair the cause.
+            A: 'The causes that the author lists are internal: the laundry, the purchasing office, the budget.'
+            B: A familiar objection to rankings, but the author wants more attention paid to supply problems, not less.
+            C: It would do the reverse. With reports penalized, quiet patching would flourish.
           skill: Use the author's account of how a number is produced to predict the effect of a policy built on that number.
           evidence:
             - Its count of recorded problems will climb, and will compare badly with that of a rival where everyone is coping beautifully.
@@ -116,7 +116,7 @@ passages:
         skill: 2
         stem: Which feature of the approach recommended in paragraph 5 most directly answers the "less obvious obstacle" described in paragraph 4?
         choices:
-          A: A problem can be raised with only a brief word.
+          A: A problem can be raised without leaving a written record.
           B: The employee helps to work out the lasting solution.
           C: Someone with authority arrives on the very same day.
           D: Work is allowed to continue in the meantime.
@@ -130,7 +130,7 @@ passages:
 
             The remedy has matching parts. A brief word and a same-day response make reporting cheap and effective. Neither, however, replaces what she loses when her special knowledge is no longer needed. Giving her a hand in designing the repair does, because it turns that knowledge into a recognized contribution.
           wrong:
-            A: This answers the obvious obstacle, that a report takes longer than a patch.
+            A: This answers the obvious obstacle, the ten-minute form. It does nothing for her sense of importance.
             C: This answers the complaint that reports vanish. It does not restore the worker's importance.
             D: This answers the point that patients cannot be left waiting, which is no part of paragraph 4.
           skill: Relate two paragraphs by pairing each problem in one with its solution in the other.
@@ -142,9 +142,9 @@ passages:
         skill: 1
         stem: 'The author regards the view of the "later generation" of researchers (paragraph 2) as:'
         choices:
-          A: humane, but too forgiving of what are really failures of discipline.
-          B: plausible, but resting more on theory than on observation.
-          C: sound, but so admired that a cost of improvising goes unexamined.
+          A: generous in intent, but a way of excusing managers who underpay.
+          B: the mirror image of the older view, and mistaken to the same degree.
+          C: correct in substance, though it has come to be accepted uncritically.
           D: true of railways and factories, but inapplicable to the care of patients.
         answer: C
         explanation:
@@ -156,8 +156,8 @@ passages:
 
             A piety is a belief too well loved to be questioned. Fondness for the resourceful employee has kept people from asking what happens to the information that she absorbs. The rest of the passage takes up that neglected question, so it builds on the later researchers' work while correcting its emphasis.
           wrong:
-            A: That is the earlier view. The author calls its reversal a real discovery.
-            B: These researchers "took the trouble to watch people working."
+            A: The author's charge is that the view overlooks lost information, not that it serves as anyone's excuse.
+            B: The author calls it "a real discovery," and does not put it on a level with the view that it replaced.
             D: The contrast between cars and patients concerns stopping the line. The nurse is herself an example of their view.
           skill: Identify attitude from evaluative words, and choose the answer that accounts for both the praise and the reservation.
           evidence:
