@@ -78,3 +78,11 @@ it('reads nothing outside the question file’s folder', async () => {
   await assert.rejects(drawFigure(svg(`<image href="${outside}"/>`)), /cannot load other files/);
   await assert.rejects(drawFigure(graph({ url: outside })), /cannot load a url/);
 });
+
+it('stacks molecules that would be too small side by side', async () => {
+  const heightOf = async (...list) =>
+    (await drawFigure({ kind: 'smiles', molecules: list.map((smiles) => ({ smiles })) })).height;
+  const [small, wide] = ['CCO', `${'C'.repeat(11)}O`];
+  assert.equal(await heightOf(small, small), await heightOf(small));
+  assert.ok((await heightOf(wide, wide)) >= 2 * (await heightOf(wide)));
+});

@@ -5,7 +5,7 @@ import { measure, rasterizePicture, rasterizeThemed } from './raster';
 import type { Drawing, FigureSource } from './source';
 
 /** Raise this when the palette or a default changes, so that the next import draws figures anew. */
-const STYLE_VERSION = 1;
+const STYLE_VERSION = 2;
 
 /** Equal for sources that give the same drawing, wherever their files are kept. */
 export async function sourceHash(source: FigureSource): Promise<string> {

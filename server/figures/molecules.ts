@@ -9,6 +9,7 @@ rdkit.disable_logging();
 
 /** Asks RDKit for a canvas that fits the molecule. */
 const NATURAL_SIZE = -1;
+const MIN_PAIRED_SCALE = 0.8;
 const GAP = 10;
 const LABEL_SIZE = 12;
 const LABEL_LINE = 16;
@@ -23,7 +24,7 @@ function channels(color: string): number[] {
   return [...Buffer.from(color.slice(1), 'hex')].map((channel) => channel / 255);
 }
 
-function drawStructure(smiles: string, maxWidth: number, palette: Palette): Structure {
+function drawStructure(smiles: string, palette: Palette): Structure {
   const molecule = rdkit.get_mol(smiles);
   if (!molecule) throw new Error(`"${smiles}" is not a valid SMILES string.`);
   const { ink, blue, red, green, orange, violet } = palette;
@@ -49,6 +50,8 @@ function drawStructure(smiles: string, maxWidth: number, palette: Palette): Stru
       fixedFontSize: 14,
       bondLineWidth: 1.5,
       padding: 0.03,
+      // Keeps a charge from merging with the bond beside it.
+      additionalAtomLabelPadding: 0.09,
       clearBackground: false,
       atomColourPalette: Object.fromEntries(
         Object.entries(byAtomicNumber).map(([atom, color]) => [atom, channels(color)]),
@@ -57,11 +60,17 @@ function drawStructure(smiles: string, maxWidth: number, palette: Palette): Stru
   );
   molecule.delete();
 
-  const [, width, height, paths] = /viewBox='0 0 (\d+) (\d+)'>(.*)<\/svg>/s.exec(svg) ?? [];
-  const scale = Math.min(1, maxWidth / Number(width));
+  const [, width, height, paths = ''] = /viewBox='0 0 (\d+) (\d+)'>(.*)<\/svg>/s.exec(svg) ?? [];
+  // RDKit's letters are thin enough for a minus sign to vanish, so they get an outline.
+  const bolder = paths.replace(/ fill=('#\w+')/g, "$& stroke=$1 stroke-width='0.45'");
+  return { width: Number(width), height: Number(height), paths: bolder };
+}
+
+function shrink({ width, height, paths }: Structure, room: number): Structure {
+  const scale = Math.min(1, room / width);
   return {
-    width: Number(width) * scale,
-    height: Number(height) * scale,
+    width: width * scale,
+    height: height * scale,
     paths: `<g transform="scale(${scale})">${paths}</g>`,
   };
 }
@@ -75,13 +84,20 @@ function wrap(label: string, width: number): string[] {
   return lines;
 }
 
-/** Draws molecules two to a row, each over its label. */
+/** Draws molecules two to a row, or one if they are wide, each over its label. */
 export function moleculesSvg(molecules: readonly Molecule[], palette: Palette): string {
-  const columns = Math.min(2, molecules.length);
+  const structures = molecules.map(({ smiles, label = '' }) => ({
+    ...drawStructure(smiles, palette),
+    label,
+  }));
+  const canPair = structures.every(
+    ({ width }) => width * MIN_PAIRED_SCALE <= PHONE_WIDTH / 2 - GAP,
+  );
+  const columns = canPair ? Math.min(2, molecules.length) : 1;
   const room = PHONE_WIDTH / columns - GAP;
-  const cells = molecules.map(({ smiles, label = '' }) => ({
-    ...drawStructure(smiles, room, palette),
-    lines: wrap(label, room),
+  const cells = structures.map((each) => ({
+    ...shrink(each, room),
+    lines: wrap(each.label, room),
   }));
   const widths = cells.flatMap((cell) => [
     cell.width,
