@@ -5,10 +5,11 @@ import type { Wording } from './likeness';
 
 /** Fewer questions than this can be lopsided by chance. */
 const MIN_QUESTIONS = 8;
+const MAY_HOLD_MARKUP = /[\\*_$!]/;
 const CHANCE = 1 / CHOICE_LETTERS.length;
 
 /** What always picking each letter, the longest choice or the shortest would score, from 0 to 1. */
-export interface Balance {
+interface Balance {
   letters: number[];
   longest: number;
   shortest: number;
@@ -16,7 +17,9 @@ export interface Balance {
 
 export function balanceOf(questions: readonly Wording[]): Balance {
   const measured = questions.map(({ choices, correctIndex }) => ({
-    lengths: choices.map((choice) => plainText(choice).length),
+    lengths: choices.map(
+      (choice) => (MAY_HOLD_MARKUP.test(choice) ? plainText(choice) : choice).length,
+    ),
     correctIndex,
   }));
   const scoreOf = (extreme: (...lengths: number[]) => number): number =>

@@ -181,14 +181,12 @@ it('retires a question, which stays readable and stays retired through a correct
 it('lists reports, and the questions where a wrong choice outdraws the key', async () => {
   await run(saved('q.yaml', yaml));
   await completeSet(student, { 'cart-1': 1, 'cart-2': 1 });
-  await db
-    .insert(reports)
-    .values({
-      userId: student.user.id,
-      questionId: 'cart-2',
-      text: 'B\u001b\nalso works',
-      createdAt: new Date('2026-03-04'),
-    });
+  await db.insert(reports).values({
+    userId: student.user.id,
+    questionId: 'cart-2',
+    text: 'B\u001b\nalso works',
+    createdAt: new Date('2026-03-04'),
+  });
   const heading = '  cart-2  "Which force speeds the cart up?"';
   assert.deepEqual(await reportLines(db), [
     'Reported by students',

@@ -1,7 +1,7 @@
 /** What the tool refuses to read. Image limits are with the figures. */
 export const LIMITS = {
-  /** A text file, or a workbook once unpacked. */
   fileMb: 100,
+  unpackedWorkbookMb: 150,
   /** Parsed YAML takes about a hundred times its size in memory. */
   yamlMb: 5,
   nesting: 20,

@@ -13,7 +13,8 @@ import { passagesOf, type Draft, type DraftQuestion, type ReportProgress } from 
 import { assignPositions } from './positions';
 import { raiseRevision, type StoredBank } from './stored';
 
-const ROWS_PER_INSERT = 250;
+/** Larger batches are no faster, and leave garbage that outlives the young heap. */
+const ROWS_PER_INSERT = 50;
 
 interface Changes {
   bank: StoredBank;

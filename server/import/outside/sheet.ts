@@ -88,6 +88,13 @@ function readSheet(
     );
   }
 
+  if (columns.names === BARE_COLUMNS) {
+    log.warn(
+      { file, record: name || null },
+      'No header was recognized, so the columns are read as question, four choices and key. If they are something else, pass --map.',
+    );
+  }
+
   const first = header ? rows.indexOf(header) + 1 : rows.findIndex(isWide);
   const headerText = header?.cells.join();
   return rows.flatMap((row, index) => {

@@ -58,9 +58,9 @@ function unpackedBytes(zip: Buffer): number {
 export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
   const workbook = new ExcelJS.Workbook();
   try {
-    if (unpackedBytes(bytes) > LIMITS.fileMb * MB) {
+    if (unpackedBytes(bytes) > LIMITS.unpackedWorkbookMb * MB) {
       throw new InputError(
-        `Unpacked, the workbook is over the limit of ${LIMITS.fileMb} MB. Split it.`,
+        `Unpacked, the workbook is over the limit of ${LIMITS.unpackedWorkbookMb} MB. Split it.`,
       );
     }
     await workbook.xlsx.load(new Uint8Array(bytes).buffer, {
