@@ -3,7 +3,7 @@ section: ChemPhys
 figures:
   common-ion:
     caption: Because fluoride is squared in the solubility product, each tenfold rise in fluoride cuts the solubility of CaF₂ a hundredfold.
-    alt: On logarithmic axes, solubility falls from 4 times ten to the minus 7 molar at 0.01 molar fluoride to 4 times ten to the minus 9 at 0.1 molar, and on to 1 molar.
+    alt: On logarithmic axes, solubility falls from 4 times ten to the minus 7 molar at 0.01 molar fluoride to 4 times ten to the minus 9 at 0.1 molar and 4 times ten to the minus 11 at 1 molar.
     svg: |
       <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 210" font-size="13">
       <path d="M80 24V168H325" fill="none" stroke="@ink"/><path d="M80 40H110V168M80 150H300V168" fill="none" stroke="@grid"/><path d="M80 95H205V168" fill="none" stroke="@orange" stroke-dasharray="4 3"/><path d="M110 40L300 150" stroke="@blue" stroke-width="2.5"/><circle cx="205" cy="95" r="5" fill="@orange"/><text x="15" y="15">Solubility (M), log scale</text>

@@ -38,8 +38,8 @@ figures:
       <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 170" font-size="13" text-anchor="middle">
       <rect x="195" y="50" width="120" height="60" fill="@greenWash"/><path d="M25 50h120M25 110h120M195 50h120M195 110h120" stroke="@ink" stroke-width="3"/>
       <g fill="@paper" stroke="@green"><ellipse cx="220" cy="80" rx="11" ry="22"/><ellipse cx="255" cy="80" rx="11" ry="22"/><ellipse cx="290" cy="80" rx="11" ry="22"/></g>
-      <text x="220 255 290" y="75">−−−</text><text x="220 255 290" y="95">+++</text>
-      <text x="45 85 125 205 225 245 265 285 305" y="43" fill="@red">+++++++++</text><text x="45 85 125 205 225 245 265 285 305" y="125" fill="@blue">−−−−−−−−−</text>
+      <path d="M216 70h8M251 70h8M286 70h8M216 90h8m-4-4v8M251 90h8m-4-4v8M286 90h8m-4-4v8" stroke="@ink" stroke-width="1.5"/>
+      <path d="M41 39h8m-4-4v8M81 39h8m-4-4v8M121 39h8m-4-4v8M201 39h8m-4-4v8M221 39h8m-4-4v8M241 39h8m-4-4v8M261 39h8m-4-4v8M281 39h8m-4-4v8M301 39h8m-4-4v8" stroke="@red" stroke-width="1.8"/><path d="M41 121h8M81 121h8M121 121h8M201 121h8M221 121h8M241 121h8M261 121h8M281 121h8M301 121h8" stroke="@blue" stroke-width="1.8"/>
       <text x="85" y="20">Empty gap</text><text x="255" y="20">Dielectric, κ = 2</text><text x="85" y="152">Voltage V, charge Q</text><text x="255" y="152">Voltage V, charge 2Q</text></svg>
   series:
     caption: One current passes through all three resistances, so each takes energy in proportion to its resistance.

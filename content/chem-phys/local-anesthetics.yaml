@@ -1,12 +1,14 @@
 format: 1
 section: ChemPhys
 figures:
-  drugs:
-    caption: Figure 1 The uncharged forms of two local anesthetics
-    alt: In lidocaine, a dimethylbenzene ring is joined through NH, C=O and CH2 to a nitrogen with two ethyl groups. In procaine, a benzene ring bearing NH2 is joined through C=O, O and two CH2 groups to a nitrogen with two ethyl groups.
-    smiles:
-      - { smiles: 'CCN(CC)CC(=O)Nc1c(C)cccc1C', label: Lidocaine }
-      - { smiles: 'CCN(CC)CCOC(=O)c1ccc(N)cc1', label: Procaine }
+  lidocaine:
+    caption: Figure 1 Lidocaine in its uncharged form
+    alt: A dimethylbenzene ring is joined through NH, C=O and CH2 to a nitrogen with two ethyl groups.
+    smiles: 'CCN(CC)CC(=O)Nc1c(C)cccc1C'
+  procaine:
+    caption: Figure 2 Procaine in its uncharged form
+    alt: A benzene ring bearing NH2 is joined through C=O, O and two CH2 groups to a nitrogen with two ethyl groups.
+    smiles: 'CCN(CC)CCOC(=O)c1ccc(N)cc1'
   ionization:
     caption: A base with pKₐ 7.9 is half uncharged at pH 7.9. One unit lower, only 1 molecule in 11 is uncharged.
     alt: An S-shaped curve of percent uncharged against pH, passing through 9 percent at 6.9, 50 percent at 7.9 and 91 percent at 8.9.
@@ -27,8 +29,8 @@ figures:
     caption: An amide's lone pair is shared with the carbonyl group, as its two resonance forms show (top). An amine's lone pair is free to take a proton (bottom).
     alt: A neutral amide and its resonance form with a negative oxygen and a positive, doubly bonded nitrogen. Below, a tertiary amine and its protonated form.
     smiles:
-      - { smiles: 'CC(=O)NC', label: Amide }
-      - { smiles: 'CC([O-])=[NH+]C', label: Its resonance form }
+      - { smiles: 'CNC=O', label: Amide }
+      - { smiles: 'C/[NH+]=C/[O-]', label: Its resonance form }
       - { smiles: 'CCN(C)CC', label: Amine }
       - { smiles: 'CC[NH+](C)CC', label: Protonated amine }
   hydrolysis:
@@ -62,9 +64,11 @@ passages:
     body: |
       Local anesthetics block voltage-gated sodium channels from the cytoplasmic side of the axon membrane. Most are weak bases that exist in solution as an equilibrium mixture of an uncharged form, B, and a protonated form, BH⁺. The uncharged form crosses the membrane, whereas the protonated form binds more tightly to the channel. Because B dissolves poorly in water, the drugs are supplied as their hydrochloride salts, BH⁺Cl⁻.
 
-      Figure 1 shows two examples. At 25°C, the pKₐ of BH⁺ is 7.9 for lidocaine and 8.9 for procaine. Procaine is rapidly hydrolyzed by an enzyme in plasma, while lidocaine persists until it reaches the liver.
+      Figures 1 and 2 show two examples. At 25°C, the pKₐ of BH⁺ is 7.9 for lidocaine and 8.9 for procaine. Procaine is rapidly hydrolyzed by an enzyme in plasma, while lidocaine persists until it reaches the liver.
 
-      ![](fig:drugs)
+      ![](fig:lidocaine)
+
+      ![](fig:procaine)
 
       Local anesthetics often work poorly in infected tissue, where the extracellular fluid is more acidic than normal. To investigate, students separated two stirred chambers with a filter soaked in phospholipid. The donor chamber held 1.0 mM lidocaine in one of four buffered solutions. The receiving chamber held drug-free buffer at pH 7.4. The students measured the initial rate at which lidocaine appeared in the receiving chamber by its absorbance of ultraviolet light. All trials were run at 25°C, with a fresh filter of the same area each time. Because neither buffer works well over the entire range of pH, phosphate was used for two of the donor solutions and Tris, an organic amine, for the other two.
 
@@ -142,7 +146,7 @@ passages:
         explanation:
           takeaway: Hydrolysis of an **ester** gives a carboxylic acid from the carbonyl side and an alcohol from the oxygen side.
           reasoning: |
-            The passage says that procaine is hydrolyzed, and Figure 1 shows that its hydrolyzable group is an ester, C(=O)–O–C. In this nucleophilic acyl substitution, the bond between the carbonyl carbon and the singly bonded oxygen breaks, and the elements of water are added across it.
+            The passage says that procaine is hydrolyzed, and Figure 2 shows that its hydrolyzable group is an ester, C(=O)–O–C. In this nucleophilic acyl substitution, the bond between the carbonyl carbon and the singly bonded oxygen breaks, and the elements of water are added across it.
 
             ![](fig:hydrolysis)
 
@@ -152,7 +156,7 @@ passages:
             B: Turning an ester into an aldehyde is a reduction. Hydrolysis leaves the oxidation state of the carbonyl carbon unchanged.
             C: This reads the ester backward. A phenol would form if the oxygen, not the carbonyl carbon, were attached to the ring.
           skill: Recognize the reactive functional group, then recall what water does to it.
-          evidence: [Procaine is rapidly hydrolyzed by an enzyme in plasma, Figure 1]
+          evidence: [Procaine is rapidly hydrolyzed by an enzyme in plasma, Figure 2]
       - id: cp-anesthetics-4
         topic: 5A
         skill: 3

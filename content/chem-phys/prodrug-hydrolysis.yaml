@@ -19,6 +19,30 @@ figures:
       - { smiles: 'CCC(=O)OC', label: Simple alkyl (slower) }
       - { smiles: 'CC(C)(C)C(=O)OC', label: Crowded (slower still) }
       - { smiles: 'CN(C)C(=O)OC', label: Donating (slowest) }
+  profile-a:
+    alt: Compared with the solid curve, the dashed curve has a lower peak and a lower final level.
+    svg: |
+      <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 150" font-size="15" text-anchor="middle">
+      <path d="M26 5V126H328" fill="none" stroke="@ink"/><path d="M30 72H75C110 72 120 30 155 30S205 94 245 94H320" fill="none" stroke="@orange" stroke-width="2.5"/><path d="M30 72H75C110 72 120 52 155 52S205 116 245 116H320" fill="none" stroke="@blue" stroke-width="2.5" stroke-dasharray="7 5"/>
+      <text transform="translate(16 66) rotate(-90)">Free energy</text><text x="177" y="144">Reaction progress</text></svg>
+  profile-b:
+    alt: Compared with the solid curve, the dashed curve has a lower peak and the same final level.
+    svg: |
+      <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 150" font-size="15" text-anchor="middle">
+      <path d="M26 5V126H328" fill="none" stroke="@ink"/><path d="M30 72H75C110 72 120 30 155 30S205 94 245 94H320" fill="none" stroke="@orange" stroke-width="2.5"/><path d="M30 72H75C110 72 120 52 155 52S205 94 245 94H320" fill="none" stroke="@blue" stroke-width="2.5" stroke-dasharray="7 5"/>
+      <text transform="translate(16 66) rotate(-90)">Free energy</text><text x="177" y="144">Reaction progress</text></svg>
+  profile-c:
+    alt: Compared with the solid curve, the dashed curve has the same peak and a lower final level.
+    svg: |
+      <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 150" font-size="15" text-anchor="middle">
+      <path d="M26 5V126H328" fill="none" stroke="@ink"/><path d="M30 72H75C110 72 120 30 155 30S205 94 245 94H320" fill="none" stroke="@orange" stroke-width="2.5"/><path d="M30 72H75C110 72 120 30 155 30S205 116 245 116H320" fill="none" stroke="@blue" stroke-width="2.5" stroke-dasharray="7 5"/>
+      <text transform="translate(16 66) rotate(-90)">Free energy</text><text x="177" y="144">Reaction progress</text></svg>
+  profile-d:
+    alt: Compared with the solid curve, the dashed curve has a higher peak and the same final level.
+    svg: |
+      <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 150" font-size="15" text-anchor="middle">
+      <path d="M26 5V126H328" fill="none" stroke="@ink"/><path d="M30 72H75C110 72 120 30 155 30S205 94 245 94H320" fill="none" stroke="@orange" stroke-width="2.5"/><path d="M30 72H75C110 72 120 8 155 8S205 94 245 94H320" fill="none" stroke="@blue" stroke-width="2.5" stroke-dasharray="7 5"/>
+      <text transform="translate(16 66) rotate(-90)">Free energy</text><text x="177" y="144">Reaction progress</text></svg>
   barrier:
     caption: A catalyst lowers the barrier from both sides. It leaves the energies of the reactants and products, and so the equilibrium, alone.
     alt: Two free energy curves join the same reactant and product levels. The curve with enzyme has a lower peak.
@@ -106,12 +130,12 @@ passages:
       - id: cp-prodrug-3
         topic: 5E
         skill: 1
-        stem: If the proposed esterase were added to the ester in buffer, how would it affect the activation energy and the equilibrium constant of hydrolysis?
+        stem: In each simplified diagram, the solid curve shows standard free energy during hydrolysis of the ester in buffer. Which dashed curve best represents the same reaction in the presence of the proposed esterase?
         choices:
-          A: It would lower the activation energy and raise the equilibrium constant.
-          B: It would lower the activation energy and not alter the equilibrium constant.
-          C: It would not alter the activation energy and would raise the equilibrium constant.
-          D: It would raise the activation energy and not alter the equilibrium constant.
+          A: '![](fig:profile-a)'
+          B: '![](fig:profile-b)'
+          C: '![](fig:profile-c)'
+          D: '![](fig:profile-d)'
         answer: B
         explanation:
           takeaway: A catalyst changes **how fast** equilibrium is reached, not where the equilibrium lies.
@@ -120,9 +144,9 @@ passages:
 
             ![](fig:barrier)
 
-            The equilibrium constant depends only on the difference in standard free energy between products and reactants, through ΔG° = −RT ln K. The enzyme is regenerated in each cycle, so the overall reactants and products are the same with or without it. Neither ΔG° nor K changes, and the forward and reverse reactions are accelerated by the same factor.
+            The equilibrium constant depends only on the difference in standard free energy between products and reactants, through ΔG° = −RT ln K. The enzyme is regenerated in each cycle, so the overall reactants and products are the same with or without it. Neither ΔG° nor K changes, and the forward and reverse reactions are accelerated by the same factor. The correct curve has a **lower peak and the same end points**.
           wrong:
-            A: Product appears sooner, but the final amount is no greater. The lower barrier speeds the reverse reaction too.
+            A: This lowers the products as well as the barrier, which would raise the equilibrium constant. With an enzyme, product appears sooner but its final amount is no greater.
             C: This explains a faster reaction by making it more favorable. Rate is set by the barrier, not by the equilibrium constant.
             D: This reads activation energy as energy that the enzyme supplies. It is a barrier, and raising it would slow the reaction.
           skill: This tests whether you keep kinetic quantities apart from thermodynamic ones.

@@ -30,7 +30,7 @@ figures:
     caption: The α carbon of the enolate bonds to the carbonyl carbon of a second molecule, whose oxygen becomes the hydroxyl group.
     alt: The enolate of propanal and a second propanal combine to give an alkoxide, which is protonated to 3-hydroxy-2-methylpentanal.
     smiles:
-      - { smiles: 'C[CH-]C=O', label: 1. Enolate forms }
+      - { smiles: 'C/C=C/[O-]', label: 1. Enolate forms }
       - { smiles: 'CCC=O', label: 2. It attacks propanal }
       - { smiles: 'CCC([O-])C(C)C=O', label: 3. Alkoxide results }
       - { smiles: 'CCC(O)C(C)C=O', label: 4. Water gives it H⁺ }
