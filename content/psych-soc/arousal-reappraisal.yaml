@@ -54,8 +54,8 @@ passages:
         stem: In terms of the cognitive appraisal theory of stress, Table 1 indicates that the reappraisal instructions altered which judgment?
         choices:
           A: Primary appraisal, by making the speech seem less important
-          B: Primary appraisal, by making the speech seem easier to cope with
-          C: Secondary appraisal, by making the speech seem less consequential
+          B: Primary appraisal, by making the speech seem more important
+          C: Secondary appraisal, by making the speech seem less manageable
           D: Secondary appraisal, by making the speech seem more manageable
         answer: D
         explanation:
@@ -68,8 +68,8 @@ passages:
             The stakes item measures the first judgment, and the resources item measures the second. In Table 1, the reappraisal group rated the stakes about as high as the control group did (5.5 and 5.6), but rated their resources significantly higher (5.1 against 3.4). They still believed that the speech mattered. What changed was their belief that they could handle it, which is secondary appraisal.
           wrong:
             A: Importance is a primary appraisal, but the stakes rating did not differ significantly from control.
-            B: This finds the right row but misnames it. Judging one’s ability to cope is secondary appraisal.
-            C: Judging consequences is primary appraisal, and the stakes rating did not change.
+            B: Greater excitement might suggest higher stakes, but the stakes rating was 5.5, against 5.6 in the control group.
+            C: This names the right judgment but reverses the scale. A higher resources rating means greater confidence in coping.
           skill: Find the row with a significant difference, then translate that measure into the construct it represents.
           evidence: [Table 1, I have what it takes to handle this speech]
       - id: ps-arousal-reappraisal-2
@@ -102,8 +102,8 @@ passages:
         stem: The hormone measured in saliva is released most directly in response to which signal?
         choices:
           A: Acetylcholine acting on the adrenal medulla
-          B: ACTH acting on the adrenal medulla
-          C: CRH acting on the adrenal cortex
+          B: LH acting on the gonads
+          C: CRH acting on the anterior pituitary
           D: ACTH acting on the adrenal cortex
         answer: D
         explanation:
@@ -116,8 +116,8 @@ passages:
             The hormone in the passage is a steroid, peaks about 25 minutes after the stressor begins and is normally highest in the morning. All three clues identify cortisol. The hypothalamus secretes corticotropin-releasing hormone (CRH), the anterior pituitary responds with adrenocorticotropic hormone (ACTH), and ACTH stimulates the adrenal cortex. The last of these steps is the direct trigger.
           wrong:
             A: This releases epinephrine, a fast-acting catecholamine, whereas the measured hormone is a slow steroid.
-            B: ACTH is the right signal, but adrenal steroids are made in the cortex.
-            C: This skips a step. CRH acts on the anterior pituitary.
+            B: This releases sex steroids. Testosterone also peaks in the morning, but it is not the product of the stress axis.
+            C: This is one step too early. It releases ACTH, a peptide, which must then reach the adrenal gland.
           skill: Identify the hormone from its chemistry and time course, then recall the pathway that controls it.
           evidence: [a stress-related steroid hormone peaked about 25 minutes after the speech began]
       - id: ps-arousal-reappraisal-4

@@ -123,7 +123,7 @@ passages:
         topic: 6A
         skill: 1
         stem: The change that participants reported in the follow-up session best illustrates which process?
-        choices: { A: Bottom-up processing, B: Sensory adaptation, C: Perceptual constancy, D: Top-down processing }
+        choices: { A: Feature detection, B: Parallel processing, C: Perceptual constancy, D: Top-down processing }
         answer: D
         explanation:
           takeaway: In **top-down processing**, knowledge and expectation shape how sensory input is organized and interpreted.
@@ -134,8 +134,8 @@ passages:
 
             To tell them apart, ask what changed. In the follow-up session the images were the same ones that had looked meaningless, so the information reaching the retina was the same. The only new ingredient was a piece of context: the owner collected folding knives. That expectation supplied a pattern into which the ambiguous lines could be fitted, and participants then saw a handle and a blade.
           wrong:
-            A: Bottom-up processing is driven by the stimulus, which did not change between viewings.
-            B: Adaptation is a fading response to constant stimulation. It would not make a new object emerge.
+            A: Detecting edges and angles is a bottom-up process driven by the stimulus, which did not change between viewings.
+            B: Form, color and motion are analyzed simultaneously on every viewing, with or without a hint about the owner.
             C: Constancy keeps a percept stable while the retinal image changes. Here the image was stable and the percept changed.
           skill: Recognize a concept from an example by asking whether the stimulus or the observer changed.
           evidence: [the same lines now plainly formed a handle and a blade]
@@ -144,10 +144,10 @@ passages:
         skill: 3
         stem: Suppose that every participant had completed the common block first. Which alternative explanation for the lower hit rate in the rare block would this change introduce?
         choices:
-          A: The people in the rare block had poorer visual acuity.
-          B: The knives in the rare block were hidden in more clutter.
-          C: The rare block offered less feedback about errors.
-          D: The participants were more tired by the time of the rare block.
+          A: Participants had come to expect fewer knives in the rare block.
+          B: Participants were less practiced in the rare block.
+          C: Participants saw fewer examples of knives in the rare block.
+          D: Participants were less alert in the rare block.
         answer: D
         explanation:
           takeaway: A within-subjects design needs **counterbalancing** so that order effects, such as fatigue and practice, are not confounded with the conditions.
@@ -158,9 +158,9 @@ passages:
 
             The researchers handled this by reversing the order for half of the sample. Without that step, the rare block would always begin after 1,000 images had already been searched. Target rarity and time on task would change together, and a drop in hits could be credited to either one. A variable that changes along with the independent variable and could produce the same result is a confound.
           wrong:
-            A: The same people complete both blocks in either order. Group differences threaten between-subjects designs.
-            B: The images were matched for clutter, and reordering the blocks would not undo that.
-            C: The correct answer followed every response in both blocks, whatever their order.
+            A: A changed expectation is how rarity itself would act. It is the effect under study, in either order.
+            B: This would be a confound if the rare block always came first. Coming second, it would benefit from practice.
+            C: This is true in either order, so fixing the order would not introduce it.
           skill: To see what a design feature controls, remove it and ask what else now varies with the independent variable.
           evidence: ['Half of the participants completed the common block first, and the others completed the rare block first']
       - id: ps-baggage-screening-5
@@ -168,10 +168,10 @@ passages:
         skill: 2
         stem: Which situation involves the same phenomenon as the participants’ failure to report the lizard skeleton?
         choices:
-          A: A hiker who steps from sunlight into a cave fails to see a ledge in front of her.
-          B: A patient with one eye covered fails to see a dot whose image falls on his optic disc.
-          C: A witness who described a thief’s tattoo fails to recognize it a year later.
-          D: A referee who is watching for fouls fails to see a mascot walk through the play.
+          A: A shopper who glances down at his wallet fails to notice that a new clerk has replaced the first.
+          B: A baker who has been at work for an hour fails to notice the smell of the bread.
+          C: A witness who has read a mistaken news report fails to recognize the car that she saw.
+          D: A referee who is watching for fouls fails to see a coach standing on the court.
         answer: D
         explanation:
           takeaway: '**Inattentional blindness** is the failure to notice a clearly visible but unexpected object while attention is occupied by another task.'
@@ -180,10 +180,10 @@ passages:
 
             ![](fig:attention-gate)
 
-            The passage rules out the other explanations. Participants looked directly at the skeleton and could identify it once the search task was removed, so their eyes were capable of registering it. They were questioned immediately, so there was little time to forget. What remains is attention, which was set for knives. The referee is in the same position: the mascot is fully visible, but it is unexpected and irrelevant to a demanding search for fouls.
+            The passage rules out the other explanations. Participants looked directly at the skeleton and could identify it once the search task was removed, so their eyes were capable of registering it. They were questioned immediately, so there was little time to forget. What remains is attention, which was set for knives. The referee is in the same position: the coach is fully visible, but is unexpected and irrelevant to a demanding search for fouls.
           wrong:
-            A: This is incomplete dark adaptation, a limit of the photoreceptors that attention cannot overcome.
-            B: The optic disc has no photoreceptors, so the dot is never sensed. Participants fixated the skeleton.
-            C: The witness noticed the tattoo and later forgot it, which is a failure of memory.
+            A: This is change blindness, a failure to compare views across an interruption. The skeleton was continuously in view.
+            B: This is sensory adaptation to a constant stimulus. The skeleton was new, and was seen once the search task ended.
+            C: This is the misinformation effect. The witness noticed the car, and her memory of it was altered later.
           skill: Locate the failure at sensation, attention or memory, then find the case that fails at the same stage.
           evidence: [Eye tracking showed that 31 participants looked directly at it, all of them identified the skeleton when shown the image again with no search task]

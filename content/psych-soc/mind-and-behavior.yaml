@@ -111,9 +111,9 @@ questions:
     stem: A drug reduces a patient’s hallucinations and delusions but causes muscle rigidity, tremor and slowed movement. The drug most likely has which action?
     choices:
       A: Blocking dopamine receptors
-      B: Blocking dopamine reuptake
-      C: Activating GABA receptors
-      D: Inhibiting monoamine oxidase
+      B: Blocking glutamate receptors
+      C: Blocking acetylcholine receptors
+      D: Blocking GABA receptors
     answer: A
     explanation:
       takeaway: Antipsychotic drugs **block dopamine receptors**. This reduces the positive symptoms of schizophrenia but can mimic Parkinson’s disease.
@@ -124,19 +124,19 @@ questions:
 
         The drug relieves a condition of too much dopamine activity and imitates a condition of too little. Both observations point to reduced dopamine signaling. A receptor antagonist has this effect in every pathway that it reaches, so the dose that quiets psychosis can also interfere with the control of movement by the basal ganglia.
       wrong:
-        B: Blocking reuptake leaves more dopamine in the synapse, which can provoke psychosis.
-        C: Enhancing GABA signaling causes sedation and muscle relaxation, not rigidity.
-        D: Inhibiting this enzyme slows the breakdown of dopamine and is used to relieve parkinsonian symptoms.
+        B: Blocking NMDA glutamate receptors, as ketamine does, tends to provoke psychotic symptoms.
+        C: Muscarinic blockers relieve drug-induced rigidity and tremor, and at high doses can cause hallucinations.
+        D: Removing GABA’s inhibition causes agitation and seizures. It does not relieve psychosis.
       skill: Recall the transmitter that two disorders share and the direction in which each disturbs it.
   - id: ps-mind-and-behavior-4
     topic: 6C
     skill: 1
     stem: People from two cultures make the same facial expression when they watch a disgusting film alone. With an official in the room, members of one culture smile instead, although both groups still report equally strong disgust. The cultures most likely differ in which respect?
     choices:
-      A: Their rules for displaying emotion
-      B: Their set of basic emotions
-      C: Their cognitive appraisal of the film
-      D: Their subjective experience of emotion
+      A: Their norms for emotional expression
+      B: Their repertoire of basic emotions
+      C: Their use of cognitive reappraisal
+      D: Their sensitivity to facial feedback
     answer: A
     explanation:
       takeaway: Basic emotional expressions are widely shared, but cultural **display rules** govern when and to whom they are shown.
@@ -148,18 +148,18 @@ questions:
         The two groups react identically in private and report the same feeling in both settings. They differ only in outward expression, and only when someone of high status is watching. A difference that depends on the audience points to a social norm, here a rule that negative emotion should be masked before an authority.
       wrong:
         B: Both groups show disgust when alone, so both have that basic emotion.
-        C: Appraising the film differently would change how disgusting they found it, but their reports match.
-        D: The subjective component is the reported feeling, which was equally strong in both groups.
+        C: Reinterpreting the film would change how disgusting they found it, but their reports match.
+        D: Facial feedback concerns how an expression alters feeling. It does not explain why one group smiles only when watched.
       skill: Separate the components of emotion and identify the one that varies.
   - id: ps-mind-and-behavior-5
     topic: 7C
     skill: 1
     stem: According to the elaboration likelihood model, a celebrity’s endorsement is most likely to matter more than argument quality when a message about a health plan reaches which listener?
     choices:
-      A: One who must choose a plan this week and is listening closely
-      B: One who enjoys analyzing claims and has ample time to do so
-      C: One who knows insurance well and must advise a parent
-      D: One who has no need of a plan and is busy cooking dinner
+      A: One who admires the celebrity and is comparing plans to buy this week
+      B: One who is already insured and picks apart advertisements for fun
+      C: One who finds insurance dull and is studying it to advise a parent
+      D: One who has no need of a plan and is following a new recipe
     answer: D
     explanation:
       takeaway: People who lack the motivation or ability to think about a message take the **peripheral route** and respond to surface cues.
@@ -170,7 +170,7 @@ questions:
 
         A listener who has no need of a health plan has little motivation, and one who is busy cooking has little attention to spare. Strong and weak arguments will sound much the same to this person, while a familiar, likable voice can still leave a favorable impression. Attitudes formed in this way tend to be weaker and shorter-lived.
       wrong:
-        A: Personal relevance and close attention favor the central route, even under a deadline.
-        B: Enjoying analysis supplies motivation, and time supplies ability, so arguments will dominate.
-        C: Knowledge and responsibility for someone else’s choice both encourage careful processing.
+        A: Liking the source matters most when elaboration is low. An imminent personal decision favors the central route.
+        B: Enjoying analysis supplies motivation even without a personal stake, so arguments will dominate.
+        C: Responsibility for someone else’s choice motivates careful processing even of a dull subject.
       skill: Recall the two conditions for central processing and find the case that lacks them.

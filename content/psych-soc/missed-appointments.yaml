@@ -79,10 +79,10 @@ passages:
         skill: 2
         stem: Which finding from Phase 2 most directly shows that the note produced a self-fulfilling prophecy, and not merely biased treatment?
         choices:
-          A: Coders rated the labeled patients as less engaged by the final minutes.
-          B: Coders rated both sets of patients as equally engaged at first.
-          C: Clinicians asked the labeled patients fewer open-ended questions.
-          D: Clinicians interrupted the labeled patients more than the other patients.
+          A: The coders’ ratings of the final minutes
+          B: The coders’ ratings of the opening minute
+          C: The clinicians’ use of open-ended questions
+          D: The clinicians’ rate of interruptions
         answer: A
         explanation:
           takeaway: A **self-fulfilling prophecy** is complete only when the target’s actual behavior changes to match an initially false expectation.
@@ -93,7 +93,7 @@ passages:
 
             The randomly assigned note supplied the expectation, and the clinicians’ questioning supplied the treatment. Evidence for the last step must come from someone whose perception could not have been colored by the note. The coders did not know the conditions and heard only the patients. Their lower ratings at the end of the visit show that labeled patients had really become less engaged.
           wrong:
-            B: This shows that the label was false at the start, but not that it later came true.
+            B: These show that the label was false at the start, but not that it later came true.
             C: This shows that the expectation affected the clinician, but not that the patient came to confirm it.
             D: Interrupting is unequal treatment, the middle step. It could occur with no change in the patient.
           skill: Identify the feature that separates two similar concepts, then find the observation that establishes it.
@@ -127,10 +127,10 @@ passages:
         skill: 2
         stem: From a dramaturgical perspective, which change would most reduce the behavior that the sociologist observed in the staff room?
         choices:
-          A: Moving the staff room to a floor far from the examination rooms
-          B: Increasing the number of difficult visits in each clinician’s day
-          C: Opening the staff room to patients who are waiting for a visit
-          D: Requiring a more formal manner in the examination rooms
+          A: Furnishing the staff room like an examination room
+          B: Having clinicians conduct difficult visits in pairs
+          C: Letting patients use the staff room’s coffee machine
+          D: Having patients rate each clinician’s bedside manner
         answer: C
         explanation:
           takeaway: In the **dramaturgical approach**, back-stage behavior depends on the absence of the audience, not on the room itself.
@@ -141,8 +141,8 @@ passages:
 
             Removing white coats, joking about visits and practicing bad news are all back-stage behaviors. They are possible because patients, the audience for the professional performance, cannot see or hear them. If patients could enter the staff room, it would become another front stage. Clinicians would have to keep up their composed manner there, and the joking and admissions of doubt would stop or move elsewhere.
           wrong:
-            A: Greater distance from the audience would make the back stage more secure.
-            B: Harder performances would give clinicians more to vent about and rehearse.
-            D: This changes the front-stage script but leaves the staff room free of an audience.
+            A: Furniture is part of a setting, but a region becomes a front stage only when an audience is present.
+            B: A partner in the performance is a teammate, with whom clinicians can still joke and rehearse afterward.
+            D: This raises the stakes of the front-stage performance but leaves the staff room free of an audience.
           skill: Identify the condition that a theory says produces a behavior, then choose the change that removes it.
           evidence: ['removed their white coats, joked about frustrating visits, admitted to uncertainty and tried out ways of phrasing bad news']

@@ -62,10 +62,10 @@ passages:
         skill: 4
         stem: The results in Table 1 most directly challenge which claim?
         choices:
-          A: Income is related to health only through the hardships of absolute poverty.
-          B: Income is related to health partly through the stress of low relative standing.
-          C: Income is related to health even among people with the same insurance.
-          D: Income is related to health because illness limits what people can earn.
+          A: The link between income and health is due to a lack of basic necessities.
+          B: The link between income and health is due to the stress of lower rank.
+          C: The link between income and health is due to differences in daily habits.
+          D: The link between income and health is due to illness limiting earnings.
         answer: A
         explanation:
           takeaway: Health improves at every step up the socioeconomic ladder. This **social gradient** cannot be explained by absolute poverty alone.
@@ -77,7 +77,7 @@ passages:
             The passage says that only the lowest fifth lacked necessities. Yet hypertension keeps falling across the other four groups, from 35% to 20%, and each step is significant. Of the 40 − 20 = 20 points separating the extremes, 15 lie among people who are not in absolute poverty. Something that varies across the whole range, such as chronic stress, control over work or neighborhood conditions, must be involved.
           wrong:
             B: Relative standing changes at every step, so this claim predicts the gradient that was found.
-            C: All respondents had the same insurance, so the table supports this claim.
+            C: Habits were not measured and could vary at every step of income, so the table leaves this claim open.
             D: A one-time survey cannot show which came first, so it neither establishes nor challenges reverse causation.
           skill: Distinguish a threshold from a graded relationship, and separate claims that the data contradict from those they merely leave open.
           evidence: [Table 1, Only those in the lowest fifth had incomes too low to secure adequate food and housing]
@@ -134,10 +134,10 @@ passages:
         skill: 2
         stem: The respondent’s account of how her career began best supports which proposition about social networks?
         choices:
-          A: Strong ties supply social capital by motivating mutual sacrifice.
-          B: Weak ties supply social capital by linking otherwise separate circles.
+          A: Strong ties supply social capital by creating lasting obligations to help.
+          B: Weak ties supply social capital by passing along news and favors.
           C: Strong ties supply cultural capital by passing on tastes and manners.
-          D: Weak ties supply cultural capital by modeling professional conduct.
+          D: Weak ties supply cultural capital by revealing another class’s unwritten rules of conduct.
         answer: B
         explanation:
           takeaway: '**Weak ties** connect a person to other social circles, and so provide information and opportunities that close ties often cannot.'

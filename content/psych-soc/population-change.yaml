@@ -64,10 +64,10 @@ passages:
         skill: 2
         stem: According to demographic transition theory, which development most likely accounts for the change in Country Q’s rate of population growth between 1940 and 1960?
         choices:
-          A: A growing preference for large families
-          B: Wider access to reliable contraception
+          A: A rise in the economic value of children’s labor
+          B: Wider access to schooling and paid work for women
           C: Better treatment of the diseases of old age
-          D: Improvements in sanitation and the food supply
+          D: A more dependable supply of food and water
         answer: D
         explanation:
           takeaway: In **stage 2** of the demographic transition, population grows rapidly because death rates fall while birth rates stay high.
@@ -79,7 +79,7 @@ passages:
             A falling death rate with a high, steady birth rate marks stage 2. In a preindustrial society, most early deaths result from infection and undernutrition, especially among infants and children. Clean water, sewers and a more dependable food supply cut these deaths quickly. Norms about family size change more slowly, so births do not fall until stage 3.
           wrong:
             A: This assumes that faster growth means more births. The birth rate was 44 in both years.
-            B: Contraception lowers the birth rate, which is the mark of stage 3 and came decades later.
+            B: These lower the birth rate, which is the mark of stage 3 and came decades later.
             C: Chronic diseases dominate late in the transition. With a death rate of 40, relatively few people reach old age.
           skill: Determine which rate changed, place the period in the model, and then recall the model’s cause for that stage.
           evidence: [Figure 1, International migration was negligible throughout the period]
@@ -88,10 +88,10 @@ passages:
         skill: 2
         stem: Which feature of Country Q in 2020 best explains the census result that surprised officials?
         choices:
-          A: A large share of its people had recently arrived from other countries.
-          B: A large share of its people had moved from villages to cities.
-          C: A large share of its people were in their childbearing years.
-          D: A large share of its people were past retirement age.
+          A: Workers arriving from abroad were offsetting the shortfall in births.
+          B: High fertility in its villages was offsetting low fertility in its cities.
+          C: A large share of its people were between 20 and 40 years old.
+          D: A large share of its women were postponing births until their thirties.
         answer: C
         explanation:
           takeaway: A population with many young adults can keep growing after fertility falls below replacement. This is **population momentum**.
@@ -103,8 +103,8 @@ passages:
             Figure 1 shows high birth rates and low death rates around 1980 and for some years afterward. Those large cohorts were in their twenties and thirties in 2020. Even at 1.6 children per woman, so many potential parents produced 12 births per 1,000 people, while the much smaller elderly generation kept deaths at 8 per 1,000. The population therefore grew by 12 − 8 = 4 per 1,000. It will shrink only as the large cohorts age.
           wrong:
             A: Immigration can offset low fertility, but the passage says that it was negligible.
-            B: Internal migration redistributes people without changing the national total.
-            D: An older population has more deaths and fewer births per 1,000, which hastens decline.
+            B: The national rate of 1.6 already includes rural women, so their births cannot be added to it again.
+            D: Postponement lowers the number of births in the current year. It cannot explain why births still exceeded deaths.
           skill: Resolve an apparent contradiction by noticing that two rates have different denominators.
           evidence: [Figure 1, the 2020 census showed that it was still growing]
       - id: ps-population-change-3
@@ -136,9 +136,9 @@ passages:
         skill: 2
         stem: Which outcome would a functionalist classify as a latent function of the 1975 law?
         choices:
-          A: Parents could take paid jobs while their children were supervised.
-          B: Young adults could read newspapers and official notices.
-          C: Factories could hire graduates who had basic technical skills.
+          A: More parents were able to take paid jobs during the day.
+          B: More young adults were able to read contracts for themselves.pers.
+          C: Pupils acquired the punctual habits that factory work required.
           D: Pupils from distant regions came to see themselves as one people.
         answer: A
         explanation:
@@ -150,8 +150,8 @@ passages:
 
             The classification depends on intent, so begin with the aims listed in the passage: literacy, preparation for industrial work and a common national identity. Any outcome that matches one of them is manifest. Supervising children during the working day is not on the list, yet it benefits families and the economy by freeing parents for employment. It is an unplanned but useful consequence, which makes it a latent function.
           wrong:
-            B: Literacy was the first stated aim of the law, so it is a manifest function.
-            C: Employers benefit, but preparing young people for industrial work was an explicit aim.
+            B: Literacy was the first stated aim of the law, so it is a manifest function.ed aim.
+            C: Work discipline is often an unstated lesson of school, but preparing young people for industry was an explicit aim of this law.
             D: Social cohesion is sometimes a by-product of schooling, but this law named national identity as a goal.
           skill: Apply a definition to the facts given instead of relying on the usual textbook examples.
           evidence: ['to achieve universal literacy, to prepare young people for industrial work and to build a common national identity']

@@ -86,7 +86,7 @@ questions:
     stem: Four people explain whether they would report a friend who falsified a prescription. Which explanation reflects the conventional level of moral reasoning in Kohlberg’s theory?
     choices:
       A: “I would report it, because I could be punished if anyone learned that I knew.”
-      B: “I would not report it, because she would then owe me a favor in return.”
+      B: “I would not report it, because friends who cover for you are useful to have.”
       C: “I would not report it, because the right to relief from pain outweighs any statute.”
       D: “I would report it, because order depends on everyone obeying the law.”
     answer: D
@@ -100,14 +100,14 @@ questions:
         The person who says that order depends on everyone obeying the law treats the law as worth upholding for society’s sake, apart from any personal reward or penalty. This is the law-and-order orientation, the second of the two conventional stages.
       wrong:
         A: The decision follows the law, but the reason is fear of punishment, which is preconventional.
-        B: Trading favors is self-interest, the second preconventional stage.
+        B: This mentions friendship, but the reason is an exchange of favors, the second preconventional stage.
         C: Placing a human right above the law is postconventional reasoning.
       skill: Classify each statement by the standard that it appeals to, not by the action it recommends.
   - id: ps-self-and-others-4
     topic: 8B
     skill: 1
     stem: A physician learns that an immigrant patient wants her relatives to make treatment decisions with her. He honors the request but tells a colleague that the custom is backward compared with “our way” of deciding for oneself. His remark best illustrates which concept?
-    choices: { A: Ethnocentrism, B: Cultural relativism, C: Stereotype threat, D: Institutional discrimination }
+    choices: { A: Ethnocentrism, B: Implicit bias, C: Out-group homogeneity, D: Institutional discrimination }
     answer: A
     explanation:
       takeaway: '**Ethnocentrism** is judging another culture by the standards of one’s own, usually with the conclusion that one’s own is superior.'
@@ -118,8 +118,8 @@ questions:
 
         The physician takes individual decision-making, the norm in his own culture, as the standard and ranks the patient’s custom below it. That judgment is ethnocentric. The fact that he honors the request does not change this, because ethnocentrism is an attitude and need not lead to unequal treatment.
       wrong:
-        B: Permitting a custom is not the same as understanding it on its own terms. He calls it backward.
-        C: Stereotype threat is a target’s anxiety about confirming a stereotype. Nothing is said about the patient’s performance.
+        B: An implicit bias operates without awareness or endorsement. The physician states his judgment openly.
+        C: This is seeing another group’s members as all alike. He ranks a custom without saying that everyone follows it.
         D: This requires an organizational policy or practice that disadvantages a group. The remark is one person’s opinion.
       skill: Focus on the part of the scenario that the question names, here the remark and not the action.
   - id: ps-self-and-others-5
@@ -127,10 +127,10 @@ questions:
     skill: 1
     stem: 'A growing clinic reorganizes itself along the lines of Weber’s ideal type of bureaucracy. It would be expected to adopt each of the following practices EXCEPT:'
     choices:
-      A: assigning each employee a narrow and clearly defined set of tasks.
-      B: handling each case by written rules, whoever the patient is.
-      C: filling each position on the basis of technical credentials.
-      D: settling each major policy by an equal vote of all employees.
+      A: paying officials a fixed salary instead of a share of the fees.
+      B: declining to bend a rule for a patient in unusual hardship.
+      C: passing over a loyal employee for one with better credentials.
+      D: settling major policies by a formal ballot of the staff.
     answer: D
     explanation:
       takeaway: An **ideal bureaucracy** has a hierarchy of authority, a division of labor, written rules, impersonality and selection by technical competence.
@@ -141,7 +141,7 @@ questions:
 
         The offices are arranged in a hierarchy, with each one supervised by the one above it. Decisions are made by whoever holds the appropriate office and are passed down the chain of command. Giving every employee an equal vote on policy would replace that chain with collective authority. Bureaucracy applies its rules equally, but it does not distribute power equally.
       wrong:
-        A: Specialization, or division of labor, is a defining feature of bureaucracy.
+        A: Salaried officials who do not own their office or its income are part of the ideal type.
         B: Formal rules applied impersonally are a defining feature, even if they can feel uncaring.
-        C: Hiring for competence instead of kinship or loyalty is a defining feature.
+        C: Selecting for competence instead of kinship or loyalty is a defining feature.
       skill: Recall the features of a model and find the practice that contradicts one of them.

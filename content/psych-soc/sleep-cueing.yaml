@@ -184,7 +184,7 @@ passages:
           A: PET with a radioactive glucose tracer
           B: CT with an injected contrast agent
           C: MRI with a blood-oxygen-dependent signal
-          D: Scalp EEG with a faster sampling rate
+          D: EEG with a dense array of scalp electrodes
         answer: C
         explanation:
           takeaway: '**Functional MRI** localizes changes in activity to within millimeters and seconds, including in deep structures.'
@@ -197,6 +197,6 @@ passages:
           wrong:
             A: Glucose PET measures activity summed over minutes, so it cannot tie a response to an individual sound.
             B: CT shows anatomy. Contrast makes vessels and lesions visible, but does not track responses to single sounds.
-            D: Faster sampling improves timing, which EEG already does well. Its weakness is locating deep sources.
+            D: EEG has excellent timing, but even many scalp electrodes cannot reliably isolate a source as deep as the hippocampus.
           skill: List what the hypothesis requires of a measurement before choosing the instrument.
           evidence: ['the hippocampus itself, which lies deep within the temporal lobe']

@@ -62,7 +62,7 @@ passages:
         topic: 7C
         skill: 1
         stem: According to their own reports, the smoking of long-term smokers is maintained mainly by which process?
-        choices: { A: Negative reinforcement, B: Positive reinforcement, C: Negative punishment, D: Vicarious reinforcement }
+        choices: { A: Negative reinforcement, B: Positive reinforcement, C: Negative punishment, D: Positive punishment }
         answer: A
         explanation:
           takeaway: '**Negative reinforcement** strengthens a behavior by removing something unpleasant.'
@@ -75,7 +75,7 @@ passages:
           wrong:
             B: Smoking for added pleasure is positive reinforcement, but the passage attributes that to new smokers.
             C: Negative punishment removes something desirable and makes the behavior less frequent.
-            D: Vicarious reinforcement comes from seeing someone else rewarded. These smokers feel the relief themselves.
+            D: Withdrawal is unpleasant, but it comes before the cigarette. A punisher follows a behavior and makes it less frequent.
           skill: Classify a consequence by whether something is added or removed and by what happens to the behavior.
           evidence: [they light a cigarette to end the irritability and restlessness]
       - id: ps-smoking-incentives-2
@@ -111,8 +111,8 @@ passages:
         choices:
           A: A conditioned stimulus and an unconditioned stimulus
           B: An unconditioned stimulus and a conditioned stimulus
-          C: A discriminative stimulus and a conditioned reinforcer
-          D: A neutral stimulus and an unconditioned response
+          C: A discriminative stimulus and a primary reinforcer
+          D: A secondary reinforcer and a primary reinforcer
         answer: A
         explanation:
           takeaway: An **unconditioned stimulus** elicits a response without learning. A **conditioned stimulus** does so only after it has come to predict the unconditioned one.
@@ -124,8 +124,8 @@ passages:
             A cardboard pack has no such effect at first. For a smoker, however, the sight of it has come just before smoke thousands of times. It has become a reliable signal and now elicits salivation by itself, which makes it a conditioned stimulus. A useful test is to imagine a person with no relevant experience: whichever stimulus would still work on that person is the unconditioned one.
           wrong:
             B: This reverses the roles. The pack would do nothing to someone who had never smoked.
-            C: These are operant terms for a voluntary act and its consequence. Salivation here is an elicited reflex.
-            D: The pack stopped being neutral once it elicited salivation, and smoke is a stimulus, not a response.
+            C: These are operant terms for the cue and consequence of a voluntary act. Salivation here is an elicited reflex.
+            D: Reinforcers follow a response and strengthen it. Both of these stimuli come before salivation and elicit it.
           skill: Assign the terms of classical conditioning by asking which link had to be learned.
           evidence: ['smoke in the mouth reflexively increases salivation, and many smokers begin to salivate on seeing their usual pack']
       - id: ps-smoking-incentives-4
@@ -133,10 +133,10 @@ passages:
         skill: 2
         stem: The result of the final test in Study 2 most strongly suggests that the six sessions had which effect?
         choices:
-          A: They erased the original association, which was later acquired again.
-          B: They extended the original association to other, similar objects.
-          C: They inhibited the original association, which was still stored in memory.
-          D: They weakened the salivary reflex on which the association was built.
+          A: They erased the association but left it quicker to be learned again.
+          B: They suppressed the association only in the room where they were held.
+          C: They suppressed the association for a limited time.
+          D: They habituated the reflex on which the association was built.
         answer: C
         explanation:
           takeaway: '**Spontaneous recovery** shows that extinction suppresses a conditioned response without erasing the original learning.'
@@ -147,9 +147,9 @@ passages:
 
             The final test separates these possibilities. The response returned after three weeks even though participants had not smoked, so there had been no new pairings from which to learn it. It could come back only if the original association was still stored. Extinction must therefore add new, inhibitory learning, which weakens with time. This is one reason that cues can provoke a relapse long after treatment.
           wrong:
-            A: Reacquisition requires new pairings of the pack with smoke, but the participants remained abstinent.
-            B: This describes stimulus generalization. Only the original pack was tested.
-            D: No smoke was presented, so the reflex was never tested, and a weaker reflex would not explain the response’s return.
+            A: Relearning requires new pairings of the pack with smoke, but the participants remained abstinent.
+            B: Extinction can be tied to its setting, but the response returned in the same room, and no other room was tested.
+            D: Habituating that reflex would require repeated smoke in the mouth, and none was presented.
           skill: Infer an unseen mechanism by asking what must be true for the observed response to return.
           evidence: [who had remained abstinent, 'The pack again elicited salivation, at about half of its original level']
       - id: ps-smoking-incentives-5

@@ -45,9 +45,9 @@ questions:
     skill: 1
     stem: Which claim about medical licensing is most consistent with conflict theory?
     choices:
-      A: It sustains public trust by ensuring that a vital role is filled by competent people.
+      A: It lets strangers entrust their bodies to people whose skill they have no way to judge.
       B: It gives the title of doctor a meaning that is acted out in each consultation.
-      C: It preserves the income and standing of an established group by keeping its rivals out.
+      C: It keeps the number of practitioners low and their fees high.
       D: It attracts students who expect its rewards to exceed its costs.
     answer: C
     explanation:
@@ -68,10 +68,10 @@ questions:
     skill: 1
     stem: Coworkers willingly cover for an employee with a back injury until they learn that he has been skipping his prescribed physical therapy. They then begin to resent his absence. The concept of the sick role attributes this change to which belief?
     choices:
-      A: People who are ill are to blame for having become ill.
-      B: People who are ill are excused only while they try to recover.
-      C: People who are ill should keep up their usual duties regardless.
-      D: People who are ill are discredited by a visible condition.
+      A: People are responsible for illnesses that their own habits bring on.
+      B: People who are ill ought to be working toward recovery.
+      C: People who accept favors while ill take on a debt to repay them.
+      D: People are not truly ill until a physician has certified the illness.
     answer: B
     explanation:
       takeaway: The **sick role** excuses a person from normal duties and from blame, provided that the person tries to get well and cooperates with treatment.
@@ -83,8 +83,8 @@ questions:
         The coworkers at first honored the employee’s rights by covering for him. His injury did not change, but skipping therapy broke his side of the arrangement. Once he appeared not to be working toward recovery, his exemption lost its legitimacy and his absence came to be seen as deviant.
       wrong:
         A: The sick role holds people blameless for falling ill, and the coworkers did not object to the injury itself.
-        C: Exemption from usual duties is a right of the sick role, and the coworkers initially granted it.
-        D: This describes stigma, which would not explain why attitudes changed only after he skipped therapy.
+        C: This is reciprocity, from exchange theory. The resentment followed the skipped therapy, not a failure to repay.
+        D: Physicians do legitimate the sick role, but this employee had already been prescribed treatment.
       skill: Recall both the rights and the obligations of a role, and identify which one the scenario turns on.
   - id: ps-society-and-institutions-3
     topic: 9A
@@ -110,10 +110,10 @@ questions:
     skill: 3
     stem: A sociologist hypothesizes that religion in a certain country has lost authority over other social institutions, even though individual religiosity has remained stable. Which measure, tracked over time, best operationalizes the part of the hypothesis that predicts a decline?
     choices:
-      A: The share of schools whose curriculum requires approval by clergy
-      B: The share of adults who attend a religious service each week
+      A: The share of schools whose curriculum is approved by clergy
+      B: The share of adults who profess belief but attend no services
       C: The share of parents who say that they pray with their children
-      D: The share of believers who belong to sects instead of churches
+      D: The share of congregations that belong to a national denomination
     answer: A
     explanation:
       takeaway: '**Secularization** at the institutional level is a loss of religious authority over areas such as education and law. It can occur without a fall in personal religiosity.'
@@ -124,19 +124,19 @@ questions:
 
         This hypothesis has two parts. Religiosity, the strength of individuals’ belief and practice, is predicted to stay the same. The authority of religion over other institutions is predicted to fall. Education is one of those institutions, and the power to approve a curriculum is a direct form of authority over it. A shrinking share of schools under such control would show the predicted decline, however devout the population remained.
       wrong:
-        B: Attendance measures individual religiosity, which the hypothesis expects to remain stable.
+        B: Belief and attendance are aspects of individual religiosity, which the hypothesis expects to remain stable.
         C: Family prayer is voluntary personal practice. It does not show that religious bodies control another institution.
-        D: This measures how believers are distributed among types of religious organization, not the reach of their authority.
+        D: This measures how religion is organized internally, not its authority over other institutions.
       skill: Match the measure to the construct and to its level of analysis, institutional or individual.
   - id: ps-society-and-institutions-5
     topic: 9B
     skill: 2
     stem: Relative deprivation theory predicts that a social movement is most likely to arise among which group of workers?
     choices:
-      A: Those whose pay has risen, but far less than that of workers they consider their equals
-      B: Those whose pay has fallen, but no more than they think is fair in a recession
-      C: Those whose pay is very low, but similar to that of everyone they know
-      D: Those whose pay is far below that of executives they consider more deserving
+      A: Those whose pay has risen less than that of workers they see as equals
+      B: Those whose union has just gained funds and experienced organizers
+      C: Those whose employers have just lost their allies in the government
+      D: Those whose pay is furthest below that of executives they see as deserving
     answer: A
     explanation:
       takeaway: '**Relative deprivation** is a perceived, unjust gap between what people have and what they believe they should have, judged against a reference group.'
@@ -147,7 +147,7 @@ questions:
 
         Two conditions are therefore needed: a perceived gap and a belief that the gap is unfair. Workers who fall behind people they regard as equals meet both, since equals are expected to receive equal rewards. It does not matter that their pay has improved in absolute terms. This is why movements often emerge in periods of growing but unevenly shared prosperity.
       wrong:
-        B: These workers have an absolute loss, but it matches what they think is fair.
-        C: This is absolute deprivation. With no better-off reference group, they perceive no gap.
-        D: A gap that is accepted as deserved does not create a sense of injustice.
+        B: This is the prediction of resource mobilization theory. It identifies no perceived gap.
+        C: This is a political opportunity. It makes protest easier but implies no sense of unfair disadvantage.
+        D: A gap that is accepted as deserved does not create a sense of injustice, however large it is.
       skill: Extract the conditions that a theory requires and test each case against all of them.

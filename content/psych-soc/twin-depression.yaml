@@ -103,10 +103,10 @@ passages:
         skill: 3
         stem: Which finding would most strongly suggest that Study 1 overestimates the heritability of Trait X?
         choices:
-          A: Household income affects the trait equally in MZ pairs and in DZ pairs.
+          A: Parents of MZ twins work harder to steer them toward different temperaments.
           B: People tend to have children with partners who resemble them on the trait.
-          C: Parenting that shapes the trait is more uniform when twins are labeled as identical.
-          D: Scores on the trait contain random measurement error in both types of twins.
+          C: Parenting that shapes the trait is more uniform for twins thought to be MZ.
+          D: Some of the pairs that were recorded as DZ are shown by genotyping to be MZ.
         answer: C
         explanation:
           takeaway: Twin studies rest on the **equal environments assumption**. If MZ twins are treated more alike than DZ twins in ways that matter, heritability is overestimated.
@@ -117,9 +117,9 @@ passages:
 
             Suppose that parents treat twins more alike simply because they have been told that the twins are identical, and that this treatment affects Trait X. Environmental similarity is now confounded with genetic similarity. It raises the MZ correlation more than the DZ correlation, widening the gap between them. The formula doubles that gap and calls all of it heritability, so the estimate comes out too high. To inflate the estimate, a factor has to widen the gap.
           wrong:
-            A: An influence shared equally by both types of twins raises both correlations and cancels in the subtraction.
+            A: This would make MZ twins less alike, which narrows the gap between the correlations and lowers the estimate.
             B: Similar parents make DZ twins share more than half of the relevant variants. That narrows the gap and lowers the estimate.
-            D: Random error shrinks both correlations, and the gap between them, so it lowers the estimate.
+            D: Hidden MZ pairs raise the DZ correlation. That narrows the gap and lowers the estimate.
           skill: Identify the assumption behind a design, and work out the direction of the bias when it fails.
           evidence: [relatives share environments as well as genes, twins who had been raised together]
       - id: ps-twin-depression-3
@@ -127,10 +127,10 @@ passages:
         skill: 2
         stem: Which account of depression is most consistent with the results of Study 2?
         choices:
-          A: Inherited risk produces the disorder at a rate that is independent of adversity.
-          B: Adversity produces the disorder at a rate that is independent of inherited risk.
+          A: Inherited risk matters most when there is little adversity to explain an episode.
+          B: Inherited risk acts by leading people into a greater number of adverse events.
           C: Inherited risk adds a fixed amount to the rate at each level of adversity.
-          D: Inherited risk creates a vulnerability to the disorder that adversity then brings out.
+          D: Inherited risk increases the effect of each adverse event.
         answer: D
         explanation:
           takeaway: In the **diathesis–stress model**, a disorder emerges when a predisposition meets enough environmental stress.
@@ -141,8 +141,8 @@ passages:
 
             Figure 1 has that fan shape. With no severe events, onset is nearly equal in the two groups, at 3% and 2%, a gap of 1 point. With three events it is 27% and 8%, a gap of 19 points. Each event adds about 8 points for people at high risk but only 2 points for people at low risk. Genetic risk appears chiefly as greater sensitivity to adversity.
           wrong:
-            A: This predicts two flat lines at different heights, but both lines rise with the number of events.
-            B: This predicts two overlapping lines, but the high-risk line rises four times as steeply.
+            A: This predicts lines that converge as events accumulate, but the gap is smallest with no events.
+            B: If that were its route, the two groups would have equal rates at any given number of events.
             C: This predicts parallel lines, but the gap grows from 1 point to 19.
           skill: Sketch the graph that each account predicts, then choose the one that matches the observed shape.
           evidence: [Figure 1]
@@ -152,7 +152,7 @@ passages:
         stem: Four participants each had a major depressive episode during Study 2. Which additional report would most likely have led to a participant’s exclusion?
         choices:
           A: Three weeks of waking before dawn, feeling exhausted and pacing restlessly
-          B: Eight months of muscle tension, irritability and uncontrollable worry
+          B: Years of mood swings that last hours and follow fears of being abandoned
           C: Ten days of needing little sleep, talking rapidly and spending recklessly
           D: Two winters of sleeping late, craving sweets and avoiding friends
         answer: C
@@ -166,7 +166,7 @@ passages:
             Mania is a period of elevated or irritable mood and increased energy that lasts at least a week and markedly impairs functioning. Its signs include a decreased need for sleep, pressured speech, racing thoughts, grandiosity and risky behavior. Ten days of little need for sleep, rapid talk and reckless spending fit this picture. Note the difference between not needing sleep, which suggests mania, and being unable to sleep while exhausted, which is common in depression.
           wrong:
             A: Early waking, fatigue and psychomotor agitation are symptoms of depression itself. Restlessness alone is not mania.
-            B: This suggests generalized anxiety disorder, which was not a reason for exclusion.
+            B: Brief, reactive mood shifts suggest borderline personality disorder. Manic episodes are sustained for days.
             D: This suggests a seasonal pattern of low mood. Recurring in cycles does not make a disorder bipolar.
           skill: Find the exclusion rule in the passage, then match symptoms to the feature that defines that diagnosis.
           evidence: [Participants whose histories indicated a bipolar disorder were excluded]
