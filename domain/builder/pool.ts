@@ -1,5 +1,6 @@
 /** The bank as one student can draw from it, indexed once so that every tap after that is cheap. */
 import { skillKeyOf, type Section, type SkillKey } from '../blueprint';
+import type { Tally } from '../breakdown';
 import type { CatalogEntry } from '../content';
 import type { History, QuestionStat } from '../history';
 import type { PracticeSet } from '../sets';
@@ -28,7 +29,7 @@ export interface Pool {
   cells: readonly Cell[];
   units: readonly Unit[];
   /** The student's first attempts, by topic. */
-  records: ReadonlyMap<string, { correct: number; total: number }>;
+  records: ReadonlyMap<string, Tally>;
 }
 
 export const IN_SOURCE: Record<Source, (stat: QuestionStat | undefined) => boolean> = {
@@ -62,7 +63,7 @@ export function poolOf(
     [...sets].flatMap((set) => (set.deleted || set.status === 'completed' ? [] : set.questionIds)),
   );
   const cells = new Map<string, Cell>();
-  const records = new Map<string, { correct: number; total: number }>();
+  const records = new Map<string, Tally>();
 
   const admit = (entry: CatalogEntry): Candidate => {
     const stat = history.get(entry.id);

@@ -13,7 +13,7 @@ const DISC = 58;
 
 export function TabBar(props: BottomTabBarProps): ReactElement {
   const styles = useStyles();
-  const { short } = useLayout();
+  const { short, narrow } = useLayout();
   const { bottom, left, right } = props.insets;
   return (
     <View
@@ -46,7 +46,7 @@ export function TabBar(props: BottomTabBarProps): ReactElement {
                 color={color}
                 center
                 maxFontSizeMultiplier={1.1}
-                style={!short && styles.label}
+                style={[!short && styles.label, narrow && styles.smallLabel]}
               >
                 {name}
               </Text>
@@ -79,6 +79,7 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   // "Performance" is wider than a fifth of a small phone, and borrows from its neighbors.
   label: { alignSelf: 'stretch', marginHorizontal: -space.md, pointerEvents: 'none' },
+  smallLabel: { fontSize: 11 },
   disc: {
     width: DISC,
     height: DISC,

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { FirstSync } from '../components/sets/FirstSync';
@@ -51,7 +51,7 @@ export function SetsScreen(): ReactElement {
       title="Sets"
       width="wide"
       scroll={false}
-      onBack={locked ? navigation.goBack : undefined}
+      onBack={locked ? () => navigation.dispatch(StackActions.popTo('Paywall')) : undefined}
       action={!locked && <NewSetButton />}
     >
       <View style={[pageColumn('wide'), styles.top]}>
@@ -69,6 +69,7 @@ export function SetsScreen(): ReactElement {
           data={shown}
           renderItem={({ item }) => <SetRow set={item} locked={locked} />}
           windowSize={5}
+          keyboardShouldPersistTaps="handled"
           {...scrolling}
         />
       ) : (

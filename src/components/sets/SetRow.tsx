@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { prefillLike, sectionsOf } from '@stemlark/domain/builder/contents';
 import { MAX_SET_NAME_LENGTH, type PracticeSet } from '@stemlark/domain/sets';
 import { memo, useState, type ReactElement } from 'react';
@@ -52,7 +52,7 @@ export const SetRow = memo(function SetRow({ set, locked }: Props): ReactElement
   };
 
   function open(): void {
-    if (locked) navigation.goBack();
+    if (locked) navigation.dispatch(StackActions.popTo('Paywall'));
     else navigation.navigate(set.status === 'completed' ? 'Results' : 'Player', { setId });
   }
 

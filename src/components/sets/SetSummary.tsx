@@ -1,4 +1,5 @@
 import type { Section } from '@stemlark/domain/blueprint';
+import { percentOf } from '@stemlark/domain/breakdown';
 import { answeredCount, scoreOf, type PracticeSet } from '@stemlark/domain/sets';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -21,22 +22,20 @@ interface Props {
 
 export function SetSummary({ set, sections, copy, onPress }: Props): ReactElement {
   const tone = (sections.length === 1 && sections[0]) || 'brand';
-  const { correct, total } = scoreOf(set);
+  const score = scoreOf(set);
   return (
     <StripedRow tone={tone} onPress={onPress} trailing={null} style={styles.row}>
-      <Row style={styles.clearOfButtons}>
+      <Row style={[styles.head, styles.clearOfButtons]}>
         <View style={styles.words}>
           <Text variant="strong" numberOfLines={2}>
             {set.name}
           </Text>
           <Text variant="small">{describeSet(set, sections)}</Text>
         </View>
-        {set.status === 'completed' && (
-          <Text variant="numeral">{Math.round((100 * correct) / total)}%</Text>
-        )}
+        {set.status === 'completed' && <Text variant="numeral">{percentOf(score)}%</Text>}
       </Row>
       {set.status === 'in_progress' && (
-        <ProgressBar value={answeredCount(set) / total} tone={tone} style={styles.below} />
+        <ProgressBar value={answeredCount(set) / score.total} tone={tone} style={styles.below} />
       )}
       <Row wrap gap={6} style={[styles.below, styles.clearOfButtons]}>
         <Badge {...STATUS_BADGES[set.status]} />
@@ -50,6 +49,7 @@ const styles = StyleSheet.create({
   // The swipe clips whatever lies outside the row, so the focus ring is drawn inside it.
   row: { outlineOffset: -2 },
   clearOfButtons: { paddingRight: space.xl },
+  head: { alignItems: 'flex-start' },
   words: { flex: 1 },
   below: { marginTop: 6 },
 });

@@ -1,0 +1,77 @@
+import { answer, push } from '../test/server/work';
+import {
+  button,
+  expectAccessible,
+  pickFromSetMenu,
+  radio,
+  setRow,
+  tab,
+  textbox,
+} from './support/controls';
+import { setOffline } from './support/devices';
+import { expect, test } from './support/test';
+
+test('theme, font size and defaults apply at once and outlast a restart', async ({ phone }) => {
+  const preview = phone.getByText(/^An enzyme speeds/);
+  const expectDarkAndLargest = async () => {
+    await expect(phone.getByRole('main')).toHaveCSS('background-color', 'rgb(15, 15, 20)');
+    await expect(preview).toHaveCSS('font-size', '24px');
+  };
+  await tab(phone, 'Settings').click();
+  await expect(preview).toHaveCSS('font-size', '16px');
+  for (const choice of ['Dark', 'Size 5', /^Exam/, /^1\.25x/]) await radio(phone, choice).click();
+  await expectDarkAndLargest();
+  await expectAccessible(phone);
+
+  await phone.reload();
+  await expectDarkAndLargest();
+  await phone.goto('/app/new');
+  await expect(radio(phone, /^Exam/)).toBeChecked();
+  await expect(radio(phone, /^1\.25x/)).toBeChecked();
+});
+
+test('the system theme is followed as it changes', async ({ phone }) => {
+  await expect(phone.getByRole('main')).toHaveCSS('background-color', 'rgb(246, 245, 251)');
+  await phone.emulateMedia({ colorScheme: 'dark' });
+  await expect(phone.getByRole('main')).toHaveCSS('background-color', 'rgb(15, 15, 20)');
+});
+
+test('Clear downloads frees the storage and keeps the answers', async ({
+  phone,
+  student,
+  createSet,
+}) => {
+  const { id, questionIds } = await createSet({ name: 'Flight' });
+  await push(student, [answer(id, questionIds[0], 1)]);
+  await phone.goto('/app/sets');
+  await pickFromSetMenu(phone, 'Flight', 'Download');
+  await expect(setRow(phone, 'Flight')).toContainText('Downloaded');
+
+  await tab(phone, 'Settings').click();
+  await expect(phone.getByText(/^[1-9][\d.]* [KM]B used$/)).toBeVisible();
+  await button(phone, 'Clear downloads').click();
+  await button(phone, 'Clear').click();
+  await expect(phone.getByText('0 KB used', { exact: true })).toBeVisible();
+
+  await tab(phone, 'Sets').click();
+  await expect(setRow(phone, 'Flight')).toContainText('1 of 5 answered');
+  await expect(setRow(phone, 'Flight')).not.toContainText('Downloaded');
+});
+
+test('a display name that could not be saved is kept for another try', async ({
+  phone,
+  student,
+}) => {
+  await tab(phone, 'Settings').click();
+  await expect(phone.getByText('Up to date')).toBeVisible();
+  await button(phone, 'Change display name').click();
+  await textbox(phone, 'Name').fill('Zoë');
+  await setOffline(phone, true);
+  await button(phone, 'Save').click();
+  await expect(phone.getByRole('dialog').getByRole('alert')).toContainText('Can’t reach Stemlark.');
+
+  await setOffline(phone, false);
+  await button(phone, 'Save').click();
+  await expect(phone.getByText('Zoë', { exact: true })).toBeVisible();
+  expect((await student.call('GET', '/me')).body).toMatchObject({ displayName: 'Zoë' });
+});
