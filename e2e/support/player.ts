@@ -1,8 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { Question } from '@stemlark/domain/content';
-
-export const button = (within: Page | Locator, name: string): Locator =>
-  within.getByRole('button', { name, exact: true });
+import { button } from './controls';
 
 export const press = (within: Page | Locator, name: string): Promise<void> =>
   button(within, name).click();

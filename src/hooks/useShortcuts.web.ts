@@ -12,12 +12,13 @@ function nameOf({ key, shiftKey }: KeyboardEvent): string {
 
 function belongsElsewhere({ key, target, ctrlKey, metaKey, altKey }: KeyboardEvent): boolean {
   if (ctrlKey || metaKey || altKey || document.querySelector('[aria-modal=true]')) return true;
-  const wideTable =
+  // The arrows scroll a wide table that has the focus.
+  return (
     key.startsWith('Arrow') &&
     target instanceof Element &&
     getComputedStyle(target).overflowX === 'auto' &&
-    target.scrollWidth > target.clientWidth;
-  return wideTable;
+    target.scrollWidth > target.clientWidth
+  );
 }
 
 /** Listens while the screen is in front and no sheet is open. */

@@ -84,7 +84,7 @@ export const Choice = memo(function Choice({
             <Row gap={space.xs}>
               <Icon name={isKey ? 'checkmark-circle' : 'close-circle'} size={16} tone={tone} />
               <Text variant="small" weight="semibold" tone={tone} style={styles.fill}>
-                {isKey ? `Correct answer${chosen ? ' · Yours' : ''}` : 'Your answer'}
+                {isKey ? `Correct answer${chosen ? ' · Your choice' : ''}` : 'Your answer'}
               </Text>
             </Row>
           )}

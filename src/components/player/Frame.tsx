@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, size, space } from '../../constants/theme';
+import { useServices } from '../../hooks/useRuntime';
 import { themedStyles } from '../../hooks/useTheme';
 import { Icon } from '../ui/Icon';
 import { pageColumn } from '../ui/Screen';
@@ -20,6 +21,8 @@ interface Props {
   onOpenNavigator(): void;
   /** The middle of the header. */
   status?: ReactNode;
+  /** A second line of the header. */
+  subheader?: ReactNode;
   tools: ReactNode;
   actions: ReactNode;
   children: ReactNode;
@@ -34,6 +37,7 @@ export function Frame({
   total,
   onOpenNavigator,
   status,
+  subheader,
   tools,
   actions,
   children,
@@ -41,6 +45,7 @@ export function Frame({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { wide, actionsInHeader, tight } = useChrome();
+  const { surface } = useServices();
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
 
   return (
@@ -81,6 +86,7 @@ export function Frame({
             {actionsInHeader && <View style={styles.headerActions}>{actions}</View>}
           </View>
         </View>
+        {subheader}
       </View>
       <View style={styles.track}>
         <View style={[styles.progress, { width: `${total && (100 * position) / total}%` }]} />
@@ -91,6 +97,11 @@ export function Frame({
       {!actionsInHeader && actions && (
         <View style={[styles.bar, styles.footer, sides, { paddingBottom: insets.bottom }]}>
           <View style={[styles.actions, wide && styles.wideActions]}>{actions}</View>
+          {wide && surface === 'desktop' && (
+            <Text variant="caption" color="inkMuted" style={styles.hint}>
+              Press ? for shortcuts
+            </Text>
+          )}
         </View>
       )}
     </View>
@@ -121,7 +132,8 @@ const useStyles = themedStyles(({ colors }) => ({
   headerActions: { paddingHorizontal: 6 },
   track: { backgroundColor: colors.hairline },
   progress: { height: 3, backgroundColor: colors.brandInk },
-  footer: { borderTopWidth: 1, borderColor: colors.hairline },
+  hint: { position: 'absolute', right: space.xl },
+  footer: { justifyContent: 'center', borderTopWidth: 1, borderColor: colors.hairline },
   actions: { ...pageColumn(), paddingVertical: space.md },
   wideActions: { maxWidth: size.sheetWidth },
 }));

@@ -4,6 +4,7 @@ import { isInRun, runsOf, type Work } from '@stemlark/domain/sitting';
 import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { space } from '../../constants/theme';
+import { useSetPeers } from '../../hooks/useSetPeers';
 import { themedStyles } from '../../hooks/useTheme';
 import type { SetContent } from '../../services/content/setContent';
 import { pageColumn } from '../ui/Screen';
@@ -57,6 +58,7 @@ function useSeen(subject: string | null, visible: boolean): boolean {
 export function Panes({ content, visit, title, tool = null, ...asked }: Props): ReactElement {
   const styles = useStyles();
   const { setId, question } = asked;
+  const { peers } = useSetPeers(setId);
   const passage = content.passages.get(question.passageId ?? '');
   const index = content.questions.indexOf(question);
   const run = runsOf(content.questions).find((each) => isInRun(each, index));
@@ -86,6 +88,7 @@ export function Panes({ content, visit, title, tool = null, ...asked }: Props): 
               {...asked}
               title={title}
               tool={tool}
+              peerStat={peers?.stats.find((stat) => stat.questionId === question.id)}
               justRevealed={visit.justRevealed}
               onShowEvidence={passage && visit.showEvidence}
             />

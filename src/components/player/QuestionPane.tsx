@@ -1,10 +1,10 @@
 import type { Question } from '@stemlark/domain/content';
 import type { HighlightTool } from '@stemlark/domain/richText/highlights';
 import type { Work } from '@stemlark/domain/sitting';
+import type { PeerStat } from '@stemlark/domain/sync';
 import { memo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
-import { useSetPeers } from '../../hooks/useSetPeers';
 import { RichText } from '../rich-text/RichText';
 import { Text } from '../ui/Text';
 import { Choice } from './Choice';
@@ -20,6 +20,7 @@ interface Props {
   question: Question;
   title: string | undefined;
   work: Work;
+  peerStat: PeerStat | undefined;
   justRevealed: boolean;
   tool: HighlightTool | null;
   onChoose(choice: number): void;
@@ -32,6 +33,7 @@ export const QuestionPane = memo(function QuestionPane({
   question,
   title,
   work: { chosenIndex, struck, verdict },
+  peerStat,
   justRevealed,
   tool,
   onChoose,
@@ -39,9 +41,7 @@ export const QuestionPane = memo(function QuestionPane({
   onShowEvidence,
 }: Props): ReactElement {
   const marks = useMarks(setId, question.id);
-  const { peers } = useSetPeers(setId);
   const pane = useRef<PaneHandle>(null);
-  const peerStat = verdict && peers?.stats.find((stat) => stat.questionId === question.id);
 
   return (
     <Pane ref={pane} label="Question" subject={question.id}>
@@ -60,7 +60,7 @@ export const QuestionPane = memo(function QuestionPane({
             chosen={index === chosenIndex}
             struck={struck.includes(index)}
             revealed={verdict !== null}
-            pickRate={peerStat?.pickRates[index]}
+            pickRate={verdict ? peerStat?.pickRates[index] : undefined}
             onChoose={onChoose}
             onStrike={onStrike}
           />

@@ -37,5 +37,5 @@ export function ReviewFilters({ review }: { review: Review }): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, flexShrink: 0, maxWidth: '100%' },
-  chips: { gap: 6, paddingHorizontal: space.lg, paddingVertical: 2 },
+  chips: { gap: 6, paddingHorizontal: space.lg, paddingBottom: 2 },
 });

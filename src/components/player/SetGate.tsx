@@ -52,6 +52,8 @@ export function SetGate({ setId, needs, children }: Props): ReactElement {
         />
       );
     }
+    if (stage === 'completed' && needs === 'open')
+      return <LoadingState label="Opening your results…" />;
     if (loaded.status !== 'failed') return <LoadingState label="Opening your set…" />;
     if (!loaded.offline)
       return (

@@ -3,7 +3,7 @@ import type { Question } from '@stemlark/domain/content';
 import type { HighlightTool } from '@stemlark/domain/richText/highlights';
 import { canReveal, workOn } from '@stemlark/domain/sitting';
 import { useKeepAwake } from 'expo-keep-awake';
-import { useCallback, useReducer, useState, type ReactElement } from 'react';
+import { memo, useCallback, useReducer, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useLayout } from '../../hooks/useLayout';
 import { useSetView } from '../../hooks/useOpenSet';
@@ -31,7 +31,7 @@ function KeepAwake(): null {
   return null;
 }
 
-export function SetPlayer({
+export const SetPlayer = memo(function SetPlayer({
   setId,
   content,
 }: {
@@ -148,4 +148,4 @@ export function SetPlayer({
       )}
     </Frame>
   );
-}
+});

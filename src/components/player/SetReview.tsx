@@ -107,10 +107,10 @@ export function SetReview({ start, content }: Props): ReactElement {
       total={shown.length}
       onOpenNavigator={sheets.openNavigator}
       status={wide && filters}
+      subheader={!wide && filters}
       tools={!empty && tools}
       actions={!empty && <Actions turn={turn} />}
     >
-      {!wide && filters}
       {empty ? (
         <EmptyState
           {...(review.filter === 'flagged' ? NO_FLAGS : NO_MISSES)}
