@@ -5,7 +5,7 @@ import { outcomeOf, responseTo, type PracticeSet } from './sets';
 import type { OverallPeerReply, PeerReply, PeerStat } from './sync';
 
 /** Other students' first attempts that a question needs before its rates are shown. */
-export const PEER_THRESHOLD = 30;
+const PEER_THRESHOLD = 30;
 
 /** Nine equally likely abilities, with mean 0 and variance 1. */
 const ABILITIES = [-1.711, -1.039, -0.633, -0.303, 0, 0.303, 0.633, 1.039, 1.711];
@@ -132,11 +132,7 @@ function shareBelow(chances: readonly number[], score: number): number {
  * Nobody else took this very set, so the peers' scores are modeled. Strong students are strong
  * throughout, which spreads scores wider than independent questions would: `sigma` says how much.
  */
-export function estimatePercentile(
-  stats: readonly PeerStat[],
-  score: number,
-  sigma: number,
-): number {
+function estimatePercentile(stats: readonly PeerStat[], score: number, sigma: number): number {
   const easinesses = stats.map((stat) => easinessFor(smoothedRate(stat), sigma));
   const shares = ABILITIES.map((ability) =>
     shareBelow(
