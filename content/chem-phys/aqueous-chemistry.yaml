@@ -59,7 +59,7 @@ questions:
     topic: 5A
     skill: 2
     stem: A dental rinse deposits CaF₂ on tooth enamel. If the solubility product of CaF₂ is 4 × 10⁻¹¹, what is its approximate molar solubility in 0.10 M NaF?
-    choices: { A: 4 × 10⁻¹⁰ M, B: 1 × 10⁻⁹ M, C: 4 × 10⁻⁹ M, D: 2 × 10⁻⁴ M }
+    choices: { A: 2 × 10⁻¹⁰ M, B: 4 × 10⁻¹⁰ M, C: 4 × 10⁻⁹ M, D: 2 × 10⁻⁴ M }
     answer: C
     explanation:
       takeaway: A salt is less soluble in a solution that already contains one of its ions. Put the **actual concentration** of that ion into the solubility product.
@@ -76,8 +76,8 @@ questions:
 
         This is about 50,000 times lower than the solubility in pure water. As Le Châtelier's principle predicts, adding a product pushes the equilibrium toward the solid.
       wrong:
-        A: This divides by 0.10 without squaring it. Fluoride has a coefficient of 2 in the dissolution equation.
-        B: This doubles the fluoride concentration to 0.20 M before squaring. NaF supplies only one fluoride ion per formula unit.
+        A: This doubles the fluoride concentration instead of squaring it. A coefficient of 2 becomes an exponent in the solubility product.
+        B: This divides by 0.10 without squaring it. Fluoride has a coefficient of 2 in the dissolution equation.
         D: This solves 4s³ = 4 × 10⁻¹¹, which gives the solubility in pure water and ignores the NaF.
       skill: You wrote an equilibrium expression and simplified it by seeing which source of an ion dominates.
   - id: cp-aqueous-2

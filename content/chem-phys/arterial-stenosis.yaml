@@ -63,7 +63,7 @@ passages:
         topic: 4B
         skill: 4
         stem: The data in Table 1 would lie closest to a straight line through the origin if throat speed were plotted against which function of the throat diameter *d*?
-        choices: { A: 1/d, B: 1/d², C: 1/d⁴, D: d² }
+        choices: { A: 1/d, B: 1/d², C: 1/d⁴, D: 1/√d }
         answer: B
         explanation:
           takeaway: At a constant flow rate, fluid speed is inversely proportional to cross-sectional area, and therefore to the **square** of the diameter.
@@ -76,7 +76,7 @@ passages:
           wrong:
             A: This treats area as proportional to diameter. Halving the diameter would then give 1.0 m/s, not the observed 2.0 m/s.
             C: The fourth power belongs to viscous resistance. It would predict a speed of 8.0 m/s for Insert 3.
-            D: Area is proportional to d², but speed varies inversely with area. This plot would slope downward.
+            D: This swaps the variables. It is the diameter that varies as the inverse square root of the speed.
           skill: To find a power law in a table, choose two rows in which one variable changes by a simple factor and see what the other does.
           evidence: [Table 1, at a constant volume flow rate]
       - id: cp-stenosis-2

@@ -134,8 +134,8 @@ passages:
         stem: The polymer film is replaced by one of equal thickness with twice the dielectric constant. After charging by the same supply, how do the capacitor's charge and energy compare with their original values?
         choices:
           A: The charge is unchanged, and the energy is halved.
-          B: The charge is halved, and the energy is halved.
-          C: The charge is doubled, and the energy is quadrupled.
+          B: "The charge is unchanged, and the energy is doubled."
+          C: "The charge is doubled, and the energy is halved."
           D: The charge is doubled, and the energy is doubled.
         answer: D
         explanation:
@@ -148,15 +148,15 @@ passages:
             Doubling κ with the same area and spacing doubles C. The supply still charges the capacitor to 2000 V, so voltage is the quantity held constant. Both Q = CV and U = ½CV² contain C to the first power, and so both the charge and the energy double.
           wrong:
             A: This is what happens if the dielectric is changed in a charged, disconnected capacitor. Here the supply fixes the voltage, not the charge.
-            B: This assumes that a stronger dielectric lowers the capacitance. It raises it.
-            C: This squares the doubled charge in U = Q²/(2C) but forgets that C has doubled too.
+            B: "This assumes that the same supply always delivers the same charge. It fixes the voltage, and the charge is CV."
+            C: This doubles C in U = Q²/(2C) but forgets that the doubled charge quadruples the numerator.
           skill: Recalling the capacitor relations is enough once you have asked which quantity is held constant.
           evidence: [a polymer film that completely fills the gap, the supply charges the capacitor to 2000 V]
       - id: cp-defibrillator-4
         topic: 4C
         skill: 2
         stem: In one patient, each pad has a contact resistance of 15 Ω and the chest tissues have a resistance of 20 Ω. What percentage of the delivered energy is dissipated in the chest tissues?
-        choices: { A: 27%, B: 40%, C: 57%, D: 60% }
+        choices: { A: 27%, B: 40%, C: 43%, D: 57% }
         answer: B
         explanation:
           takeaway: Resistors in series carry the same current, so each dissipates energy in proportion to its resistance.
@@ -168,8 +168,8 @@ passages:
             The power dissipated in each is P = I²R. Although the current falls during the pulse, at every instant it is the same in all three, so I² cancels from the ratio. The tissues' share of the energy is (20 Ω)/(50 Ω) = **40%**. This is why lowering the contact resistance with gel sends more of the stored energy into the chest.
           wrong:
             A: This treats the three resistances as parallel branches, which would share power in proportion to 1/R.
-            C: This is 20/35, which counts only one contact. Current must both enter and leave the body.
-            D: This is 30/50, the share lost at the two contacts.
+            C: "This is 15/35, which counts only one contact and then finds that contact's share instead of the tissues' share."
+            D: "This is 20/35, which counts only one contact. Current must both enter and leave the body."
           skill: You turned a verbal description of a current's path into a circuit, then chose the power formula that uses the shared quantity.
           evidence: ['current crosses the contact between one electrode pad and the skin, then the tissues of the chest, and finally the contact at the second pad']
       - id: cp-defibrillator-5

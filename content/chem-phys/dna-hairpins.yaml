@@ -71,7 +71,7 @@ passages:
         topic: 5E
         skill: 4
         stem: Based on Figure 1, what is the approximate equilibrium constant for the unfolding of Hairpin P at 40°C?
-        choices: { A: '4.0', B: '0.80', C: '0.25', D: '0.05' }
+        choices: { A: '5.0', B: '0.80', C: '0.25', D: '0.20' }
         answer: C
         explanation:
           takeaway: An equilibrium constant compares **product with reactant**, not product with the total.
@@ -86,16 +86,16 @@ passages:
 
             A value below 1 makes sense, because 40°C is below the melting temperature, at which K equals 1, and the folded form still predominates.
           wrong:
-            A: This is 0.80/0.20, the equilibrium constant for folding, which is the reverse reaction.
+            A: "This is 1/0.20, the total divided by the unfolded fraction. The product belongs on top and the reactant below."
             B: This is the fraction of molecules that are folded, not a ratio of the two forms.
-            D: This is (0.20)²/0.80, as if unfolding released two separate strands. A hairpin opens into just one.
+            D: "This is the fraction unfolded, read straight from the graph. It compares the product with the total, not with the reactant."
           skill: You read a fraction from a graph, inferred its complement, and turned the two into the ratio that was asked for.
           evidence: [Figure 1, a short hairpin is in equilibrium between just two states]
       - id: cp-hairpins-2
         topic: 5E
         skill: 2
         stem: What is the standard entropy change for the unfolding of Hairpin P?
-        choices: { A: +3400 J/(mol·K), B: +500 J/(mol·K), C: −500 J/(mol·K), D: −3400 J/(mol·K) }
+        choices: { A: +3400 J/(mol·K), B: +500 J/(mol·K), C: +3.4 J/(mol·K), D: +0.50 J/(mol·K) }
         answer: B
         explanation:
           takeaway: At the midpoint of a two-state unfolding, K = 1 and ΔG° = 0, so **ΔS° = ΔH°/T** with T in kelvins.
@@ -111,8 +111,8 @@ passages:
             The positive sign fits the physical picture, since a flexible strand can adopt many more conformations than a paired stem.
           wrong:
             A: This divides by 47, the Celsius temperature. Thermodynamic equations need kelvins.
-            C: This is the entropy change for folding. It results from giving absorbed heat a negative sign.
-            D: This gives absorbed heat a negative sign and also divides by the Celsius temperature.
+            C: This leaves the enthalpy in kilojoules and also divides by the Celsius temperature.
+            D: "This is 160/320, which leaves the enthalpy in kilojoules although the answer is in joules."
           skill: You recognized a special condition that makes one term of an equation zero, then solved for the remaining unknown.
           evidence: [The Tₘ of Hairpin P was 47°C, absorbs 160 kJ of heat per mole as it unfolds]
       - id: cp-hairpins-3
@@ -141,9 +141,9 @@ passages:
         stem: If the experiment were repeated in 10 mM NaCl at the same pH, how would the Tₘ of Hairpin P most likely change?
         choices:
           A: It would rise, because fewer ions would compete for the bases' hydrogen bonds.
-          B: It would rise, because the two sides of the stem would attract more strongly.
-          C: It would fall, because the backbone's covalent bonds would break more easily.
-          D: It would fall, because the two sides of the stem would repel more strongly.
+          B: "It would rise, because the phosphate groups would repel each other less."
+          C: "It would fall, because fewer ions would form bridges between paired bases."
+          D: "It would fall, because the phosphate groups would repel each other more."
         answer: D
         explanation:
           takeaway: Dissolved ions **screen** electrostatic forces. Salt stabilizes paired DNA because the force it weakens is the repulsion between phosphates.
@@ -157,7 +157,7 @@ passages:
             Lowering the NaCl concentration from 100 mM to 10 mM thins this shield. The repulsion grows, the folded state becomes less stable, and less heating is needed to open half of the molecules. The melting curve shifts to the left, and Tₘ **falls**.
           wrong:
             A: The paired bases are tucked inside the stem. Sodium ions interact mainly with the charged phosphates on the outside.
-            B: Less screening would strengthen an attraction between opposite charges, but both sides of the stem are negative.
-            C: The direction is right, but melting disrupts only noncovalent interactions, as its reversal on cooling shows.
+            B: "This treats added ions as a source of repulsion. They screen the phosphates, so removing them strengthens it."
+            C: "The direction is right, but paired bases are joined directly by hydrogen bonds. Sodium ions act on the charged backbone."
           skill: You predicted the effect of a new condition by finding the force it alters and asking whether that force favors folding.
           evidence: [a pH 7.0 buffer containing 100 mM NaCl, Slow cooling retraced the same curves]

@@ -114,7 +114,7 @@ passages:
           II. The change in the athlete's kinetic energy
 
           III. The average acceleration of the athlete
-        choices: { A: I only, B: I and II only, C: II and III only, D: I and III only }
+        choices: { A: II only, B: I and II only, C: II and III only, D: I and III only }
         answer: D
         explanation:
           takeaway: Stopping over a longer distance removes the **same kinetic energy** with a smaller force.
@@ -127,7 +127,7 @@ passages:
 
             Her mass is unchanged, so a smaller net force means a smaller acceleration, and III is also true.
           wrong:
-            A: Net force and acceleration are proportional for a given mass, so one cannot fall without the other.
+            A: This credits the gentler stop to a smaller loss of kinetic energy. Both landings start at the same speed and end at rest.
             B: The change in kinetic energy depends only on the initial and final speeds, which the two landings share. It is the acceleration that falls with the force.
             C: This credits the gentler stop to a smaller loss of kinetic energy. The loss is equal, and a smaller acceleration requires a smaller net force.
           skill: Separate the quantities fixed by the initial and final states from those that depend on how the change takes place.
@@ -137,10 +137,10 @@ passages:
         skill: 3
         stem: Which departure from the procedure would cause the software to report a height greater than the true height of that jump?
         choices:
-          A: Dipping quickly just before the start of the push
-          B: Bending the knees in the air and landing crouched
-          C: Wearing a weighted vest that was left out of the mass
-          D: Drifting forward in the air and landing near the edge
+          A: "Dipping first, so that stretched tendons add to the push"
+          B: Touching down with the knees already bent
+          C: Taking off a heavy vest after being weighed on the plate
+          D: "Drifting forward, so that the path through the air is longer"
         answer: B
         explanation:
           takeaway: An indirect measurement is biased when an **assumption** behind its calculation fails, not merely when the measured quantity changes.
@@ -153,8 +153,8 @@ passages:
 
             The software assigns half of this extra time to the rise and reports too great a height. The other departures may change how high she jumps, but flight time still measures that height correctly.
           wrong:
-            A: A quick dip can produce a higher jump, but the extra height is real and the software measures it correctly.
-            C: The vest would lower the jump, but mass does not appear in h = ½gt², so the reported height would still be accurate.
+            A: "A quick dip can produce a higher jump, but the extra height is real and the software measures it correctly."
+            C: "Shedding the vest would raise the jump, but mass does not appear in h = ½gt², so the reported height would still be accurate."
             D: Horizontal motion is independent of vertical motion and does not alter the relation between flight time and height.
           skill: Distinguish a change in the true value from an error in measuring it by checking each choice against the method's assumption.
           evidence: [assuming that the body has the same straight-legged posture at the instants of takeoff and touchdown]

@@ -77,9 +77,9 @@ passages:
         stem: Which change in the infrared spectrum would accompany the conversion of Compound 1 to Compound 2?
         choices:
           A: A broad band near 3350 cm⁻¹ is lost, and a sharp band near 1700 cm⁻¹ appears.
-          B: A sharp band near 2250 cm⁻¹ is lost, and a broad band near 3350 cm⁻¹ appears.
+          B: "A sharp band near 1640 cm⁻¹ is lost, and a broad band near 3350 cm⁻¹ appears."
           C: A sharp band near 1700 cm⁻¹ is lost, and a broad band near 3350 cm⁻¹ appears.
-          D: A sharp band near 1700 cm⁻¹ persists, and a broad band near 3000 cm⁻¹ appears.
+          D: "A broad band near 3350 cm⁻¹ is lost, and a sharp band near 1640 cm⁻¹ appears."
         answer: C
         explanation:
           takeaway: A **C=O** bond absorbs sharply near 1700 cm⁻¹, and an alcohol's **O–H** bond absorbs broadly near 3350 cm⁻¹.
@@ -93,8 +93,8 @@ passages:
             The new O–H bond absorbs near 3350 cm⁻¹. Its band is broad because hydrogen bonds of varying strength give the molecules a range of slightly different stretching frequencies.
           wrong:
             A: This describes the reverse reaction, oxidation of the alcohol to the ketone.
-            B: A band near 2250 cm⁻¹ signals a triple bond, such as that of a nitrile. Compound 1 has none.
-            D: A carbonyl band together with a very broad band near 3000 cm⁻¹ signals a carboxylic acid. Compound 2 has no C=O.
+            B: "This describes hydration of an alkene, whose C=C bond absorbs near 1640 cm⁻¹. The bond that reacts here is C=O."
+            D: This describes dehydration of an alcohol to an alkene. Here the alcohol is the product.
           skill: Identify the functional group that is lost and the one that is gained, and recall the signal of each.
           evidence: [Figure 1]
       - id: cp-ketoreductase-2
@@ -124,10 +124,10 @@ passages:
         skill: 1
         stem: Which procedure could provide pure (*S*)-Compound 2 from the product of the first method?
         choices:
-          A: Esterify with acetic acid, separate the esters on silica, and hydrolyze.
+          A: "Esterify with a racemic acid, separate the esters on silica, and hydrolyze."
           B: Esterify with a pure (*R*) acid, separate the esters on silica, and hydrolyze.
-          C: Distill slowly through a long fractionating column, and keep the first fraction.
-          D: Dissolve in ether, extract with aqueous bicarbonate, and keep the ether layer.
+          C: "Mix with a racemic amine, separate the salts by crystallization, and acidify."
+          D: "Mix with a pure (*R*) amine, separate the salts by crystallization, and acidify."
         answer: B
         explanation:
           takeaway: Separating enantiomers takes something **chiral**. Attaching a single-enantiomer reagent turns them into diastereomers, which ordinary methods can separate.
@@ -140,9 +140,9 @@ passages:
 
             As diastereomers, they differ in physical properties and can be separated on silica. Hydrolysis of the appropriate ester then releases the *S* alcohol.
           wrong:
-            A: Acetic acid is achiral, so the two acetate esters are still enantiomers and move together on silica.
-            C: Enantiomers have the same boiling point, so every fraction would be racemic.
-            D: Bicarbonate extraction removes carboxylic acids. Both enantiomers of this alcohol would stay in the ether.
+            A: "A racemic acid gives two pairs of enantiomers. Silica separates one pair from the other, but each pair still yields racemic alcohol."
+            C: "An alcohol is too weak an acid to form a salt with an amine, and a racemic reagent could not favor one enantiomer anyway."
+            D: "This resolves a racemic carboxylic acid. Compound 2 is an alcohol, far too weak an acid to form a salt with an amine."
           skill: Recognize a racemic mixture from its description, and recall which properties enantiomers share.
           evidence: [the purified product did not rotate plane-polarized light]
       - id: cp-ketoreductase-4

@@ -112,10 +112,10 @@ passages:
         skill: 1
         stem: Which nitrogen atom of lidocaine gains a proton when the hydrochloride salt forms, and why?
         choices:
-          A: The amide nitrogen, because the carbonyl group donates electrons to it
-          B: The amide nitrogen, because resonance stabilizes its conjugate acid
-          C: The amine nitrogen, because its lone pair is not shared by resonance
-          D: The amine nitrogen, because its lone pair occupies an sp² hybrid orbital
+          A: "The amide nitrogen, because its lone pair is localized"
+          B: "The amide nitrogen, because its lone pair is delocalized"
+          C: "The amine nitrogen, because its lone pair is localized"
+          D: "The amine nitrogen, because its lone pair is delocalized"
         answer: C
         explanation:
           takeaway: A nitrogen is basic when its lone pair is **localized**. An amide's lone pair is tied up in resonance with the carbonyl group.
@@ -128,9 +128,9 @@ passages:
 
             The nitrogen that bears two ethyl groups is a tertiary amine. A CH₂ group separates it from the carbonyl, so its lone pair stays in an sp³ orbital on nitrogen, ready to accept a proton.
           wrong:
-            A: A carbonyl group withdraws electron density from the neighboring nitrogen, making it less basic.
-            B: Resonance stabilizes the neutral amide. Once nitrogen has four σ bonds, it has no lone pair to share.
-            D: This is the right atom, but with three σ bonds and a localized lone pair it is sp³ hybridized.
+            A: "A localized pair is the more basic kind, but the pair on the amide nitrogen is shared with the neighboring carbonyl group."
+            B: "Delocalization stabilizes the neutral amide and would be lost on protonation, so it makes this nitrogen less basic."
+            D: "This is the right atom, but a CH₂ group separates it from the carbonyl, so its lone pair cannot take part in resonance."
           skill: You identified two functional groups in a structure and recalled how delocalization affects a lone pair.
           evidence: [Figure 1]
       - id: cp-anesthetics-3
@@ -139,7 +139,7 @@ passages:
         stem: The reaction that breaks down procaine in plasma creates which two functional groups, named in their uncharged forms?
         choices:
           A: A carboxylic acid and a secondary amine
-          B: An aldehyde and a primary alcohol
+          B: A carboxylic acid and a primary amine
           C: A carboxylic acid and a phenol
           D: A carboxylic acid and a primary alcohol
         answer: D
@@ -153,7 +153,7 @@ passages:
             The carbonyl carbon stays on the benzene ring and gains OH, becoming a carboxylic acid (a carboxylate at the pH of plasma). The departing oxygen gains H. It is attached to a CH₂ group that has just one carbon neighbor, so the second new group is a primary alcohol.
           wrong:
             A: An acid and an amine come from hydrolysis of an amide. Neither nitrogen of procaine is attached to its carbonyl carbon.
-            B: Turning an ester into an aldehyde is a reduction. Hydrolysis leaves the oxidation state of the carbonyl carbon unchanged.
+            B: Hydrolysis of lidocaine's amide would create these groups. Procaine's primary amine is present before the reaction.
             C: This reads the ester backward. A phenol would form if the oxygen, not the carbonyl carbon, were attached to the ring.
           skill: Recognize the reactive functional group, then recall what water does to it.
           evidence: [Procaine is rapidly hydrolyzed by an enzyme in plasma, Figure 2]
@@ -163,7 +163,7 @@ passages:
         stem: Which additional pair of trials would best address a confounding variable in the students' experiment?
         choices:
           A: Lidocaine and procaine, each in phosphate at pH 6.9
-          B: Lidocaine in phosphate at pH 6.0 and in Tris at pH 8.8
+          B: "Lidocaine with a new and a used filter, each at pH 7.4"
           C: Lidocaine in phosphate and in Tris, each at pH 7.4
           D: Lidocaine at 25°C and at 37°C, each in Tris at pH 7.9
         answer: C
@@ -179,7 +179,7 @@ passages:
             Equal rates would show that the choice of buffer does not matter and would strengthen the students' conclusion.
           wrong:
             A: A second drug differs in pKₐ and in lipid solubility, and this pair reveals nothing about whether Tris affects transfer.
-            B: This widens the range of pH but keeps low pH tied to phosphate and high pH tied to Tris.
+            B: "Wear on the filter could confound a series of trials, but the students used a fresh filter every time."
             D: Temperature was 25°C in every trial. A variable that was held constant cannot be a confounder.
           skill: Look for anything besides the intended variable that differs between conditions, then choose the comparison that isolates it.
           evidence: ['phosphate was used for two of the donor solutions and Tris, an organic amine, for the other two', Table 1]

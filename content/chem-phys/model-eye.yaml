@@ -101,7 +101,7 @@ passages:
         topic: 4D
         skill: 1
         stem: What are the wavelength and frequency of the light while it is inside the glass lens? (The speed of light in air is 3.0 × 10⁸ m/s.)
-        choices: { A: 400 nm and 7.5 × 10¹⁴ Hz, B: 400 nm and 5.0 × 10¹⁴ Hz, C: 600 nm and 3.3 × 10¹⁴ Hz, D: 900 nm and 5.0 × 10¹⁴ Hz }
+        choices: { A: 400 nm and 7.5 × 10¹⁴ Hz, B: 400 nm and 5.0 × 10¹⁴ Hz, C: 900 nm and 3.3 × 10¹⁴ Hz, D: 900 nm and 5.0 × 10¹⁴ Hz }
         answer: B
         explanation:
           takeaway: When light enters a new medium, its **frequency stays the same**. Its speed and wavelength are both divided by the refractive index.
@@ -119,7 +119,7 @@ passages:
             On leaving the lens, the light returns to its original speed and wavelength.
           wrong:
             A: This divides the speed in air by the wavelength in glass. Both values must refer to the same medium.
-            C: This holds the wavelength fixed and lets the frequency fall with the speed. It is the frequency that is conserved.
+            C: This divides the frequency by the index and then finds a wavelength from the speed in air. The frequency is conserved.
             D: This multiplies the wavelength by the index, which would require light to travel faster in glass than in air.
           skill: Recall which property of a wave is unchanged at a boundary, and the others follow from v = fλ.
           evidence: [a refractive index of 1.5, light with a single wavelength of 600 nm]
@@ -128,10 +128,10 @@ passages:
         skill: 1
         stem: The opaque ring most likely sharpened the image by reducing which effect?
         choices:
-          A: Dispersion, which gives each color of light a different focus
-          B: Diffraction, which spreads light as it passes through an opening
-          C: Polarization, which splits light into two overlapping images
-          D: Spherical aberration, which gives outer rays a nearer focus
+          A: Chromatic aberration
+          B: Diffraction at the aperture
+          C: Polarization at the surface
+          D: Spherical aberration
         answer: D
         explanation:
           takeaway: A lens with spherical surfaces focuses its outer rays closer than its central rays. A **smaller aperture** reduces this blur.
@@ -142,8 +142,8 @@ passages:
 
             The ring blocks exactly those outer rays. Less light reaches the screen, but the light that remains comes to nearly a single focus. That accounts for both of the students' observations, a dimmer image and a sharper one.
           wrong:
-            A: Dispersion blurs images formed with a mixture of wavelengths. The students used only one.
-            B: Narrowing an opening increases diffraction, so this effect would make the image less sharp.
-            C: Ordinary glass does not split light by polarization, and an opaque ring does not select a direction of polarization.
+            A: Chromatic aberration blurs images formed with a mixture of wavelengths. The students used only one.
+            B: "Narrowing an opening increases diffraction, so this effect would make the image less sharp."
+            C: "An opaque ring does not select a direction of polarization, and ordinary glass focuses all polarizations alike."
           skill: Match the observation to a named phenomenon, using details of the apparatus to rule out its neighbors.
           evidence: [A thin glass lens with spherical surfaces, the image became dimmer but noticeably sharper]

@@ -90,8 +90,8 @@ passages:
         choices:
           A: Monitoring at 214 nm, where amide groups absorb
           B: Monitoring at 257 nm, where benzene rings absorb
-          C: Raising the NaCl concentration more gradually
-          D: Using a longer column packed with the same beads
+          C: "Adding NaCl more gradually, to resolve similar charges"
+          D: "Ending with more NaCl, to free tightly bound cations"
         answer: A
         explanation:
           takeaway: Absorbance at 280 nm detects mainly **tryptophan and tyrosine**. A peptide without them must be detected through something else, such as its backbone.
@@ -106,7 +106,7 @@ passages:
           wrong:
             B: This would help for a peptide that contains phenylalanine, but Y has no aromatic ring of any kind.
             C: A shallower gradient separates overlapping peaks. These peptides were already well separated.
-            D: A longer column improves resolution but cannot make a transparent compound absorb light.
+            D: "This would help if a peptide had stayed on the column, but all four were collected."
           skill: Work out whether a method failed at separation or at detection before choosing how to repair it.
           evidence: [Table 1, a chemical test for amino groups found that four well-separated peptides had been collected]
       - id: cp-peptides-3
@@ -114,10 +114,10 @@ passages:
         skill: 1
         stem: When the solution of Peptide W and NaCl is passed through the second column, which component emerges first, and why?
         choices:
-          A: The salt, because its ions slip more easily between the beads
-          B: The salt, because the peptide is held inside the pores
-          C: The peptide, because its charge is repelled by the beads
-          D: The peptide, because the salt is delayed inside the pores
+          A: "The salt, because it spends more time inside the beads"
+          B: "The salt, because it spends less time inside the beads"
+          C: "The peptide, because it spends more time inside the beads"
+          D: "The peptide, because it spends less time inside the beads"
         answer: D
         explanation:
           takeaway: In size-exclusion chromatography, **large solutes emerge first** because they cannot enter the pores of the beads.
@@ -130,9 +130,9 @@ passages:
 
             The peptide is therefore collected before the salt arrives, which is why this technique is a standard way to desalt a sample.
           wrong:
-            A: Small species move faster through an electrophoresis gel, which is one continuous mesh. The gaps between beads let both components pass freely.
-            B: The peptide is larger than the limit for the pores, so it does not enter them.
-            C: The order is right, but these beads are uncharged. They distinguish solutes by size.
+            A: "The salt does enter the pores, but they are no shortcut. Liquid inside a bead is not flowing down the column."
+            B: This pictures the larger solute getting stuck in the pores. The peptide is above the size limit and does not enter them.
+            C: "The order is right, but the peptide is too large for the pores, and time spent inside a bead delays a solute."
           skill: Recall the physical basis of the technique, and check the reason in each choice as well as its prediction.
           evidence: [The uncharged beads in this column had pores that admit only solutes smaller than about 500 Da, Table 1]
       - id: cp-peptides-4
@@ -161,7 +161,7 @@ passages:
         topic: 5D
         skill: 2
         stem: Which type of reagent would most likely regenerate Peptide Z from the compound that formed during storage?
-        choices: { A: An oxidizing agent, B: A reducing agent, C: An ionic detergent, D: A protease }
+        choices: { A: An oxidizing agent, B: A reducing agent, C: A dehydrating agent, D: A hydrolyzing agent }
         answer: B
         explanation:
           takeaway: Air oxidizes two cysteine thiols to a **disulfide**, with the loss of 2 Da. A reducing agent restores the thiols.
@@ -175,7 +175,7 @@ passages:
             Forming the disulfide is an oxidation, so reversing it takes a **reducing agent**, such as dithiothreitol or 2-mercaptoethanol. These reagents leave the peptide bonds intact.
           wrong:
             A: Oxidation is what joined the two peptides. Losing hydrogen atoms is oxidation, not reduction.
-            C: A detergent disrupts noncovalent association. The loss of 2 Da shows that a covalent bond has formed.
-            D: Joining through a peptide bond would have removed water, 18 Da. A protease would cut the backbone and leave the disulfide intact.
+            C: "This would reverse an addition of water, which raises the mass by 18 Da. It cannot split a dimer."
+            D: "Hydrolysis reverses a condensation, but a dimer formed by loss of water would have a mass of 1442 − 18 = 1424 Da."
           skill: You identified a reaction from a small difference in mass and a unique residue, then chose its reverse.
           evidence: [Table 1, most of Peptide Z had been converted to a compound with a mass of 1440 Da]

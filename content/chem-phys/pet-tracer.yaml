@@ -65,7 +65,7 @@ passages:
         topic: 4E
         skill: 1
         stem: The nucleus formed by the decay of fluorine-18 contains which particles? (The atomic number of fluorine is 9.)
-        choices: { A: 10 protons and 8 neutrons, B: 8 protons and 9 neutrons, C: 8 protons and 10 neutrons, D: 7 protons and 7 neutrons }
+        choices: { A: 10 protons and 8 neutrons, B: 8 protons and 9 neutrons, C: 8 protons and 10 neutrons, D: 9 protons and 8 neutrons }
         answer: C
         explanation:
           takeaway: '**Positron emission** turns a proton into a neutron. The atomic number falls by one and the mass number stays the same.'
@@ -80,7 +80,7 @@ passages:
           wrong:
             A: This is the result of β⁻ decay, in which a neutron becomes a proton and an electron is emitted.
             B: This removes a proton altogether. The proton is converted into a neutron, which stays in the nucleus.
-            D: This is the result of α decay, the loss of two protons and two neutrons.
+            D: "This removes a neutron. The emitted particle carries positive charge, so the number of protons must fall."
           skill: Recall what the emitted particle carries, and let conservation of charge and nucleon number do the rest.
           evidence: [A fluorine-18 nucleus decays by emitting a positron]
       - id: cp-pet-tracer-2
@@ -134,8 +134,8 @@ passages:
         skill: 2
         stem: To yield FDG, the sugar precursor must have the stereochemical configuration of which compound?
         choices:
-          A: D-Mannose, the C2 epimer of D-glucose
-          B: D-Galactose, the C4 epimer of D-glucose
+          A: "D-Mannose, the C2 epimer of D-glucose"
+          B: "L-Mannose, the C2 epimer of L-glucose"
           C: L-Glucose, the enantiomer of D-glucose
           D: D-Glucose, the parent sugar of FDG
         answer: A
@@ -148,7 +148,7 @@ passages:
 
             FDG has the same arrangement as D-glucose at every stereocenter. Work backward from it. Carbon 2 is inverted by the reaction, so in the precursor it must have the arrangement opposite to that in glucose. Carbons 3, 4 and 5 are untouched, so they must match glucose already. A sugar that differs from D-glucose at carbon 2 alone is its C2 epimer, **D-mannose**.
           wrong:
-            B: The reaction does not touch carbon 4, so the product would keep galactose's configuration there and would be wrong at carbon 2 as well.
+            B: This keeps carbon 2 as it is in FDG and inverts every other stereocenter. The reaction does the opposite.
             C: This assumes that inversion reflects the whole molecule. Only the carbon under attack is inverted.
             D: This assumes retention of configuration. Backside attack on a glucose precursor would give the mannose analogue.
           skill: You inferred a mechanism from its description and reasoned backward from the product to the starting material.

@@ -125,7 +125,7 @@ questions:
     topic: 4E
     skill: 1
     stem: Dietary iron is absorbed as Fe²⁺. What is the ground-state electron configuration of an isolated Fe²⁺ ion? (The atomic number of iron is 26.)
-    choices: { A: '[Ar] 3d⁶', B: '[Ar] 3d⁵', C: '[Ar] 4s² 3d⁴', D: '[Ar] 4s² 3d⁸' }
+    choices: { A: '[Ar] 3d⁶', B: "[Ar] 4s¹ 3d⁵", C: '[Ar] 4s² 3d⁴', D: '[Ar] 4s² 3d⁸' }
     answer: A
     explanation:
       takeaway: When a transition metal forms a cation, it loses its **outermost s electrons** before any d electrons.
@@ -138,7 +138,7 @@ questions:
 
         The ion is therefore **[Ar] 3d⁶**. By Hund's rule, its six d electrons occupy all five orbitals, leaving four unpaired.
       wrong:
-        B: This has lost three electrons and is the configuration of Fe³⁺.
+        B: "This is neutral chromium, which also has 24 electrons. In a cation of iron, 3d lies well below 4s and the 4s orbital is empty."
         C: This removes the electrons that were added last, from 3d. The 4s electrons are lost first.
         D: This adds two electrons to neutral iron. A positive ion has fewer electrons than the atom.
       skill: Recall that the order in which electrons are removed is not simply the reverse of the filling order.

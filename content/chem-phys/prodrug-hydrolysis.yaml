@@ -87,7 +87,7 @@ passages:
         topic: 5E
         skill: 4
         stem: Which rate law is consistent with the data in Table 1?
-        choices: { A: 'Rate = k[ester][OH⁻]', B: 'Rate = k[ester][OH⁻]²', C: 'Rate = k[ester]²[OH⁻]', D: 'Rate = k[ester][H⁺]' }
+        choices: { A: 'Rate = k[ester][OH⁻]', B: 'Rate = k[ester][OH⁻]²', C: 'Rate = k[ester]²[OH⁻]', D: "Rate = k[ester]²[OH⁻]²" }
         answer: A
         explanation:
           takeaway: A reaction is **first order** in a species if the rate changes by the same factor as its concentration. One pH unit is a factor of 10.
@@ -102,7 +102,7 @@ passages:
           wrong:
             B: Second order in hydroxide would make Trial 3 faster than Trial 1 by 2 × 10², or 200 times, instead of 20.
             C: Second order in ester would make Trial 2 nine times as fast as Trial 1. It is three times as fast.
-            D: This treats a higher pH as a higher H⁺ concentration. If the rate followed H⁺, it would fall as the pH rose.
+            D: "This gives each reactant the overall order of 2. It predicts that Trial 3 would be 400 times as fast as Trial 1, instead of 20."
           skill: When two variables change between trials, divide out the effect you already know to isolate the other.
           evidence: [Table 1]
       - id: cp-prodrug-2
@@ -156,7 +156,7 @@ passages:
         skill: 3
         stem: Which result would best support the chemists' proposal over the colleague's alternatives?
         choices:
-          A: Hydrolysis slows when the plasma is diluted tenfold with pH 7.4 buffer.
+          A: Hydrolysis slows when the plasma is dialyzed to remove its small solutes.
           B: Hydrolysis slows when the plasma is cooled from 37°C to room temperature.
           C: Hydrolysis slows when the plasma is treated with a metal-binding reagent.
           D: Hydrolysis slows when the plasma is treated with a serine-blocking agent.
@@ -170,9 +170,9 @@ passages:
 
             ![](fig:plasma-control)
 
-            Dilution and cooling would slow the reaction under all three explanations, so those results cannot choose among them.
+            Cooling would slow the reaction under all three explanations, so that result cannot choose among them.
           wrong:
-            A: Dilution lowers the concentrations of enzymes, metal ions and small molecules alike.
+            A: "Dialysis leaves enzymes behind, so a loss of activity would point to the colleague's ions or small nucleophiles."
             B: Cooling slows nearly all reactions, whether or not an enzyme is involved.
             C: This result would discriminate between the explanations, but in favor of the colleague's metal ions.
           skill: For each result, ask whether the rival explanation would have predicted it too.

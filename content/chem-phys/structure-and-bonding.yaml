@@ -70,7 +70,7 @@ questions:
     choices:
       A: A Lewis base, by donating an electron pair
       B: A Lewis acid, by accepting an electron pair
-      C: A Brønsted acid, by donating a hydrogen ion
+      C: "A reducing agent, by giving up two electrons"
       D: An oxidizing agent, by removing two electrons
     answer: B
     explanation:
@@ -85,7 +85,7 @@ questions:
         The same property explains the enzyme's activity. Zinc also accepts a pair from a water molecule, making that water acidic enough to form the hydroxide that attacks CO₂.
       wrong:
         A: This reverses the roles. The lone pair belongs to nitrogen, and the empty orbital to zinc.
-        C: A zinc ion has no hydrogen ion to give. It can make a bound water molecule more acidic, but that is a separate step.
+        C: "Zinc metal can give up two electrons, but Zn²⁺ has already lost them, and its oxidation state does not change on binding."
         D: The pair is shared, not transferred. Zinc remains in the +2 oxidation state.
       skill: This asks you to recognize a definition in a biological setting and to tell sharing electrons from transferring them.
   - id: cp-structure-3
@@ -138,7 +138,7 @@ questions:
     topic: 5B
     skill: 1
     stem: Acrylonitrile, CH₂CHCN, is used to make examination gloves. How many σ bonds and π bonds does one molecule contain?
-    choices: { A: 3 σ and 3 π, B: 6 σ and 2 π, C: 6 σ and 3 π, D: 4 σ and 5 π }
+    choices: { A: 3 σ and 3 π, B: 6 σ and 2 π, C: 6 σ and 3 π, D: 3 σ and 2 π }
     answer: C
     explanation:
       takeaway: Every bonded pair of atoms shares **one σ bond**. A double bond adds one π bond, and a triple bond adds two.
@@ -153,5 +153,5 @@ questions:
       wrong:
         A: This counts only the skeleton and leaves out the three C–H bonds.
         B: This gives each multiple bond one π bond. A triple bond has two, at right angles to each other.
-        D: This counts every line of the double and triple bonds as π. One line of each is a σ bond.
+        D: This leaves out the three C–H bonds and also gives the triple bond only one π bond.
       skill: Draw the full structure from the condensed formula, then apply the definitions of the two kinds of bond.
