@@ -205,10 +205,10 @@ passages:
     skill: 2
     stem: Which explanation best accounts for the results of Study 3?
     choices:
-      A: Random sampling of gametes removes the rarer allele over time.
-      B: Resistant beetles leave fewer offspring when the fumigant is absent.
-      C: Resistance alleles revert by mutation when they go unused.
-      D: Resistant beetles tend to choose mates that are also resistant.
+      A: Genetic drift within each colony
+      B: Natural selection within each colony
+      C: A founder effect at the start of each colony
+      D: Assortative mating within each colony
     answer: B
     explanation:
       takeaway: A consistent change in allele frequency across large replicate populations points to selection rather than drift.
@@ -220,7 +220,7 @@ passages:
         Drift has no preferred direction and is strongest in small populations. Here, eight large populations all moved the same way by nearly the same amount. That pattern indicates selection: without the fumigant, carrying *R* reduces reproductive success. Such a fitness cost is the reason that alternating fumigants can allow susceptibility to return.
       wrong:
         A: Drift is weak in populations of 5,000 and would not move all eight colonies by the same large amount.
-        C: Mutation is not directed by need and is far too rare to cause this change in 12 generations.
+        C: Chance in the choice of founders would raise R in some colonies and lower it in others. All eight moved the same way.
         D: Assortative mating raises homozygosity but does not by itself change allele frequencies.
       skill: Use population size and agreement among replicates to choose between evolutionary forces.
       evidence:

@@ -194,7 +194,7 @@ passages:
       A: a different N-terminal sequence and the same C-terminal sequence.
       B: the same N-terminal sequence and a different C-terminal sequence.
       C: the same terminal sequences and a deletion of internal residues.
-      D: the same overall sequence and a different pattern of glycosylation.
+      D: the same terminal sequences and an insertion of internal residues.
     answer: B
     explanation:
       takeaway: Removing a number of coding nucleotides that is not a multiple of three shifts the reading frame for everything downstream.
@@ -207,7 +207,7 @@ passages:
       wrong:
         A: Translation runs from the N terminus to the C terminus. Codons before the skipped exon are read normally.
         C: That requires the missing length to be a multiple of three, and 100 is not.
-        D: The codon change is synonymous, but the shorter message has lost 100 coding nucleotides.
+        D: An in-frame retained intron could add residues, but this message is shorter than normal, not longer.
       skill: Divide the missing length by three, then use the direction of translation to locate the damage.
       evidence:
       - Figure 1
@@ -217,9 +217,9 @@ passages:
     stem: Which procedure would best determine whether faster degradation contributes to the low level of MZP mRNA in patient cells?
     choices:
       A: Inhibit RNA polymerase II, then track the mRNA in patient and donor cells.
-      B: Inhibit RNA polymerase I, then track the mRNA in patient and donor cells.
-      C: Inhibit the proteasome, then track the protein in patient and donor cells.
-      D: Inhibit DNA polymerase, then track the pre-mRNA in patient and donor cells.
+      B: Label new RNA briefly, then compare pre-mRNA synthesis in patient and donor cells.
+      C: Inhibit the ribosome, then track the protein in patient and donor cells.
+      D: Isolate polysomes, then compare ribosomes per mRNA in patient and donor cells.
     answer: A
     explanation:
       takeaway: A steady-state level reflects both synthesis and degradation. To measure degradation alone, stop synthesis and follow the decline.
@@ -230,9 +230,9 @@ passages:
 
         RNA polymerase II transcribes protein-coding genes. Once it is inhibited, no new MZP message appears, and the rate at which the existing message disappears gives its half-life. A shorter half-life in patient cells than in donor cells would show faster degradation. Equal half-lives would point to reduced production instead.
       wrong:
-        B: Polymerase I makes ribosomal RNA. New mRNA would still be made and would mask its decay.
-        C: This tests the degradation of protein, not of mRNA.
-        D: Blocking replication leaves transcription running, and pre-mRNA does not report the stability of the mature message.
+        B: A brief pulse measures how fast the gene is transcribed. It does not follow the loss of the finished message.
+        C: This measures the half-life of the protein, not of its mRNA.
+        D: Ribosome loading reports how efficiently a message is translated, not how long it lasts.
       skill: Isolate one of two opposing processes by switching the other off, and keep a comparison group.
       evidence:
       - about 40% of that in donor cells
@@ -266,10 +266,10 @@ passages:
     skill: 2
     stem: Which treatment would most likely increase the amount of normal MZP protein in patient cells?
     choices:
-      A: Depleting S with a small interfering RNA directed at its message
-      B: Tethering S to exon 3 with another RNA-binding domain
-      C: Supplying extra glutamate tRNA that recognizes the GAG codon
-      D: Masking the splice sites of exon 3 with complementary RNA
+      A: Removing S from the nucleus
+      B: Attaching S to exon 3
+      C: Masking the variant codon with antisense RNA
+      D: Masking an exon 3 splice site with antisense RNA
     answer: B
     explanation:
       takeaway: A synonymous substitution can cause disease by destroying a splicing enhancer. Restoring exon inclusion then restores a normal protein.
@@ -281,8 +281,8 @@ passages:
         Patient cells have plenty of S; it simply is not recruited. Attaching S to the exon by another means would bypass the lost site. The restored message would still contain GAG, but because that codon also specifies glutamate, the protein would have the normal sequence.
       wrong:
         A: This treats S as a repressor. Depleting S causes skipping, even in donor cells.
-        C: The defect arises in splicing. Most patient messages no longer contain the exon with that codon.
-        D: Hiding these sites from the spliceosome would make the exon be skipped more often.
+        C: This could help if the variant had created a site for a repressor. It has instead lost the site for an activator, which masking cannot restore.
+        D: Hiding a splice site from the spliceosome would make the exon be skipped more often.
       skill: Build a causal model from both experiments and choose the intervention that repairs the broken link.
       evidence:
       - recovered with the normal RNA but not with the variant RNA

@@ -108,10 +108,10 @@ passages:
     skill: 2
     stem: The findings are most consistent with a defect in which process?
     choices:
-      A: Oxidation of medium-chain acyl-CoA
-      B: Import of long-chain acyl groups
+      A: Oxidation of acyl-CoA in the matrix
+      B: Transfer of acyl groups into the matrix
       C: Hydrolysis of stored triacylglycerol
-      D: Use of ketone bodies by the brain
+      D: Conversion of acetyl-CoA to ketone bodies
     answer: A
     explanation:
       takeaway: A metabolic block lies between the last intermediate that accumulates and the first product that is missing.
@@ -124,7 +124,7 @@ passages:
       wrong:
         B: Without import, fatty acids would not be shortened, and eight-carbon intermediates would not accumulate.
         C: Free fatty acids are above the reference range, so lipolysis is working.
-        D: Impaired use would make ketone bodies accumulate. They are low.
+        D: This would lower ketone bodies, but it would not make β-oxidation stall at chains of eight carbons.
       skill: Bracket the faulty step using what is high and what is low.
       evidence:
       - Table 1
@@ -162,7 +162,7 @@ passages:
     choices:
       A: 3 acetyl-CoA, 3 NADH, and 3 FADH₂.
       B: 4 acetyl-CoA, 4 NADH, and 4 FADH₂.
-      C: 4 acetyl-CoA, 6 NADH, and 0 FADH₂.
+      C: 3 acetyl-CoA, 4 NADH, and 4 FADH₂.
       D: 4 acetyl-CoA, 3 NADH, and 3 FADH₂.
     answer: D
     explanation:
@@ -176,7 +176,7 @@ passages:
       wrong:
         A: This counts one acetyl-CoA per cycle, but the last cycle yields two.
         B: This assumes four cycles. The final two carbons are already acetyl-CoA and need no further cycle.
-        C: This assigns both oxidations in each cycle to NAD⁺. Acyl-CoA dehydrogenase uses FAD.
+        C: This swaps the counts. Three cuts give four pieces, and it is each cut that yields NADH and FADH₂.
       skill: Recall the products of one cycle, and count cuts rather than pieces.
       evidence:
       - are shortened by β-oxidation
@@ -186,9 +186,9 @@ passages:
     stem: 'The injected hormone raised the child’s plasma glucose by binding to a liver receptor that:'
     choices:
       A: phosphorylates its own tyrosine residues.
-      B: activates a G protein, increasing cyclic AMP.
+      B: stimulates the production of cyclic AMP.
       C: enters the nucleus and binds to specific genes.
-      D: opens a channel, allowing glucose to leave.
+      D: converts GTP directly to cyclic GMP.
     answer: B
     explanation:
       takeaway: Glucagon is a peptide hormone that acts through a G protein–coupled receptor, cyclic AMP, and protein kinase A.
@@ -201,7 +201,7 @@ passages:
       wrong:
         A: This describes the insulin receptor, whose signal promotes glucose storage.
         C: This describes receptors for steroids such as cortisol, which act over hours.
-        D: Glucose leaves through the carrier GLUT2, which is not a hormone receptor.
+        D: This describes the receptor for atrial natriuretic peptide, which regulates salt balance.
       skill: Connect a hormone’s chemical class and speed to its signaling mechanism.
       evidence:
       - glucagon was injected three hours after a meal

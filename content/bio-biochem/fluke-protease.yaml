@@ -164,8 +164,8 @@ passages:
     stem: 'Based on the chromatography result and Figure 1, native FP most likely consists of:'
     choices:
       A: two disulfide-linked heterodimers that associate noncovalently.
-      B: two noncovalent heterodimers that are joined by a disulfide bond.
-      C: two identical 60 kDa chains that associate noncovalently.
+      B: two different disulfide-linked homodimers that associate noncovalently.
+      C: two identical 60 kDa chains joined by a disulfide bond.
       D: one 40 kDa chain and one 20 kDa chain joined by a disulfide bond.
     answer: A
     explanation:
@@ -177,8 +177,8 @@ passages:
 
         DTT reduces disulfides, and it splits each 60 kDa unit into one 40 kDa and one 20 kDa chain. Each unit is therefore a disulfide-linked heterodimer. The masses confirm the model: 2 × (40 + 20) = 120 kDa.
       wrong:
-        B: SDS alone would then release free 40 or 20 kDa chains. The lane without DTT shows only a 60 kDa band.
-        C: 'This fits the lane without DTT, but reduction cannot cut one 60 kDa chain into two: DTT breaks disulfides, not peptide bonds.'
+        B: Homodimers of the 40 and 20 kDa chains would give bands at 80 and 40 kDa without DTT, not one band at 60 kDa.
+        C: This would give a 120 kDa band without DTT and a 60 kDa band with it.
         D: This explains the gel but totals only 60 kDa, half the native mass.
       skill: Read each lane as the result of one treatment, then make sure the pieces add up to the native mass.
       evidence:
@@ -191,7 +191,7 @@ passages:
     choices:
       A: Protonation of Cys31
       B: Deprotonation of Cys31
-      C: Deprotonation of Asp190
+      C: Protonation of His168
       D: Deprotonation of His168
     answer: D
     explanation:
@@ -205,7 +205,7 @@ passages:
       wrong:
         A: Cys31 becomes protonated below pH 4. That explains the loss of activity in acid, not in base.
         B: Cys31 is already about 99% deprotonated at pH 6.0, and that is its active form.
-        C: An aspartate side chain (pKₐ near 4) is already deprotonated at pH 6.0, so it changes very little.
+        C: His168 is already protonated at pH 6.0, and raising the pH removes protons.
       skill: Place both pH values on a line with the pKₐ values and see which one is crossed.
       evidence:
       - active only when a deprotonated cysteine is paired with a protonated histidine
@@ -245,7 +245,7 @@ passages:
     stem: Wild-type FP would be expected to release dye most efficiently from which alternative substrate?
     choices:
       A: Ala-Gly-Glu-dye
-      B: Ala-Lys-Gly-dye
+      B: Ala-Gly-Phe-dye
       C: Ala-Gly-Lys-dye
       D: Ala-Gly-Leu-dye
     answer: C
@@ -259,7 +259,7 @@ passages:
         A good alternative substrate must preserve this interaction. Lysine, like arginine, has a long side chain ending in a positive charge. It must also sit directly before the bond to the dye, as it does in Ala-Gly-Lys-dye.
       wrong:
         A: Glutamate resembles Asp190, but a pocket binds its complement. Two negative charges repel.
-        B: 'The positive residue is in the wrong position: the pocket holds the side chain just before the cleaved bond.'
+        B: An aromatic side chain suits the pocket of chymotrypsin, which has no charge at the bottom.
         D: Leucine suits a hydrophobic pocket. It cannot pair with the buried charge of Asp190.
       skill: Infer the binding interaction from the variant, then apply it to substrates that were not tested.
       evidence:
@@ -272,7 +272,7 @@ passages:
     choices:
       A: Comparing migration of H168A and wild type on reducing SDS-PAGE
       B: Comparing thermal denaturation curves of H168A and wild type
-      C: Comparing mRNA levels in cells producing H168A and wild type
+      C: Comparing masses of H168A and wild type by mass spectrometry
       D: Comparing rates of H168A and wild type with more substrate
     answer: B
     explanation:
@@ -285,7 +285,7 @@ passages:
         A denaturation curve measures structure independently of activity. If H168A stays folded well above 37°C, as the wild type does, then unfolding cannot explain its 800-fold loss of turnover, and the researchers' conclusion is strengthened.
       wrong:
         A: SDS and DTT unfold both proteins, erasing the very difference in question.
-        C: Transcript levels report on expression, not on the shape of a purified protein.
+        C: The mass of a chain confirms the substitution but is the same whether or not the chain was folded.
         D: Unfolded protein and a missing catalytic group would both give a low rate at saturation.
       skill: Pick the measurement whose result differs under the two competing explanations.
       evidence:

@@ -169,10 +169,10 @@ questions:
   skill: 1
   stem: 'A histone deacetylase inhibitor increases transcription of a silenced gene. In treated cells, the histones near this gene most likely have:'
   choices:
-    A: less positive charge and looser contact with DNA.
-    B: more positive charge and tighter contact with DNA.
-    C: more positive charge and looser contact with DNA.
-    D: less positive charge and tighter contact with DNA.
+    A: fewer positive charges on their lysines.
+    B: more positive charges on their lysines.
+    C: more negative charges on their serines.
+    D: fewer negative charges on their serines.
   answer: A
   explanation:
     takeaway: Acetylation neutralizes lysines on histones, loosening chromatin and generally increasing transcription.
@@ -184,8 +184,8 @@ questions:
       When the deacetylase is inhibited, acetyl groups continue to be added but are no longer removed. The histones lose positive charge, their hold on DNA weakens, and the chromatin opens. Transcription factors and RNA polymerase can then reach a promoter that was previously hidden.
     wrong:
       B: This is the result of removing acetyl groups, the reaction that the drug prevents.
-      C: Acetylation removes positive charge, and more of it would attract DNA more strongly.
-      D: The charge is right, but DNA is negative, so the attraction weakens.
+      C: Serines gain negative charge by phosphorylation, which a phosphatase inhibitor would preserve. Acetyl groups are neutral.
+      D: This describes the removal of phosphate groups. Histone deacetylases act on lysine.
     skill: Connect a chemical modification to charge, and charge to chromatin structure.
 - id: bb-genes-and-inheritance-4
   topic: 1C

@@ -211,10 +211,10 @@ questions:
   skill: 1
   stem: 'Just after the peak of an action potential, no stimulus can trigger a second action potential in the same part of the axon. The main reason is that:'
   choices:
-    A: voltage-gated K⁺ channels have already closed.
+    A: voltage-gated K⁺ channels are still open.
     B: voltage-gated Na⁺ channels are inactivated.
-    C: the Na⁺ concentration gradient has run down.
-    D: the Na⁺/K⁺ pump has temporarily stopped.
+    C: voltage-gated Na⁺ channels are in the resting state.
+    D: voltage-gated K⁺ channels are inactivated.
   answer: B
   explanation:
     takeaway: The absolute refractory period results from Na⁺ channel inactivation, which is reversed only by repolarization.
@@ -225,7 +225,7 @@ questions:
 
       The channels return to the ready state only after the membrane repolarizes. Until enough have done so, a second action potential is impossible. This absolute refractory period limits the firing rate and keeps an impulse from traveling backward. The later relative refractory period can be overcome by a stronger stimulus.
     wrong:
-      A: These channels are open at this time and are repolarizing the membrane.
-      C: One action potential moves too few ions to change the gradient appreciably.
-      D: The pump runs continuously and does not control the timing of single spikes.
+      A: Open K⁺ channels raise the stimulus needed during the relative refractory period, but a strong stimulus can overcome them.
+      C: Resting channels are closed but ready to open. Returning to this state is what ends the refractory period.
+      D: K⁺ channels are conducting at this time, and they do not generate the upstroke of an action potential.
     skill: Link a phase of the action potential to the state of its ion channels.

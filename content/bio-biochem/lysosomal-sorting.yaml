@@ -101,7 +101,7 @@ passages:
     stem: 'Before reaching the Golgi apparatus, newly made β-glucuronidase is located in the:'
     choices:
       A: lumen of the rough endoplasmic reticulum.
-      B: membrane of the smooth endoplasmic reticulum.
+      B: lumen of a vesicle coated with clathrin.
       C: cytosol surrounding free ribosomes.
       D: interior of an early endosome.
     answer: A
@@ -114,7 +114,7 @@ passages:
 
         From then on the enzyme stays inside membrane-bound compartments. Vesicles carry it to the Golgi, where the M6P tag distinguishes it from proteins destined for secretion, and then to endosomes and lysosomes. It never needs to cross a membrane again.
       wrong:
-        B: The hydrolase is soluble, and it enters the pathway where ribosomes are bound, at the rough ER.
+        B: Clathrin-coated vesicles carry hydrolases away from the Golgi, not toward it.
         C: Its signal sequence brings the ribosome to the ER, so the finished chain is not released into the cytosol.
         D: Endosomes come after the Golgi on this route.
       skill: Recall the order of compartments in the secretory pathway.
@@ -152,9 +152,9 @@ passages:
     stem: Normal fibroblasts are treated with a drug that raises endosomal pH to that of the Golgi. Which outcome is most likely?
     choices:
       A: Receptors stay occupied, and more new hydrolase is secreted.
-      B: Receptors stay occupied, and more new hydrolase enters the cytosol.
+      B: Receptors stay occupied, and less new hydrolase is secreted.
       C: Receptors unload early, and more new hydrolase is secreted.
-      D: Receptors unload early, and more new hydrolase reaches lysosomes.
+      D: Receptors unload early, and less new hydrolase is secreted.
     answer: A
     explanation:
       takeaway: Endosomal acidity separates receptors from their cargo. Without it, free receptors run out and new cargo follows the default route.
@@ -165,9 +165,9 @@ passages:
 
         If the endosome is no more acidic than the Golgi, the receptors never unload. The cell soon has no empty receptors to collect newly tagged hydrolases. Soluble proteins that are not captured in the Golgi enter secretory vesicles by default, so the treated cells come to resemble line 2 and release their hydrolases into the medium.
       wrong:
-        B: Unsorted enzyme remains inside the secretory pathway. It has no route across the membrane to the cytosol.
+        B: Occupied receptors cannot collect new hydrolase, and uncollected protein leaves the Golgi by secretion.
         C: Acid triggers unloading, so raising the pH prevents release rather than hastening it.
-        D: This reverses the effect of pH. Delivery depends on an acidic endosome.
+        D: This reverses the effect of pH. Unloading and reuse of the receptors depend on an acidic endosome.
       skill: Interrupt one step of a cycle and follow the consequence back to the earlier steps.
       evidence:
       - the acidic interior causes the receptors to release their cargo
@@ -178,9 +178,9 @@ passages:
     stem: 'The researchers most likely measured LDH in the medium to rule out the possibility that the mutant cells:'
     choices:
       A: synthesized more hydrolase than the normal cells did.
-      B: released hydrolase through damaged plasma membranes.
+      B: leaked hydrolase through their membranes.
       C: secreted all Golgi proteins at an increased rate.
-      D: relied on fermentation for most of their ATP.
+      D: released hydrolase by fusing lysosomes with the surface.
     answer: B
     explanation:
       takeaway: A cytosolic enzyme such as LDH in the culture medium is a marker of cell rupture.
@@ -193,7 +193,7 @@ passages:
       wrong:
         A: Total β-glucuronidase addresses this. The location of LDH says nothing about hydrolase synthesis.
         C: LDH does not pass through the Golgi, so it cannot report on the secretory pathway.
-        D: That would be tested by measuring lactate production, not the share of LDH outside the cells.
+        D: LDH is not in lysosomes, so it would stay inside the cells whether or not this happened.
       skill: Ask which alternative explanation a control measurement would have exposed.
       evidence:
       - Table 1

@@ -119,7 +119,7 @@ passages:
     stem: The results indicate that compound J most likely inhibits which enzyme?
     choices:
       A: Succinate–ubiquinone oxidoreductase
-      B: Ubiquinol–cytochrome c oxidoreductase
+      B: Cytochrome c oxidase
       C: Pyruvate dehydrogenase complex
       D: NADH–ubiquinone oxidoreductase
     answer: D
@@ -133,7 +133,7 @@ passages:
         J cuts oxygen use with pyruvate and malate from 60 to 3 nmol/min, yet the rate with succinate barely moves (90 to 89). Complex II and the entire shared route must therefore be working. Because NADH builds up, the defect lies in oxidizing NADH rather than producing it. That is the job of complex I, NADH–ubiquinone oxidoreductase.
       wrong:
         A: This is complex II. Respiration on succinate is the rate that J leaves unchanged.
-        B: Complex III carries electrons from both fuels, so blocking it would lower both rates.
+        B: Complex IV carries electrons from both fuels, so blocking it would lower both rates.
         C: This would spare succinate, but NADH would fall because less was made. With J, NADH accumulates.
       skill: Use the unchanged column to rule out every step that the two fuels share.
       evidence:
@@ -144,8 +144,8 @@ passages:
     skill: 3
     stem: Which additional result would best support the researchers’ hypothesis about compound K?
     choices:
-      A: K raises O₂ use in the presence of cyanide.
-      B: K raises O₂ use only when ADP is present.
+      A: K fails to raise O₂ use in the presence of oligomycin.
+      B: K fails to change matrix pH when succinate is present.
       C: K raises O₂ use in the presence of oligomycin.
       D: K raises matrix pH when succinate is present.
     answer: C
@@ -160,8 +160,8 @@ passages:
 
         ![](fig:trace)
       wrong:
-        A: Cyanide blocks complex IV. A proton carrier cannot restore electron flow to oxygen past that block.
-        B: Dependence on ADP would imply that the protons still pass through ATP synthase.
+        A: This would imply that the protons still pass through ATP synthase rather than through the bilayer.
+        B: A proton carrier should make the alkaline matrix more acidic. No change would count against the hypothesis.
         D: Carrying protons back into the matrix would lower its pH, not raise it.
       skill: To test whether a route is independent, block the known route and look for the effect again.
       evidence:
@@ -202,7 +202,7 @@ passages:
       A: Fumarate and FADH₂
       B: Fumarate and NADH
       C: Malate and FADH₂
-      D: Oxaloacetate and NADH
+      D: Malate and NADH
     answer: A
     explanation:
       takeaway: Succinate dehydrogenase, which is also complex II, oxidizes succinate to fumarate using enzyme-bound FAD.
@@ -215,7 +215,7 @@ passages:
       wrong:
         B: The carbon product is right, but this oxidation does not release enough energy to reduce NAD⁺.
         C: Malate forms one step later, when fumarase adds water to fumarate.
-        D: These are the products of malate dehydrogenase, two steps later in the cycle.
+        D: Malate forms by hydration one step later, and NADH forms only when that malate is oxidized.
       skill: Recall the reaction that the citric acid cycle and the respiratory chain have in common.
       evidence:
       - further oxidation of the product formed from succinate was negligible

@@ -195,8 +195,8 @@ passages:
     choices:
       A: hydrolysis of ACh in the synaptic cleft.
       B: reuptake of choline by the nerve terminal.
-      C: assembly of SNARE proteins on vesicles.
-      D: breakdown of amines by monoamine oxidase.
+      C: entry of Ca²⁺ into the nerve terminal.
+      D: return of Ca²⁺ to the sarcoplasmic reticulum.
     answer: A
     explanation:
       takeaway: Inhibiting acetylcholinesterase can overcome a partial receptor block by keeping more acetylcholine in the cleft for longer.
@@ -208,8 +208,8 @@ passages:
         Acetylcholinesterase normally destroys ACh within about a millisecond, some of it before it ever binds. Inhibiting the enzyme lets each molecule survive to activate the available receptors repeatedly. The EPP grows larger and longer and can reach threshold. The same strategy is used to treat myasthenia gravis.
       wrong:
         B: Choline is recycled to make ACh. Blocking its uptake depletes transmitter rather than prolonging its action.
-        C: SNARE complexes drive fusion, so inhibiting them would reduce release.
-        D: This enzyme degrades transmitters such as norepinephrine and serotonin, not ACh.
+        C: Calcium triggers vesicle fusion, so less entry would shrink the EPP further.
+        D: This prolongs a contraction once it starts, but the EPP would still be too small to trigger one.
       skill: Identify the shortfall, then choose the intervention that pushes in the opposite direction.
       evidence:
       - Table 1

@@ -174,7 +174,7 @@ passages:
       A: Primary active transport
       B: Secondary active symport
       C: Secondary active antiport
-      D: Uncoupled facilitated diffusion
+      D: Passive facilitated uniport
     answer: B
     explanation:
       takeaway: Secondary active transport uses one solute’s downhill movement to drive another uphill. In symport they travel in the same direction.
@@ -196,10 +196,10 @@ passages:
     skill: 2
     stem: Which mechanism best explains the drug’s effect on urine flow?
     choices:
-      A: Greater filtration at the glomerulus delivers more water to the tubule.
-      B: Lower plasma glucose suppresses the release of antidiuretic hormone.
-      C: Solute left in the tubule reduces the reabsorption of water.
-      D: Greater aldosterone release reduces the reabsorption of sodium.
+      A: Higher hydrostatic pressure in the glomerulus increases filtration.
+      B: Lower plasma glucose reduces osmolarity and antidiuretic hormone release.
+      C: More solute in the tubule reduces the reabsorption of water.
+      D: Higher arterial pressure reduces the reabsorption of sodium.
     answer: C
     explanation:
       takeaway: Solute that stays in the nephron holds water with it, producing an osmotic diuresis.
@@ -212,7 +212,7 @@ passages:
       wrong:
         A: GFR fell from 110 to 100 mL/min, so less water was filtered.
         B: Plasma glucose was held at the same value in both sessions.
-        D: Aldosterone increases sodium reabsorption, which tends to conserve water.
+        D: A rise in pressure can cause a diuresis, but mean systolic pressure did not rise.
       skill: Check each proposed mechanism against what was measured and what was held constant.
       evidence:
       - Table 1

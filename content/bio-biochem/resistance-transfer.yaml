@@ -217,8 +217,8 @@ passages:
     stem: Which control would best establish that the colonies counted in Table 1 did not arise by spontaneous mutation?
     choices:
       A: Recipient cells incubated alone and plated on rifampin only
-      B: Donor cells incubated alone and plated on tetracycline only
-      C: Both strains incubated together and plated on drug-free agar
+      B: Recipient cells given donor filtrate and plated on both antibiotics
+      C: Recipient cells given donor filtrate and plated on rifampin only
       D: Recipient cells incubated alone and plated on both antibiotics
     answer: D
     explanation:
@@ -231,8 +231,8 @@ passages:
         The control must leave out the donor and keep everything else, including selection on both antibiotics. Any colonies on that plate give the background frequency of mutation. If that frequency is far below 5 × 10⁻⁶, the colonies in the experiment can be attributed to transfer.
       wrong:
         A: All recipients already resist rifampin, so this plate counts cells without detecting new mutants.
-        B: This confirms the donor’s known phenotype and says nothing about mutation in recipients.
-        C: Every cell would grow, hiding any rare resistant ones.
+        B: The gene can pass through a filter, so colonies on this plate could come from either transfer or mutation.
+        C: This leaves a route for transfer, and every recipient would grow whether or not it resisted tetracycline.
       skill: Remove only the suspected cause, and keep the same readout.
       evidence:
       - the resulting colonies descended from the recipient strain

@@ -176,10 +176,10 @@ passages:
     skill: 2
     stem: Which defect would best explain the response of tumor 2 to P?
     choices:
-      A: Deletion of both copies of the p16 gene
+      A: Amplification of a growth factor receptor gene
       B: Deletion of both copies of the Rb gene
       C: Amplification of the gene for cyclin D
-      D: Loss of the DNA-binding domain of E2F
+      D: Deletion of both copies of an E2F gene
     answer: B
     explanation:
       takeaway: A drug that blocks one step of a pathway fails when the pathway is switched on downstream of that step.
@@ -190,9 +190,9 @@ passages:
 
         Tumor 2 keeps entering S phase even though its CDK4 is fully inhibited, so its defect must lie after the kinase and must leave E2F active. Deleting Rb does exactly that. Changes before the kinase, such as extra cyclin D or missing p16, can drive a tumor, but they still need CDK4 activity. They would better describe tumor 1.
       wrong:
-        A: Losing p16 frees CDK4, but the drug inhibits CDK4 directly, so these cells would still arrest.
+        A: Stronger growth signals act through cyclin D and CDK4, so the drug would still arrest these cells.
         C: Extra cyclin D acts through CDK4, which was fully inhibited.
-        D: Without active E2F, cells would have trouble entering S phase, with or without the drug.
+        D: With less E2F to activate replication genes, cells would enter S phase less readily, with or without the drug.
       skill: Order the pathway, then locate the defect relative to the drug’s target.
       evidence:
       - Table 1
@@ -202,10 +202,10 @@ passages:
     skill: 1
     stem: 'The gene for p16 is best classified as a:'
     choices:
-      A: proto-oncogene that promotes cancer when overexpressed.
-      B: proto-oncogene that promotes cancer when inactivated.
-      C: tumor suppressor gene that promotes cancer when overexpressed.
-      D: tumor suppressor gene that promotes cancer when inactivated.
+      A: proto-oncogene whose product acts upstream of Rb.
+      B: proto-oncogene whose product acts downstream of Rb.
+      C: tumor suppressor whose product acts downstream of Rb.
+      D: tumor suppressor whose product acts upstream of Rb.
     answer: D
     explanation:
       takeaway: Tumor suppressors restrain division and contribute to cancer when lost. Proto-oncogenes drive division and contribute when overactive.
@@ -216,9 +216,9 @@ passages:
 
         Because p16 inhibits CDK4, it keeps Rb active and holds the cell before the restriction point. It is a tumor suppressor. One working allele generally supplies enough of such a protein, so tumors typically have both alleles deleted, mutated, or silenced.
       wrong:
-        A: That describes a driver of division, such as cyclin D. Extra p16 would slow the cycle.
-        B: Proto-oncogenes contribute to cancer by gaining activity, not by losing it.
-        C: The class is right, but more of a CDK inhibitor would strengthen the restraint.
+        A: The position is right, but this describes a driver of division, such as cyclin D. Extra p16 would slow the cycle.
+        B: This describes E2F, which promotes division once Rb releases it.
+        C: The class is right, but p16 inhibits the kinase that acts on Rb, so it comes earlier in the pathway.
       skill: Classify a gene from the normal function of its product.
       evidence:
       - p16 restrains the pathway by binding and inhibiting CDK4
@@ -228,9 +228,9 @@ passages:
     stem: 'A different cyclin–CDK complex drives the untreated cells into mitosis. Its activity normally falls at the end of mitosis mainly because:'
     choices:
       A: the kinase is ubiquitinated and degraded.
-      B: the cyclin is exported from the cell.
+      B: the kinase gains an inhibitory phosphate.
       C: the cyclin is ubiquitinated and degraded.
-      D: the kinase is diluted by cytokinesis.
+      D: the cyclin is displaced by an inhibitor protein.
     answer: C
     explanation:
       takeaway: CDK levels stay steady through the cell cycle. Activity oscillates because cyclins are made and then destroyed.
@@ -242,8 +242,8 @@ passages:
         Once all chromosomes are attached to the spindle, the anaphase-promoting complex tags the cyclin with ubiquitin, and proteasomes destroy it. Kinase activity collapses, allowing the chromosomes to decondense and the nuclear envelope to form again. Because proteolysis cannot be reversed, this step also keeps the cycle moving in one direction.
       wrong:
         A: The amount of CDK remains nearly constant. Its partner is the subunit that is destroyed.
-        B: Cyclins are intracellular proteins and are not secreted.
-        D: Division halves both the amount of kinase and the volume, leaving its concentration unchanged.
+        B: Inhibitory phosphorylation holds the complex in check before mitosis. Exit depends mainly on proteolysis.
+        D: Inhibitor proteins restrain CDKs mainly in G₁ or after DNA damage. They are not what ends mitosis.
       skill: Recall which partner in the complex changes in abundance, and how.
       evidence:
       - cyclin D, which activates cyclin-dependent kinase 4
