@@ -18,6 +18,17 @@ export interface Word extends TextRange {
 /** A line may break after a space, a dash, or a hyphen between letters. */
 const BREAK = /[ \n—]+|[a-z][-–](?=[a-z])/gi;
 
+/** The spaces inside "37 °C" and "1.0 × 10⁻⁴ F". */
+const INSIDE_QUANTITY =
+  /\d × 10|[\d⁰¹²³⁴-⁹] (?=°|[kcmµμnp]?(?:[MmgLsVJNWFK]|Hz|Pa|mol|Da|eV|Ω)(?!\w))/g;
+
+function keepQuantitiesWhole(run: Run): Run {
+  return {
+    ...run,
+    text: run.text.replace(INSIDE_QUANTITY, (part) => part.replaceAll(' ', '\u00A0')),
+  };
+}
+
 function cut(runs: readonly Run[], washes: readonly Wash[], breaks: readonly number[]): Span[] {
   const edges = [...new Set([...breaks, ...washes.flatMap(({ start, end }) => [start, end])])].sort(
     (a, b) => a - b,
@@ -37,11 +48,12 @@ function cut(runs: readonly Run[], washes: readonly Wash[], breaks: readonly num
 }
 
 export function toSpans(runs: readonly Run[], washes: readonly Wash[]): Span[] {
-  return cut(runs, washes, []);
+  return cut(runs.map(keepQuantitiesWhole), washes, []);
 }
 
 /** Each word holds its punctuation and the space after it. */
-export function toWords(runs: readonly Run[], washes: readonly Wash[]): Word[] {
+export function toWords(line: readonly Run[], washes: readonly Wash[]): Word[] {
+  const runs = line.map(keepQuantitiesWhole);
   const origin = runs[0]?.start ?? 0;
   const text = runs.map((run) => run.text).join('');
   const breaks = [...text.matchAll(BREAK)].map((match) => origin + match.index + match[0].length);

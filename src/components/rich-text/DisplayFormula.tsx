@@ -1,15 +1,25 @@
 import { overlaps, type BlockOf } from '@stemlark/domain/richText/document';
-import { formulaKey, UNITS_PER_EM } from '@stemlark/domain/richText/formula';
+import { formulaKey } from '@stemlark/domain/richText/formula';
 import { use, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, Text, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { RichTextContext } from './context';
-import { FormulaDrawing, unitSize } from './FormulaDrawing';
+import { drawnWidth, FormulaDrawing, unitSize } from './FormulaDrawing';
 import { useLineStyle } from './useLineStyle';
 import { useSpanStyle } from './useSpanStyle';
 
 const SMALLEST_FONT = 11;
-const PIECE_MARGIN = 0.4 * UNITS_PER_EM;
+/** A formula may shrink this far to stay on one line. */
+const ONE_LINE_SCALE = 0.8;
+
+function fittingSize(widths: number[], room: number, fontSize: number): number {
+  if (room === 0) return fontSize;
+  // One point spare, so that rounding wraps nothing.
+  const sizeFor = (width: number): number => Math.min(fontSize, (room - 1) / (width * unitSize(1)));
+  const oneLine = sizeFor(widths.reduce((sum, width) => sum + width, 0));
+  const isReadable = oneLine >= Math.max(SMALLEST_FONT, fontSize * ONE_LINE_SCALE);
+  return isReadable ? oneLine : sizeFor(Math.max(...widths));
+}
 
 /** Wraps at its operators. A piece that is still too wide shrinks the formula, and at last scrolls. */
 export function DisplayFormula({ block }: { block: BlockOf<'formula'> }): ReactElement {
@@ -21,9 +31,8 @@ export function DisplayFormula({ block }: { block: BlockOf<'formula'> }): ReactE
   const formula = assets.math[formulaKey({ tex: block.tex, display: true })];
   if (!formula || !('pieces' in formula)) return <Text style={style}>{block.tex}</Text>;
 
-  const widest = Math.max(...formula.pieces.map((piece) => piece.width)) + PIECE_MARGIN;
-  const fitting =
-    room > 0 ? Math.min(style.fontSize, room / (widest * unitSize(1))) : style.fontSize;
+  const widths = formula.pieces.map(drawnWidth);
+  const fitting = fittingSize(widths, room, style.fontSize);
   const colors = washes.filter((wash) => overlaps(wash, block)).map((wash) => wash.color);
   const look = {
     ...style,
@@ -47,7 +56,9 @@ export function DisplayFormula({ block }: { block: BlockOf<'formula'> }): ReactE
         pieces
       ) : (
         <ScrollView horizontal persistentScrollbar tabIndex={0} style={styles.scroller}>
-          <View style={[styles.row, { width: widest * unitSize(SMALLEST_FONT) }]}>{pieces}</View>
+          <View style={[styles.row, { width: Math.max(...widths) * unitSize(SMALLEST_FONT) }]}>
+            {pieces}
+          </View>
         </ScrollView>
       )}
     </View>
@@ -60,7 +71,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    rowGap: space.xs,
+    rowGap: space.sm,
   },
   scroller: { width: '100%' },
 });

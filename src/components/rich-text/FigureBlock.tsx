@@ -2,9 +2,9 @@ import type { BlockOf } from '@stemlark/domain/richText/document';
 import { use, useState, type ReactElement } from 'react';
 import { Pressable, Text, View } from 'react-native';
 import { radius, space } from '../../constants/theme';
-import { fonts } from '../../constants/typography';
 import { themedStyles } from '../../hooks/useTheme';
 import { IconButton } from '../ui/IconButton';
+import { CaptionWords } from './CaptionWords';
 import { RichTextContext, useIsEvidence } from './context';
 import { FigureImage } from './FigureImage';
 import { FigureViewer } from './FigureViewer';
@@ -31,7 +31,6 @@ export function FigureBlock({ block }: { block: BlockOf<'figure'> }): ReactEleme
       </View>
     );
 
-  const number = /^Figure \d+[.:]?/.exec(figure.caption)?.[0] ?? '';
   return (
     <View role="figure" style={[styles.figure, isEvidence && styles.evidence]}>
       <Pressable accessible={false} tabIndex={-1} style={picture} onPress={() => setEnlarged(true)}>
@@ -39,8 +38,7 @@ export function FigureBlock({ block }: { block: BlockOf<'figure'> }): ReactEleme
       </Pressable>
       <View style={styles.foot}>
         <Text style={[caption, styles.caption]}>
-          <Text style={styles.number}>{number}</Text>
-          {figure.caption.slice(number.length)}
+          <CaptionWords caption={figure.caption} />
         </Text>
         <IconButton
           icon="expand-outline"
@@ -65,6 +63,5 @@ const useStyles = themedStyles(({ colors }) => ({
   picture: { width: '100%', alignSelf: 'center' },
   foot: { flexDirection: 'row', alignItems: 'center' },
   caption: { flex: 1 },
-  number: { fontFamily: fonts.semibold },
   enlarge: { alignSelf: 'flex-start', marginRight: -space.sm },
 }));

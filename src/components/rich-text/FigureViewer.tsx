@@ -10,10 +10,13 @@ import { themedStyles } from '../../hooks/useTheme';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
+import { CaptionWords } from './CaptionWords';
 import { FigureImage } from './FigureImage';
 
 const MAX_ZOOM = 4;
 const ZOOM_STEP = 1.6;
+/** A small figure opens no larger than this, past which it blurs. */
+const MAX_OPENING_SCALE = 3;
 
 interface Props {
   figure: Figure;
@@ -30,11 +33,14 @@ export function FigureViewer({ figure, onClose }: Props): ReactElement {
 
   const zoomBy = (factor: number): void =>
     zoomer.current?.zoom(zoomer.current.getState().scale * factor);
-  const room = stage && { width: stage.width - space.lg, height: stage.height - space.lg };
+  const room = stage && {
+    width: Math.min(stage.width - space.lg, figure.width * MAX_OPENING_SCALE),
+    height: stage.height - space.lg,
+  };
   const width = room && fitContainer(figure.width / figure.height, room).width;
   const caption = (
     <Text variant="small" center numberOfLines={landscape ? 2 : 6}>
-      {figure.caption}
+      <CaptionWords caption={figure.caption} />
     </Text>
   );
 

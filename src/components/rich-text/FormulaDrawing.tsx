@@ -19,6 +19,11 @@ export function unitSize(fontSize: number): number {
   return (fontSize * PixelRatio.getFontScale() * MATH_SCALE) / UNITS_PER_EM;
 }
 
+/** In formula units, with the space before it. */
+export function drawnWidth(piece: FormulaPiece): number {
+  return Math.max(2 * BLEED, piece.spaceBefore) + piece.width;
+}
+
 interface Props {
   piece: FormulaPiece;
   look: LineStyle;
@@ -34,8 +39,8 @@ export function FormulaDrawing({ piece, look, offset, label, onPress }: Props): 
   const drop = (BASELINE_EM * UNITS_PER_EM) / MATH_SCALE;
   const line = ((look.lineHeight / look.fontSize) * UNITS_PER_EM) / MATH_SCALE;
   const half = Math.max(piece.height - drop + BLEED, piece.depth + drop + BLEED, line / 2);
-  const left = Math.max(BLEED, piece.spaceBefore - BLEED);
-  const width = left + piece.width + BLEED;
+  const width = drawnWidth(piece);
+  const left = width - piece.width - BLEED;
 
   const box: ViewProps = {
     ...offsetProps(offset),

@@ -3,7 +3,7 @@ import { piecesOf, type MathTable } from '@stemlark/domain/richText/formula';
 import { toWords, type Span } from '@stemlark/domain/richText/spans';
 import { runsText } from '@stemlark/domain/richText/text';
 import { PixelRatio } from 'react-native';
-import { unitSize } from './FormulaDrawing';
+import { drawnWidth, unitSize } from './FormulaDrawing';
 
 /** A cell this short, such as "4.2 ± 0.3", stays on one line. */
 const UNBROKEN_EM = 6.5;
@@ -28,7 +28,7 @@ export function columnWidths(rows: Cell[][], math: MathTable, fontSize: number):
   const em = fontSize * PixelRatio.getFontScale();
   const spanWidth = (span: Span): number =>
     sum(
-      piecesOf(span.tex, math)?.map((piece) => piece.width * unitSize(fontSize) + em / 2) ??
+      piecesOf(span.tex, math)?.map((piece) => drawnWidth(piece) * unitSize(fontSize)) ??
         [...runsText([span], math)].map((character) => characterEm(character) * em),
     );
 

@@ -13,7 +13,7 @@ function washStyle(wash: Wash['color'], colors: Colors): SpanStyle {
       return { backgroundColor: colors.brandFill, color: colors.onFill };
     case 'evidence':
       return {
-        backgroundColor: colors.brandWash,
+        backgroundColor: colors.glow,
         textDecorationLine: 'underline',
         textDecorationColor: colors.brandInk,
       };

@@ -2,6 +2,7 @@ import { MAX_MESSAGE_LENGTH, QUICK_PROMPTS, TUTOR_NOTICES } from '@stemlark/doma
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
+import { useLayout } from '../../hooks/useLayout';
 import type { TutorChat } from '../../hooks/useTutorChat';
 import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
@@ -10,10 +11,14 @@ import { draftFieldProps } from './draftField';
 import { QuickPrompts } from './QuickPrompts';
 
 export function Composer({ chat }: { chat: TutorChat }): ReactElement {
+  const { short, landscape } = useLayout();
+  const oneRow = short && landscape;
   const text = chat.draft.trim();
   const tooLong = text.length > MAX_MESSAGE_LENGTH;
   const idle = chat.blocked === null && chat.sending === null;
   const canSend = idle && text !== '' && !tooLong;
+
+  const prompts = <QuickPrompts disabled={!idle} onSend={chat.send} />;
 
   function submit(): void {
     if (canSend) chat.send(text);
@@ -22,8 +27,9 @@ export function Composer({ chat }: { chat: TutorChat }): ReactElement {
   return (
     <>
       <Trouble chat={chat} />
-      <QuickPrompts disabled={!idle} onSend={chat.send} />
+      {!oneRow && prompts}
       <View style={styles.entry}>
+        {oneRow && text === '' && <View style={styles.beside}>{prompts}</View>}
         <TextField
           {...draftFieldProps(submit)}
           multiline
@@ -72,5 +78,6 @@ function Trouble({ chat }: { chat: TutorChat }): ReactElement | null {
 
 const styles = StyleSheet.create({
   entry: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
+  beside: { alignSelf: 'center' },
   field: { flex: 1 },
 });
