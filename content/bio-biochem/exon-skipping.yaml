@@ -217,7 +217,7 @@ passages:
     stem: Which procedure would best determine whether faster degradation contributes to the low level of MZP mRNA in patient cells?
     choices:
       A: Inhibit RNA polymerase II, then track the mRNA in patient and donor cells.
-      B: Label new RNA briefly, then compare pre-mRNA synthesis in patient and donor cells.
+      B: Inhibit RNA polymerase I, then track the mRNA in patient and donor cells.
       C: Inhibit the ribosome, then track the protein in patient and donor cells.
       D: Isolate polysomes, then compare ribosomes per mRNA in patient and donor cells.
     answer: A
@@ -230,7 +230,7 @@ passages:
 
         RNA polymerase II transcribes protein-coding genes. Once it is inhibited, no new MZP message appears, and the rate at which the existing message disappears gives its half-life. A shorter half-life in patient cells than in donor cells would show faster degradation. Equal half-lives would point to reduced production instead.
       wrong:
-        B: A brief pulse measures how fast the gene is transcribed. It does not follow the loss of the finished message.
+        B: Polymerase I makes ribosomal RNA. New mRNA would still be made and would mask its decay.
         C: This measures the half-life of the protein, not of its mRNA.
         D: Ribosome loading reports how efficiently a message is translated, not how long it lasts.
       skill: Isolate one of two opposing processes by switching the other off, and keep a comparison group.
