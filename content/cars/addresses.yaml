@@ -40,10 +40,10 @@ passages:
         skill: 1
         stem: "The passage's final sentence most strongly implies that some governments:"
         choices:
-          A: leave a district unrecorded in order to avoid providing for its residents.
-          B: are kept ignorant by residents who work hard at staying obscure.
-          C: leave a district unrecorded so that the police can act there unwatched.
-          D: find it cheaper to govern a district through its local notables.
+          A: leave a district unrecorded in order to avoid providing for it.
+          B: record a district in order to tax its residents more heavily.
+          C: leave a district unrecorded because its residents resist being found.
+          D: record a district in order to prepare for clearing its land.
         answer: A
         explanation:
           takeaway: When an author denies that something is an accident, look nearby for the motive that makes it deliberate.
@@ -54,9 +54,9 @@ passages:
 
             Paragraph 5 explains the convenience. To register an address is to admit that a dwelling stands on a street. Streets must be drained and lit, and their inhabitants are harder to remove when the land is wanted. By leaving the district off the map, a government keeps the ability to police it while avoiding the duties that official recognition would bring.
           wrong:
-            B: This is the moral of the school in paragraph 2. Here the residents petition to be recorded, and the police find the district perfectly well.
-            C: The police are mentioned only to show that the government knows where the district is. Nothing is said about hiding their conduct.
-            D: Notables appear in paragraph 4 as a cost of the old shelter, never as agents through whom a government rules.
+            B: That was the eighteenth-century motive in paragraph 2. The final sentence is about a blank on the map.
+            C: The residents petition to be recorded, and the police can find the district perfectly well.
+            D: This reverses paragraph 5, where being recorded makes residents harder to remove.
           skill: Draw the implication by joining an understated ending to the explanation in the paragraph before.
           evidence:
             - But a government may also find it convenient not to know.
@@ -66,10 +66,10 @@ passages:
         skill: 2
         stem: Why would it be "awkward" (paragraph 3) for the school of thought in question to say that petitioning residents misunderstand their own interests?
         choices:
-          A: It has faulted governments for leaving the petitions of the poor unanswered.
-          B: It has counted painting one's own house number as an act of resistance.
-          C: It has denied that the members of a community share any interests at all.
-          D: It has generally held that local people understand their own affairs quite well.
+          A: It has held that the state acts chiefly in order to gain control.
+          B: It has held that the weak are safest when they are hard to find.
+          C: It has drawn its lessons from the Europe of an earlier century.
+          D: It has held that people on the spot understand their own affairs best.
         answer: D
         explanation:
           takeaway: A defense is self-undermining if it saves a theory's conclusion by giving up one of the theory's own commitments.
@@ -80,9 +80,9 @@ passages:
 
             The easy escape would be to say that today's residents are mistaken. But then the theorists would be claiming to know better from a distance than local people do, which is the very attitude they criticize in the state. They cannot trust local judgment only when it agrees with them. With that escape closed, the author offers a different explanation.
           wrong:
-            A: The complaint about unanswered petitions is the author's own, in the last two paragraphs. The school fears a state that attends too closely.
-            B: The school's example of resistance is smearing numbers with mud. Self-painted numbers are the fact that it has trouble explaining.
-            C: It is the author, in paragraph 4, who divides the community. The school treats the weak as sharing one interest in obscurity.
+            A: The school does hold this, but it sits comfortably with saying that petitioners are mistaken to invite the state in.
+            B: This belief is why the school would want to call the petitioners mistaken, not why doing so would embarrass it.
+            C: True, but that might make its moral outdated. The awkwardness lies in overruling the local judgment that it admires.
           skill: Spot the internal inconsistency that the author hints at by setting the reply beside the theory's own premise.
           evidence:
             - this would be an awkward thing for admirers of local knowledge to say
@@ -91,10 +91,10 @@ passages:
         skill: 3
         stem: A city offers to register addresses in a settlement that has never had them. The passage suggests that which resident has the most to lose?
         choices:
-          A: A seamstress who arrived last year and is trying to attract customers
+          A: A seamstress, new to the lane, who works from an unmarked back room
           B: A widower whose house stands on land that a developer hopes to clear
-          C: A grocer of long standing whose shop receives the mail for the whole lane
-          D: A young mother who has quarreled with her husband's influential relatives
+          C: A popular grocer who keeps his neighbors' letters until they call
+          D: A young mother who has moved out of the house of her husband's family
         answer: C
         explanation:
           takeaway: A change that removes the need for go-betweens costs the go-betweens their power.
@@ -103,11 +103,11 @@ passages:
 
             ![](fig:map)
 
-            The grocer is both long established and the keeper of the mail. Once letters and visitors can go straight to a numbered door, no one needs to stay in his favor. The other three residents are outsiders, or at risk of removal, and each gains from being reachable or recorded without anyone's consent. This is why the author distrusts talk of what "the community" wants.
+            The grocer is both well liked and the keeper of the mail. Once letters and visitors can go straight to a numbered door, no one needs to stay in his favor. The other three residents are outsiders, or at risk of removal, and each gains from being reachable or recorded without anyone's consent. This is why the author distrusts talk of what "the community" wants.
           wrong:
-            A: Recent migrants are served worst by a system that depends on neighbors' goodwill.
+            A: Recent migrants are served worst by a system in which neighbors decide whether a customer finds the door.
             B: Registration would make it harder to claim that he had never lived there.
-            D: She resembles the woman who may prefer a distant office that takes no interest in her.
+            D: She is the woman of paragraph 4 who may prefer a distant office that takes no interest in her.
           skill: Place each new person in one of the roles that the passage describes, then ask how the change affects that role.
           evidence:
             - Where letters are left with a local notable for distribution, it is unwise to fall out with him.
@@ -117,10 +117,10 @@ passages:
         skill: 2
         stem: 'The author notes that "the middle of the ocean" has a coordinate in order to emphasize that location codes:'
         choices:
-          A: escape the political boundaries that ordinary addresses serve to enforce.
-          B: can be assigned to a spot without implying that anyone has a home there.
-          C: leave no place on earth in which a person could still choose to hide.
-          D: replace the shared memories by which neighbors once knew their places.
+          A: can be assigned without the permission of any official.
+          B: say nothing about whether anyone has a home in the place.
+          C: let a stranger find a place without asking anyone the way.
+          D: can bring a delivery to a place that no street reaches.
         answer: B
         explanation:
           takeaway: A label that applies to everything equally cannot confer a special status on anything.
@@ -131,9 +131,9 @@ passages:
 
             An address is different because a public authority has to grant it, and in doing so admits that there is a dwelling on a street. That admission supports claims to drains, lighting, and protection from removal. The ocean example thus separates being locatable from being recognized, and shows why technology has not ended the dispute.
           wrong:
-            A: Codes need no official's permission, but the ocean is chosen because nobody lives there, not because no state governs it.
-            C: This carries the school's fear of being found over to the codes. The author's point is that a code does too little, not too much.
-            D: The vanished tamarind tree of paragraph 1 invites this nostalgia, but paragraph 5 contrasts codes with a public register, not with memory.
+            A: Paragraph 5 says so, but the ocean is chosen because nobody lives there, not because no official governs it.
+            C: Codes do this, but so do addresses. The ocean illustrates how the two differ.
+            D: This is the usefulness that the author concedes before turning, with the ocean, to what codes lack.
           skill: An illustration takes its purpose from the contrast in which it sits. Read the sentences on both sides.
           evidence:
             - A coordinate is true of a spot whether anyone lives there or not
@@ -143,10 +143,10 @@ passages:
         skill: 3
         stem: Suppose that a government cuts services to a poor district and begins using its address register mainly to conscript young men, whereupon residents take down their house numbers. How would this affect the author's argument?
         choices:
-          A: It would weaken it, since being found is said to have become a lasting benefit.
-          B: It would weaken it, since neglectful states are said to prefer keeping no records.
-          C: It would fit it, since households are said to weigh what being found brings them.
-          D: It would fit it, since a register is said never to outgrow its first purpose.
+          A: It would weaken it, since the author holds that an institution's origin does not fix its value.
+          B: It would weaken it, since the author holds that obscurity has costs for the poor as well.
+          C: It would fit it, since the author holds that a household must weigh who is looking for it.
+          D: It would fit it, since the author holds that a state may profit from its own ignorance.
         answer: C
         explanation:
           takeaway: A conditional claim is not refuted when the conditions change and the outcome changes with them.
@@ -157,9 +157,9 @@ passages:
 
             In the supposed district, the helpful traffic has stopped and the harmful traffic has grown. Taking down the numbers is just what the author's account predicts. The last paragraph even allows that there are still places where the government that wants to know everything is the one to fear.
           wrong:
-            A: The author says that an institution's value is not fixed. It depends on who comes looking, and that can change in either direction.
-            B: The author says only that a government may prefer not to know, and grants that the all-knowing kind is still to be feared in places.
-            D: 'The verdict is right, but the reason reverses paragraph 3: the origin of an institution does not fix its value.'
+            A: The author does hold this, but an unfixed value can change in either direction. Here it has changed back.
+            B: Obscurity has costs, but the author never says that they always outweigh the costs of being found.
+            D: The verdict is right, but this government is using its register, not choosing ignorance.
           skill: Check the scope of the author's claim before treating an opposite outcome as a counterexample.
           evidence:
             - The same door admits them all, and the household must judge the traffic as a whole.
@@ -167,12 +167,12 @@ passages:
       - id: cars-addresses-6
         topic: Social sciences
         skill: 3
-        stem: Which finding would most weaken the author's explanation of why residents continue to petition for addresses?
+        stem: Which finding would most weaken the author's explanation, in paragraph 5, of why residents who have location codes go on petitioning?
         choices:
-          A: Petitions are most frequent on land that officials most want to redevelop.
-          B: Petitions cease wherever banks and ambulances have begun accepting the private codes.
-          C: Petitions continue even where parcels already reach every door by private code.
-          D: Residents who win addresses go on directing their visitors by the old landmarks.
+          A: Petitions are most frequent on land that officials want to redevelop.
+          B: Petitions cease wherever banks and employers begin to accept the private codes.
+          C: Petitions continue where parcels already reach every door by private code.
+          D: Petitions cease wherever the city records the dwellings in some other way.
         answer: B
         explanation:
           takeaway: If people stop seeking something once one of its benefits is supplied another way, that benefit was probably what they wanted.
@@ -181,11 +181,11 @@ passages:
 
             ![](fig:code)
 
-            A rival explanation is that residents only want to be reachable, and that codes are not yet accepted widely enough. If petitions stopped as soon as banks and ambulances took the codes, the rival would be favored. Residents would have dropped their demand while still lacking any official recognition, so recognition could hardly have been what kept them petitioning.
+            A rival explanation is that residents only want to be reachable, and that codes are not yet accepted widely enough. If petitions stopped as soon as banks took the codes, the rival would be favored. Residents would have dropped their demand while still lacking any official recognition, so recognition could hardly have been what kept them petitioning.
           wrong:
             A: This is what the author would predict, since an address makes residents harder to describe as never having been there.
-            C: This would weaken the idea that residents only want deliveries. The author says that they want public recognition, so it supports the explanation.
-            D: The author never says that residents petition in order to find their way. They want the entry in the register, however they give directions.
+            C: This would weaken the idea that residents only want deliveries. The author says that they want public recognition.
+            D: If another kind of official recognition ends the petitions, recognition was what residents wanted, as the author says.
           skill: Find the result that separates the author's explanation from its nearest rival and favors the rival.
           evidence:
             - Yet they go on petitioning, and officials go on refusing, and both know why.

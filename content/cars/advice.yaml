@@ -36,10 +36,10 @@ passages:
         skill: 1
         stem: 'The author says that most advisers "report what they would do if you were they" (paragraph 3). This means that they:'
         choices:
-          A: recommend the course that they regret not having taken themselves.
-          B: enter so fully into the listener's aims that they cannot question them.
-          C: recommend whatever suits their own character and circumstances.
-          D: speak of an imagined case so as to avoid answering for a real one.
+          A: recommend whatever is least likely to bring blame on themselves.
+          B: recommend whatever the listener already seems inclined to do.
+          C: recommend whatever suits their own temperament and means.
+          D: recommend a bolder course than they would dare to take themselves.
         answer: C
         explanation:
           takeaway: When an author reverses a familiar phrase, work out what the original means and then what the reversal changes.
@@ -50,9 +50,9 @@ passages:
 
             The next sentence gives the illustration: "The bold recommend boldness." A bold adviser urges a risk because he could bear it, without asking whether she could. The author counts this as a failure whatever the result, because the adviser claimed to have considered her case and considered only his own.
           wrong:
-            A: The phrase concerns what advisers would do, not what they wish they had done. The bold recommend boldness; the timid do not.
-            B: This reverses the complaint. Taking up the listener's aims is what the author asks for and seldom finds.
-            D: Evading responsibility is the fault in paragraphs 1 and 4. The advisers here do recommend, but for the wrong person.
+            A: Self-protection is the fault of paragraphs 1 and 4. The bold adviser here recommends a gamble.
+            B: This would take too much notice of the listener. The complaint is that advisers take too little.
+            D: It is the bold who recommend boldness. They report what they really would do.
           skill: Interpret a compressed phrase with the help of the short example that follows it.
           evidence:
             - to have taken up your aims, your means, and your tolerance for disappointment
@@ -62,10 +62,10 @@ passages:
         skill: 2
         stem: 'The author argues against the view that responsibility is "a fixed quantity" chiefly by:'
         choices:
-          A: showing that a choice made on a friend's urging is never wholly one's own.
-          B: observing that people reason differently when their advice succeeds.
-          C: observing that guilt does not shrink when it is shared by accomplices.
-          D: noting that advisers feel remorse even when they have done no wrong.
+          A: observing that the best counsel may be upset by events.
+          B: observing that advisers like to take some credit when things go well.
+          C: observing that some listeners take a suggestion as an order.
+          D: observing that an adviser cannot hear bad news as a stranger would.
         answer: B
         explanation:
           takeaway: One way to discredit a principle is to show that its holders apply it only when it suits them.
@@ -76,9 +76,9 @@ passages:
 
             So in good times we accept that two people can each be responsible without dividing a fixed amount. Using the opposite rule only after failures looks like convenience, hence "probably not a principle." This clears the ground for the thesis that deciding and advising are separate acts, each with its own answerable author.
           wrong:
-            A: The author grants that the friend is wholly answerable for deciding. The adviser answers for something else.
-            C: This would be an argument against the view, but the author does not make it. The example used is a success, not a crime.
-            D: The blameless adviser appears in paragraph 5, after the view has been dismissed, and is said to owe presence, not remorse.
+            A: Paragraph 3 says this to show that advisers need not be right. The fixed-quantity view has already been dismissed.
+            C: This explains in paragraph 4 when reticence is justified. The argument about responsibility concerns a friend who chose freely.
+            D: This comes in paragraph 5, and builds on the rejection of the view instead of arguing for it.
           skill: Describe the form of the argument, here an appeal to inconsistency, and keep it apart from arguments made elsewhere.
           evidence:
             - But we do not reason this way when things turn out well.
@@ -88,10 +88,10 @@ passages:
         skill: 3
         stem: "After carefully weighing a student's goals and finances, a teacher recommends a graduate program. A year later the program closes without warning. The author would most approve of the teacher's saying:"
         choices:
-          A: '"I had a hand in this, and I am sorry that I steered you there."'
+          A: '"I had a hand in this choice, and I apologize for steering you there."'
           B: '"You chose well on what we knew, so neither of us need dwell on it."'
-          C: '"I will gladly list other programs, but this time I won''t lean on you."'
-          D: '"That is hard news. Let me help you work out which program is best now."'
+          C: '"Here is a list of other programs. Which is best is not for me to say."'
+          D: '"Come by tomorrow, and we will work out where you should apply next."'
         answer: D
         explanation:
           takeaway: For this author, a blameless adviser owes no apology for bad luck but does owe continued attention.
@@ -114,10 +114,10 @@ passages:
         skill: 2
         stem: 'The remark that professional delicacy "invariably leaves the professional in the clear" (paragraph 4) serves mainly to:'
         choices:
-          A: shift the blame from individuals to the rules of their professions.
-          B: suggest that a neutral list steers a client without seeming to.
-          C: explain why strangers can afford to be franker than friends.
-          D: cast doubt on the reason that is given for withholding an opinion.
+          A: concede that withholding an opinion is sometimes the right course.
+          B: suggest that withholding an opinion underrates the client's judgment.
+          C: show that saying only true things falls short of giving advice.
+          D: question the motive of those who make a rule of withholding an opinion.
         answer: D
         explanation:
           takeaway: Pointing out who reliably benefits from a practice is a way of questioning the reason given for it.
@@ -128,9 +128,9 @@ passages:
 
             The quoted remark is the second. Its contrast is between an uncertain benefit to the client ("whatever it does") and a certain one to the professional ("invariably"). The reader is invited to suspect that avoiding blame is the real attraction. That ties the silent professional to the friend of paragraph 1, since both try to escape answering for advice.
           wrong:
-            A: No rules are mentioned. The remark points at the adviser's own convenience.
-            B: The author's complaint is that the professional really does withhold guidance, not that he slips it in unseen.
-            C: 'The professional described is less frank than a friend: he will not say what he thinks best.'
+            A: The author concedes this earlier in the paragraph, for overawed listeners. The quoted remark is an accusation.
+            B: That is the previous sentence's criticism. The quoted remark turns from the client to what the professional gains.
+            C: That is the point of the timetable in paragraph 3.
           skill: Use tone to identify function. A dry aside beginning "And I notice" adds to the criticism before it.
           evidence:
             - it goes by the name of respect for autonomy
@@ -140,9 +140,9 @@ passages:
         skill: 3
         stem: In which situation would the author be most likely to approve of a physician's declining to say which of two treatments she favors?
         choices:
-          A: The patient has studied the options and has a firm preference.
+          A: The patient has studied the options and is inclined to argue with her.
           B: The patient will have to live with a result she cannot guarantee.
-          C: The patient holds her judgment in such awe that he never questions it.
+          C: The patient admires her greatly and does whatever she may suggest.
           D: The patient has priorities that she would not choose for herself.
         answer: C
         explanation:
@@ -167,7 +167,7 @@ passages:
         choices:
           A: advised well, because he stood to share any loss that his clients suffered.
           B: advised well, because he committed himself where others would have hedged.
-          C: advised badly, because he gave no weight to the differences among his clients.
+          C: advised badly, because he took no account of what each client could afford to lose.
           D: advised badly, because his own stake kept him from judging the stock coolly.
         answer: C
         explanation:

@@ -54,23 +54,23 @@ passages:
         skill: 1
         stem: Which of the following best states the central claim of the passage?
         choices:
-          A: The prepared cadenza is a symptom of lost skill that passes for reverence.
-          B: To be faithful to a composer's intentions, a soloist must depart from the score.
-          C: The risk of failure gives improvised music a beauty that polish destroys.
-          D: Improvised cadenzas help an audience to appreciate the written parts of a concerto.
+          A: Improvised cadenzas died out because soloists were no longer taught to play them.
+          B: Improvised cadenzas restore the soloist to an equal footing with the composer.
+          C: Improvised cadenzas succeed when an audience cannot tell them from the score.
+          D: Improvised cadenzas help an audience to admire what the composer himself wrote.
         answer: D
         explanation:
           takeaway: A main idea includes the author's reason for a position. Several choices may share the position and supply the wrong reason.
           reasoning: |
-            All four choices favor improvisation, so the task is to find why this author does. Paragraph 3 first gives away the obvious reason, agreeing that a prepared cadenza is generally better music. It then names the cadenza's "real service," which is to the surrounding score.
+            The author plainly favors improvisation, so the task is to find out why. Paragraph 3 first gives away the obvious reason, agreeing that a prepared cadenza is generally better music. It then names the cadenza's "real service," which is to the surrounding score.
 
             ![](fig:map)
 
             A well-known work sounds as if it could not have been otherwise. Hearing its themes led elsewhere reminds listeners that the composer made decisions. The later paragraphs all depend on this claim: seamless imitation hides the effect, fakery wears it out, and familiar works need it most.
           wrong:
             A: 'This is the "usual explanation" that paragraph 2 reverses: reverence came first, and incapacity followed.'
-            B: The author makes no appeal to fidelity, and faults the specialists who do. The benefit claimed is to the listener.
-            C: The author concedes that prepared cadenzas are better music. Risk matters only because it keeps the audience's trust.
+            B: The author claims no promotion for the soloist, whose music is generally worse. The benefit goes to the listener.
+            C: This is the specialists' standard, which paragraph 4 rejects in favor of letting the seam show.
           skill: Look for the claim that the other paragraphs depend on. It often comes just after a concession.
           evidence:
             - Its real service is to the music around it.
@@ -80,10 +80,10 @@ passages:
         skill: 2
         stem: "The author mentions improvisation in drawing rooms (paragraph 2) in order to show that:"
         choices:
-          A: a lack of skill was not what ended improvising in concertos.
-          B: the growth of concert halls cost music its former intimacy.
-          C: amateurs kept alive an art that professionals had given up.
-          D: what seemed spontaneous on stage had been tried out in private.
+          A: pianists gave up improvising in concertos while still able to do it.
+          B: pianists improvised best when they were free of a composer's themes.
+          C: audiences went on wanting improvisation after pianists had tired of it.
+          D: improvising was learned in company and not in the conservatory.
         answer: A
         explanation:
           takeaway: A cause must come before its effect. Showing that the supposed cause came later defeats the explanation.
@@ -94,9 +94,9 @@ passages:
 
             If pianists improvised brilliantly in private for decades after they began preparing their cadenzas, then the skill was still there when the public practice faded. Its loss cannot have been the cause. That clears the way for the author's own sequence, in which reverence for the masterpiece ended the demand, teaching stopped, and only then did the ability disappear.
           wrong:
-            B: What changed, on the author's account, was the standing of the concerto, not the size of the room.
-            C: The same pianists improvised in drawing rooms and played prepared cadenzas on the platform. No amateurs appear.
-            D: Faked spontaneity belongs to paragraph 5. The drawing rooms are evidence that real improvisation survived.
+            B: Their private improvising is called brilliant, but it is not ranked against their cadenzas. What matters is how long it lasted.
+            C: The pianists had not tired of it, since they were the ones improvising. The example concerns ability, not demand.
+            D: Conservatories did teach it, until the important stages stopped requesting it.
           skill: To find an example's job, read the claim immediately before it and ask how the example proves it.
           evidence:
             - This seems to me to have the order of events backward.
@@ -106,10 +106,10 @@ passages:
         skill: 1
         stem: 'In saying that the old reverence "has merely learned to think on its feet" (paragraph 4), the author means that some specialists:'
         choices:
-          A: improvise, but only in ways that the composer might have.
-          B: now worship spontaneity as blindly as others did the score.
-          C: have grown so fluent that they no longer run any real risk.
-          D: use historical research as a cover for their own modern tastes.
+          A: are still unwilling to intrude on a masterpiece.
+          B: now defer to a custom instead of to a composer.
+          C: are still unwilling to risk a failure in public.
+          D: now pass off rehearsed music as spontaneous.
         answer: A
         explanation:
           takeaway: A figurative phrase often joins two ideas from earlier in the passage. Translate each half before choosing.
@@ -121,8 +121,8 @@ passages:
             The specialists do improvise, but they aim to sound so much like the composer that nobody notices. They are therefore still keeping themselves out of the work. That is why the author welcomes them only to a degree: an improvisation that no one detects cannot show that the music might have gone differently.
           wrong:
             B: Their reverence has not found a new object. It is the old one, for the composer, expressed through a new skill.
-            C: Their skill is called astonishing, but the complaint is that they hide the seam, not that they are safe.
-            D: The author takes their historical scruples at face value. Those scruples are the very thing objected to.
+            C: They do improvise, and so do run the risk. The complaint is that they hide the seam.
+            D: That is the counterfeit of paragraph 5. The specialists do the opposite, making spontaneous music sound composed.
           skill: This asks for meaning in context. The word "old" tells you to retrieve an idea introduced earlier.
           evidence:
             - count it the highest praise that a listener could not tell where the score left off
@@ -133,7 +133,7 @@ passages:
         choices:
           A: A museum leaves a fresco's repairs visible so that no one is misled about what is original.
           B: An acrobat works without a net so that spectators will feel that the evening is unique.
-          C: A teacher has her students propose other endings for a famous poem before they read it again.
+          C: A teacher has her students make up new endings for a poem that they already know by heart.
           D: A director leaves one scene unscripted so that the actors can make the play their own.
         answer: C
         explanation:
@@ -158,9 +158,9 @@ passages:
         stem: Which finding would most weaken the author's reply to the "awkward objection" in paragraph 5?
         choices:
           A: Even expert listeners cannot tell rehearsed hesitations from real ones on one hearing.
-          B: Soloists' best improvisations turn out, in transcription, to be full of stock figures.
+          B: Listeners who discover one staged cadenza begin to doubt the genuine ones.
           C: Listeners who witness a soloist's breakdown rate that evening's concert very poorly.
-          D: Listeners who are told that a soloist's hesitations are staged still hear the score afresh.
+          D: Listeners respond to a cadenza in the same way after learning that it was rehearsed.
         answer: D
         explanation:
           takeaway: To weaken a reply, attack what it adds to the debate. Confirming a point that it concedes does no damage.
@@ -172,7 +172,7 @@ passages:
             If listeners who know that the hesitations are staged still hear the written music afresh, the second step fails. The benefit would not depend on trust at all, so exposure would cost nothing, and a rehearsed cadenza could do the job night after night without anyone taking a risk.
           wrong:
             A: The author admits as much, "for one evening." The reply rests on what happens once audiences find out.
-            B: Paragraph 3 concedes that improvisations mark time. Their quality is no part of the reply about trust.
+            B: 'This is what the author predicts: the counterfeit spends a trust on which other performances depend.'
             C: The author calls it a disaster too. Its value is said to lie in vouching for the other nights.
           skill: Break the reply into its steps, then test each new finding against them.
           evidence:
@@ -182,10 +182,10 @@ passages:
         skill: 2
         stem: The author's remark that printed cadenzas "will do very well" for an unknown concerto relies on which assumption?
         choices:
-          A: Listeners cannot notice a departure from themes that they have only just met.
-          B: Music that is being heard for the first time does not yet seem predictable.
-          C: A work must earn its standing before anyone may take liberties with it.
-          D: To an audience that has never heard it, a printed cadenza sounds improvised.
+          A: Music written at a desk is usually better than music made up on stage.
+          B: Music heard for the first time does not yet seem predictable.
+          C: Music must earn its standing before anyone may take liberties with it.
+          D: Music heard for the first time is easily mistaken for improvisation.
         answer: B
         explanation:
           takeaway: When an author exempts a case from a remedy, the likely assumption is that the problem is absent there.
@@ -196,7 +196,7 @@ passages:
 
             That division makes sense only if an unfamiliar work does not suffer from the ailment. Try denying it: if a concerto sounded inevitable even on first hearing, it would need its other possible routes shown just as much as an old favorite does, and the author would have no ground for the exception.
           wrong:
-            A: The author needs no claim that improvising would go unnoticed, only that an unknown work does not yet need the remedy.
+            A: The author grants this of all cadenzas, so it cannot explain why unknown concertos are treated differently.
             C: On the author's history, standing is what made liberties seem an impertinence. It was never a license for them.
             D: The printed cadenza will do because the concerto does not yet sound inevitable, not because anyone is fooled.
           skill: Test an assumption by negating it. If the author's remark no longer follows, the assumption was needed.

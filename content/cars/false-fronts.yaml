@@ -45,10 +45,10 @@ passages:
         skill: 1
         stem: 'By saying "we have mistaken the tense" (paragraph 3), the author means that false fronts have been:'
         choices:
-          A: seen as relics of a finished era when the habit behind them is still alive.
-          B: taken as boasts about a new town when they were memories of an old one.
-          C: read as descriptions of a town when they were statements of its intentions.
-          D: judged in light of a collapse that their builders could not have foreseen.
+          A: read as hopes for a town's future when they were claims about its present.
+          B: read as claims about a town's present when they were reminders of a past.
+          C: read as claims about a town's present when they were plans for its future.
+          D: read as plans for a town's future when they were reminders of a settler's past.
         answer: C
         explanation:
           takeaway: A claim about the present can be a lie, while the same image offered as a claim about the future is a promise.
@@ -59,9 +59,9 @@ passages:
 
             Moving from present to future changes the kind of statement being made. The front becomes a declaration that its owner means to stay and build. That is why the author goes on to speak of hostages and promises, and can later argue that a promise that fails need not have been a lie.
           wrong:
-            A: This takes "tense" as past against present. The author denies that the modern copies continue the original practice.
-            B: The closing mention of Cincinnati names an ambition, not a memory. Pointing to the past is the fault of the modern copies.
-            D: Failed towns are discussed in paragraph 5. The mistake about tense is hearing "this is a city" for "this is going to be one."
+            A: This reverses the correction. It is the critics who hear a claim about the present.
+            B: Pointing to the past is the fault of the modern copies. Cincinnati names an ambition, not a memory.
+            D: The future is the author's own reading, not the mistaken one, and the originals are never said to look back.
           skill: When a paragraph opens with a cryptic sentence, expect the next sentence to translate it.
           evidence:
             - The false front did not say that this was a city; it said that this was going to be one.
@@ -70,10 +70,10 @@ passages:
         skill: 2
         stem: "The author's reply to the critics in paragraph 2 depends on the premise that:"
         choices:
-          A: a false appearance is not a fraud unless somebody is taken in by it.
-          B: every building presents a face that differs from what lies behind it.
-          C: a fiction stops being false once enough people agree to act on it.
-          D: those who help to create an illusion are the readiest to believe in it.
+          A: there is no fraud unless somebody is actually taken in.
+          B: a promise may be broken without having been a lie.
+          C: a wall may belong to the street as much as to the building.
+          D: an expense may be informative because it is useless.
         answer: A
         explanation:
           takeaway: When several details all establish one fact, the premise is whatever links that fact to the conclusion.
@@ -84,9 +84,9 @@ passages:
 
             The conclusion is that the fronts were no swindle. To get there the author needs the principle that a swindle requires a victim who believes it, and the paragraph's last sentence says nearly that. A critic who held that a false appearance is dishonest whether or not anyone is taken in could accept every detail and remain unmoved.
           wrong:
-            B: The author does not say that all architecture pretends. The reply is that this pretense was plain to everyone.
-            C: The author never says that the fronts became true by agreement. They were still false, and everyone knew it.
-            D: Customers who "held the ladder" are cited as people who could not have been fooled.
+            B: The author says so in paragraph 5, about towns that failed. Paragraph 2 has not yet treated the fronts as promises.
+            C: This is a separate reply, made in paragraph 4. Paragraph 2 argues only from what everybody knew.
+            D: This is the reasoning of paragraph 3, which explains what the fronts were for once the charge of swindle is gone.
           skill: Separate the evidence from the conclusion and name the general rule that connects them.
           evidence:
             - If we are to speak of deception we must produce someone who was deceived.
@@ -96,7 +96,7 @@ passages:
         stem: Which of the following is most like the merchant who "had given a hostage" (paragraph 3)?
         choices:
           A: A young lawyer who dresses for the partnership that she hopes one day to be offered
-          B: A musician who reassures his wavering bandmates by getting a large tattoo of the band's name
+          B: A drummer who has the name of his newly formed band tattooed across his forearm
           C: A caterer who shows her new partners her faith by sinking her savings into a delivery van
           D: A shopkeeper who must keep enlarging his sign because his rivals keep enlarging theirs
         answer: B
@@ -121,10 +121,10 @@ passages:
         skill: 3
         stem: "A survey finds that nearly all original false fronts still standing are in towns that dwindled after a brief boom. The author would most likely say that this finding:"
         choices:
-          A: is to be expected, since the shakiest towns had most need to look solid.
-          B: is to be expected, since towns that thrived replaced their fronts.
-          C: is misleading, since many fronts in such towns were added for tourists.
-          D: is misleading, since thriving towns kept their fronts under a skin of brick.
+          A: is to be expected, since the shakiest towns had the most need to look solid.
+          B: is to be expected, since growing towns soon had the means to build in brick.
+          C: is surprising, since the fronts gave settlers a reason to stay in a town.
+          D: is surprising, since towns that later thrived put up just as many fronts.
         answer: B
         explanation:
           takeaway: What survives is not always a fair sample of what existed. Ask what removed the rest.
@@ -136,8 +136,8 @@ passages:
             The fronts that remain are therefore "a biased collection," found chiefly where the promise did not come true. A survey of standing examples would give this result whether or not the fronts helped their towns, so the author would accept the finding and deny that it says anything against the builders.
           wrong:
             A: This supposes that doomed towns built more fronts. The author says that prosperous towns built them too, then pulled them down.
-            C: The survey counts original fronts, and the only copies that the author mentions are in a shopping village.
-            D: The wooden fronts were pulled down, not covered. Only their outline survived in the brick buildings.
+            C: The fronts did reassure settlers, but the author admits that most of the promises were broken and predicts this very pattern.
+            D: Thriving towns did build them, but also pulled them down, so their absence there is no surprise.
           skill: Before deciding that new evidence hurts an argument, check whether the author has already predicted it.
           evidence:
             - the form survives chiefly in the places where it did not come true
@@ -146,10 +146,10 @@ passages:
         skill: 2
         stem: Which observation does the author offer as evidence that false fronts were more than a means of competing for customers?
         choices:
-          A: They were built to about the same height along a street.
-          B: They were put on churches and houses as well as on shops.
-          C: They were raised even by merchants who had no local rival.
-          D: They were kept in repair long after the ore had given out.
+          A: They were of about the same height along a street.
+          B: They could be seen from behind by arriving travelers.
+          C: They sometimes had a window with no room behind it.
+          D: They were pulled down once a town had prospered.
         answer: A
         explanation:
           takeaway: Evidence counts against an explanation when that explanation predicts the opposite.
@@ -160,9 +160,9 @@ passages:
 
             That sameness is puzzling as competition but natural as cooperation. Each front was one panel of a larger work, the wall of a street that made the camp feel like a town. The other observations all appear in the passage in some form, but each is attached to a different step of the argument.
           wrong:
-            B: That would be good evidence, but the passage mentions only merchants' buildings.
-            C: The passage reports no such merchants. The only builder without neighbors is the modern developer.
-            D: The fronts are said to survive in failed towns, but nothing is said of anyone maintaining them.
+            B: This is offered in paragraph 2 to show that nobody was deceived. An advertisement need not deceive.
+            C: This opening detail shows how plainly false they were. It is not used against the idea of advertisement.
+            D: This explains in paragraph 5 why the surviving examples are a biased collection.
           skill: Several choices may be mentioned in the passage. Match the evidence to the particular claim in the question.
           evidence:
             - This also explains a sameness that would be puzzling in mere advertisement.
@@ -172,10 +172,10 @@ passages:
         skill: 1
         stem: "According to the passage, the fronts of the modern shopping village differ from the originals in all of the following respects EXCEPT:"
         choices:
-          A: the number of owners who put them up.
-          B: the direction in time to which they point.
-          C: the assurance that they give to neighbors.
-          D: the likelihood that they will fool a visitor.
+          A: the number of their owners.
+          B: the period to which they refer.
+          C: their power to reassure a neighbor.
+          D: their power to fool a visitor.
         answer: D
         explanation:
           takeaway: In an EXCEPT question about differences, the answer is the feature that the two things share.
@@ -186,9 +186,9 @@ passages:
 
             The differences follow the word "But." The copies were put up at once by one owner, they carry no assurance between neighbors, and they refer to a past instead of a future. This shows what the author really values. Being undeceptive is not enough to earn the defense. The originals deserved it because each was a costly pledge made to other people who were deciding whether to stay.
           wrong:
-            A: "This is a stated difference: the village had a single owner, and the old street had many."
-            B: "This is a stated difference: the copies refer to a past, and the originals to a future."
-            C: "This is a stated difference: the modern owner has no neighbors with whom to trade assurances."
+            A: 'This is a stated difference: the village had a single owner, and the old street had many.'
+            B: 'This is a stated difference: the copies refer to a past, and the originals to a future.'
+            C: 'This is a stated difference: the modern owner has no neighbors with whom to trade assurances.'
           skill: Check each choice against the text, watching small words such as "either" that mark a likeness.
           evidence:
             - They fool no one either.

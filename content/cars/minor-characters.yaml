@@ -39,8 +39,8 @@ passages:
         skill: 1
         stem: 'A book that "has lost its outside" (paragraph 2) is one that no longer:'
         choices:
-          A: leaves its readers any part of the story to invent for themselves.
-          B: suggests that there are lives going on beyond the story it tells.
+          A: invites its readers to invent the scenes that it omits.
+          B: hints at the existence of people whose affairs it leaves unexplored.
           C: has a shape distinct enough to set it apart from ordinary life.
           D: offers a standpoint from which its heroine's conduct can be judged.
         answer: B
@@ -64,8 +64,8 @@ passages:
         skill: 3
         stem: Which of the following minor characters in a detective novel would best pass the test proposed in paragraph 4?
         choices:
-          A: A clerk who hands over a file and grumbles that she will be late for choir practice
-          B: A porter whom everyone overlooks, and whose one idle remark turns out to solve the case
+          A: A clerk who hands over a file in a hurry because she is late for choir practice
+          B: A porter who grumbles about his sore feet, and so gives away the vital clue
           C: A landlady who shows in each visitor in silence, and about whom nothing is ever learned
           D: A constable whose marriage, though irrelevant to the case, gets a chapter of its own
         answer: A
@@ -90,10 +90,10 @@ passages:
         skill: 2
         stem: "The author responds to the retellers' reply in paragraph 5 by:"
         choices:
-          A: arguing that to be left unknown can be a privilege, not a slight.
-          B: showing that it assumes the very ranking of people that it attacks.
-          C: granting its complaint while limiting what can be concluded from it.
-          D: conceding it as a point about life while denying that it bears on art.
+          A: disputing its account of older novels while welcoming its remedy.
+          B: accepting it for careless novelists while exempting the great ones.
+          C: accepting its account of older novels while narrowing its remedy.
+          D: accepting it as a point about life while denying that it bears on art.
         answer: C
         explanation:
           takeaway: An author can accept an objection as true and still deny that it reaches the thesis.
@@ -104,8 +104,8 @@ passages:
 
             The objection justifies "changing who stands at the edge," so there should be novels about cooks. It cannot justify "having no edge," because every novel, including the cook's, will have minor figures of its own. The author's thesis concerns the value of having an edge, and so it survives the concession untouched.
           wrong:
-            A: The author accepts that always leaving the cook in obscurity teaches something harmful.
-            B: The author finds no contradiction in the reply, and calls it a strong one.
+            A: 'The author accepts its account: obscurity has not been handed round by lot.'
+            B: That distinction belongs to paragraph 4. The reply concerns who is left obscure, and no novelist is exempted from it.
             D: 'The author says that it does bear on art: it is an excellent reason for writing novels about cooks.'
           skill: After a concession, find the "but" and identify exactly what the author keeps.
           evidence:
@@ -116,8 +116,8 @@ passages:
         skill: 3
         stem: Which research finding would most challenge the argument of paragraph 3?
         choices:
-          A: Stories that disclose every character's thoughts most increase readers' regard for strangers.
-          B: Readers who are most moved by characters' inner lives are no kinder to strangers than others are.
+          A: Regard for strangers rises most after stories that disclose every character's thoughts.
+          B: Regard for strangers is no higher in readers who are deeply moved by characters' thoughts.
           C: Readers recall far less about a story's minor characters than about its central ones.
           D: People are more willing to help a stranger after they have heard an engaging account of his life.
         answer: A
@@ -141,10 +141,10 @@ passages:
         skill: 1
         stem: "The retelling imagined in the final paragraph would appeal to the author because it:"
         choices:
-          A: lets the lady keep a life of her own that goes unexplained.
-          B: shows that servants see more of their masters than masters see of them.
-          C: lets two women share a moment of sympathy across the line of class.
-          D: reveals that dwelling on feelings is a luxury that workers are denied.
+          A: grants the lady a trouble that has nothing to do with the cook.
+          B: grants the cook an insight that the lady's own family lacks.
+          C: shows the cook to have a concern for which the plot has no use.
+          D: shows the lady to be blind to the labor that supports her.
         answer: A
         explanation:
           takeaway: A closing image often acts out the thesis. Match its details to the earlier examples.
@@ -156,8 +156,8 @@ passages:
             This satisfies both of the author's commitments. It changes who stands at the edge, as fairness requires, and it keeps an edge, where a person is glimpsed as having a life that the story does not use. It also avoids the fault of retellings in which the lady has "only the duty of being obtuse."
           wrong:
             B: The cook notices, but learns nothing. The scene is not about her superior insight.
-            C: Nothing is shared. The lady passes through, and the cook goes back to her sauce.
-            D: That would put the lady to work on the cook's case, which is the author's complaint against retellings.
+            C: This applies the test to the wrong woman. In a retelling the cook is the heroine, and the minor figure is the lady.
+            D: That would leave the lady only "the duty of being obtuse," which is the author's complaint against retellings.
           skill: Infer the point of an unexplained ending from the pattern that the passage has already set up.
           evidence:
             - the lady passes through the kitchen once, on some errand, with her eyes red
@@ -167,10 +167,10 @@ passages:
         skill: 3
         stem: "A painter wishes to apply the author's principles to a large picture of a coronation. She would most likely:"
         choices:
-          A: show one guard at the edge frowning at a letter that the viewer cannot read.
-          B: leave the faces in the crowd blank so that viewers can supply their own.
-          C: hide the monarch and convey the event wholly through the onlookers' awe.
-          D: put a servant at the center, with each noble's pose showing neglect of her.
+          A: show a guard by the door frowning over a letter.
+          B: show a page at the edge with his face left blank.
+          C: show a beggar at a window straining to see the crown.
+          D: show a maid's whole day in a row of side panels.
         answer: A
         explanation:
           takeaway: To carry a principle into another art, keep the relationship between center and margin and change only the medium.
@@ -179,11 +179,11 @@ passages:
 
             ![](fig:edge)
 
-            A guard looking at something outside the frame does this in paint. He remains a small figure at a great event, but his attention belongs to something that we will never see. As the heroine's catastrophe is only a fare to the driver, the coronation is only a day's duty to him.
+            A guard absorbed in a letter that we cannot read does this in paint. He remains a small figure at a great event, but his attention belongs to something that we will never see. As the heroine's catastrophe is only a fare to the driver, the coronation is only a day's duty to him.
           wrong:
             B: A blank figure has no concern of its own. The author wants one who seems to have been interrupted.
-            C: However novel the composition, every onlooker would still be exhausted by serving the main event.
-            D: This is the ungenerous retelling, in which everyone else is put to work on the new heroine's case.
+            C: He is marginal, but his whole attention serves the main event. He has no concern for which the picture has no use.
+            D: This gives the driver his chapter. She becomes one more person whom we understand.
           skill: Restate the literary claim in general terms, then find its counterpart in a different medium.
           evidence:
             - A careless author makes a character who is exhausted by his function.

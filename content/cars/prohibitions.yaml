@@ -38,10 +38,10 @@ passages:
         skill: 1
         stem: Which of the following best expresses the author's main conclusion about old laws?
         choices:
-          A: They describe a society best at just the points where they failed to govern it.
-          B: They record what officials feared, not anything that the governed did.
-          C: They were ceremonies of authority that no one expected to be obeyed.
-          D: They can preserve some of the arguments that ordinary people made to officials.
+          A: They can reveal which offenses were most common in a town.
+          B: They can reveal what officials feared, but not what townspeople did.
+          C: They can reveal how power was displayed, but not how it was used.
+          D: They can reveal how townspeople understood the rules imposed on them.
         answer: D
         explanation:
           takeaway: When a passage rejects two opposed positions, its thesis is usually the narrower claim that follows both.
@@ -50,11 +50,11 @@ passages:
 
             ![](fig:map)
 
-            Detailed amendments preserve the excuses that real people tried, so they let us hear part of an argument between the council and the town. The author attaches a limit at once: they "will not give us a census," since a few householders could have provoked them all. The right answer has to include both the gain and the limit.
+            Detailed amendments preserve the excuses that real people tried, so they let us hear part of an argument between the council and the town. The author attaches a limit at once: they "will not give us a census," since a few householders could have provoked them all. What they do show is what people took a rule to be for.
           wrong:
-            A: This is the apprentice's trick of paragraph 1, which the author has given up.
+            A: This is the apprentice's trick of paragraph 1. The author concludes that laws will not give us a census.
             B: This is the colleagues' view in paragraph 4, which the author says gives up too soon.
-            C: Paragraph 3 says that reissuing might be routine, not that the laws were empty. The amendments show them being enforced.
+            C: Paragraph 3 says that reissuing might be ceremony, but the amendments show laws being enforced on real people.
           skill: Keep track of whose view each paragraph reports, so that a position described is not mistaken for one held.
           evidence:
             - Such amendments will not give us a census.
@@ -64,10 +64,10 @@ passages:
         skill: 2
         stem: "The author refers to laws against raising storms in order to show that historians:"
         choices:
-          A: forget that an impossible offense can still be sincerely attempted.
-          B: can learn more from an age's delusions than from its realities.
-          C: apply their method only when it agrees with what they already believe.
-          D: overlook the power of a law to create the offense that it names.
+          A: mistake the routine repetition of a law for a sign of its failure.
+          B: give up too soon when they treat a law as the record of a fear.
+          C: rely on their own sense of what is likely when reading a law.
+          D: depend on officials for news of people who left no writings.
         answer: C
         explanation:
           takeaway: A case in which everyone refuses to use a method can reveal that something other than the method is producing the conclusions.
@@ -78,9 +78,9 @@ passages:
 
             The two documents are of the same kind, so the difference must come from the historian, who finds one offense believable and the other not. That is the force of the closing question, which asks what the document has told us "that we did not bring to it." The method appears to yield discoveries while only confirming prior beliefs.
           wrong:
-            A: A fair point, but not the author's. The example concerns how historians choose between fear and fact.
-            B: This is closer to the history of official anxiety, which the author declines to settle for.
-            D: The passage never suggests that prohibitions produce offenders. It says that they may record offenses never committed.
+            A: That is the error of paragraph 3. The laws about storms are not said to have been repeated.
+            B: The author says this of some colleagues in paragraph 4, but agrees that the laws about storms record a fear.
+            D: Paragraph 1 says so, but the storms are brought in to expose an inconsistency in how that news is read.
           skill: Follow an extreme example through to the general lesson drawn from it at the end of the paragraph.
           evidence:
             - It is only when the offense strikes us as likely that we promote the fear to a fact
@@ -92,7 +92,7 @@ passages:
           A: A ban on candles that is reprinted without change in thirty annual handbooks
           B: A ban on hazing that is adopted abruptly and describes the rituals in vivid terms
           C: A ban on gambling whose penalty is doubled by each of three successive deans
-          D: A ban on pets that is revised to cover animals said to be only visiting for the day
+          D: A ban on pets that is extended in a later handbook to animals staying only for the day
         answer: D
         explanation:
           takeaway: A rule that closes an oddly specific loophole suggests that someone tried to use the loophole.
@@ -115,10 +115,10 @@ passages:
         skill: 3
         stem: Which discovery would most weaken the author's argument about the amendments described in paragraph 4?
         choices:
-          A: Court rolls show that a single stubborn family provoked every one of the added clauses.
+          A: Court rolls trace all of the added clauses to a single family.
           B: Excavations show that pigs were rare in the town throughout the years in question.
-          C: The town clerk owned an older lawyers' manual listing the same clauses as exercises.
-          D: The councillors who drafted the added clauses kept pigs in the street themselves.
+          C: The added clauses appear in an older textbook owned by the town clerk.
+          D: The added clauses are missing from the laws of all the neighboring towns.
         answer: C
         explanation:
           takeaway: An inference from an effect to its cause is weakened by another cause that would produce the same effect.
@@ -127,11 +127,11 @@ passages:
 
             ![](fig:conversation)
 
-            Manuals of imaginary cases would be exactly such a source. If clerks copied the tethered pig and the brother's pig from classroom exercises, the clauses could appear in a town where no one had ever offered those excuses. The amendments would then reveal only the minds of lawyers, as the author's skeptical colleagues maintain.
+            A lawyers' textbook would be exactly such a source. If the clerk copied the tethered pig and the brother's pig from classroom exercises, the clauses could appear in a town where no one had ever offered those excuses. The amendments would then reveal only the minds of lawyers, as the author's skeptical colleagues maintain.
           wrong:
             A: The author grants that a handful of householders could have provoked them all. Someone still tried the excuses.
             B: The author no longer expects the statute book to say how many pigs there were.
-            D: Hypocrisy in the council would not show that the clauses were dreamed up without anyone having tried the excuses.
+            D: Clauses peculiar to one town are more likely to have come from its own disputes, which helps the author.
           skill: Look for an alternative explanation of the author's evidence, and discard findings that the author has conceded.
           evidence:
             - No councillor dreamed these things in his chamber.
@@ -174,10 +174,10 @@ passages:
         skill: 3
         stem: "Suppose that a town's order against dice was proclaimed nine times, always in the week when a new magistrate took office and always along with its other ordinances. This would most directly support the author's suggestion that:"
         choices:
-          A: reissuing a law need not mean that it was being defied.
+          A: a law may be reissued without having been defied.
           B: a law may record a fear of something that never happened.
-          C: a few stubborn offenders can give rise to a great deal of law.
-          D: it takes an opponent to make a lawgiver tedious.
+          C: a law may be provoked by a mere handful of offenders.
+          D: a law may preserve one side of a conversation.
         answer: A
         explanation:
           takeaway: If an act's timing follows an official routine, the routine explains it better than events outside do.
@@ -190,7 +190,7 @@ passages:
           wrong:
             B: The author says so in paragraph 2, but the timing of these proclamations shows routine, not fear.
             C: That concerns amendments answering excuses. These proclamations follow the calendar of office.
-            D: That remark is about detailed amendments. Unchanged repetition needs no opponent at all.
+            D: That remark is about detailed amendments. Unchanged repetition answers nobody.
           skill: Work out which of the author's several claims a new fact bears on, using the details of the fact.
           evidence:
             - incoming magistrates might proclaim the whole stock afresh

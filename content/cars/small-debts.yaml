@@ -37,10 +37,10 @@ passages:
         skill: 1
         stem: "In calling the villagers' ignorance \"an accomplishment\" (paragraph 3), the author suggests that they:"
         choices:
-          A: know exactly who is ahead, but have the tact never to say so.
-          B: have learned to hide their dealings from outsiders who would tax them.
+          A: have learned to forgive debts that they know will not be repaid.
+          B: take care not to notice which of their neighbors are in need.
           C: have come to trust one another too well to care about repayment.
-          D: take some trouble to keep their balances from becoming clear.
+          D: take care to repay one another in ways that are difficult to add up.
         answer: D
         explanation:
           takeaway: When an author praises something that is normally a lack, look for the effort that produces it and the purpose it serves.
@@ -51,8 +51,8 @@ passages:
 
             The purpose is stated too. A known balance could be paid off, ending the connection, whereas an uncertain one keeps swinging from one household to the other. The villagers' exact memory for the price of a calf confirms that their vagueness about flour is cultivated and does not come from inability.
           wrong:
-            A: 'Paragraph 3 goes further than tact: repayments are arranged so that neither party can know the balance.'
-            B: The balance is hidden from the two parties themselves. No outside authority appears.
+            A: The debts of paragraph 3 are repaid, and slightly to excess. What goes unknown is the balance.
+            B: The ignorance concerns who is ahead in an exchange, not who is poor.
             C: They care enough to repay, and slightly to excess. What they avoid is an exact reckoning.
           skill: Define a surprising word by the sentences that follow it, where an author usually unpacks it.
           evidence:
@@ -63,10 +63,10 @@ passages:
         skill: 2
         stem: "The example of the borrowed salt bears on the economists' explanation by:"
         choices:
-          A: showing that households test their insurance before they need to rely on it.
-          B: pointing to a common kind of borrowing that material need does not account for.
-          C: showing that the well supplied feign need in order to escape being asked.
-          D: revealing that what looks like insurance in fact protects no one from want.
+          A: confirming it in a case where it might have seemed to fail.
+          B: identifying a kind of borrowing that it does not cover.
+          C: showing that it has mistaken an effect for a cause.
+          D: showing that it holds only among households of equal means.
         answer: B
         explanation:
           takeaway: An example can show that a theory is incomplete without showing that it is false.
@@ -78,8 +78,8 @@ passages:
             Her request must therefore be doing something else, namely reopening a relationship. The author is careful about how much this proves. The web does insure, but the explanation "leaves a remainder," and the salt is part of that remainder. It prepares for the claim that debts supply an excuse to knock on the door.
           wrong:
             A: This would rescue the economists' account. The author offers the salt as the "remainder" that it does not explain.
-            C: She borrows most reliably after a quarrel. Her aim is to reopen dealings, not to avoid them.
-            D: The author says of the web, "No doubt it does insure." The explanation is incomplete, not false.
+            C: The author does not reverse the economists' reasoning, and agrees that the web insures. The salt is something left over.
+            D: Unequal means enter in paragraph 4, with the widow. Nothing is said of the means of the woman's neighbor.
           skill: Decide both the direction and the strength of an example. This one limits a rival view and leaves part of it standing.
           evidence:
             - No doubt it does insure, but the explanation leaves a remainder.
@@ -89,10 +89,10 @@ passages:
         skill: 1
         stem: "The observers mentioned at the end of paragraph 4 have overlooked the cost of:"
         choices:
-          A: having one's poverty set down in a written record.
+          A: having one's poverty made known to the whole village.
           B: having to return each favor with a slightly larger one.
-          C: having to stay agreeable to a generous neighbor.
-          D: having to wait until a neighbor has something to spare.
+          C: having to stay on the right side of a neighbor.
+          D: having no further excuse to call on a neighbor.
         answer: C
         explanation:
           takeaway: An implied point is often spelled out by the example just before it.
@@ -103,9 +103,9 @@ passages:
 
             The widow shows what it is. Unable to return the plums, she "pays in other ways," laughing at her benefactor's jokes and backing him in disputes. Because the debt is unwritten, no amount of this ever clears it. A shop's price, by contrast, can be paid in full, which makes buying a sensible way to keep her independence.
           wrong:
-            A: "The written ledger is part of the shop's appeal: unlike the unwritten account, it can be discharged."
+            A: The widow's cost is not publicity. She pays by laughing at jokes and taking sides.
             B: That is how equals take turns. The widow has nothing to return.
-            D: The widow gets her plums every autumn. The trouble is what she pays for them in deference.
+            D: That is a cost of paying cash. The observers have missed a cost of taking things for nothing.
           skill: This is a local inference. Ask what the missing cost must be for the author's defense of the poor to work.
           evidence:
             - She laughs at her benefactor's jokes, and takes his side in the dispute over the well.
@@ -115,10 +115,10 @@ passages:
         skill: 3
         stem: "A prosperous farmer regularly gives firewood to a poor neighbor and wants the two of them to remain close, as equals. The passage suggests that he would do best to:"
         choices:
-          A: call on the neighbor now and then to work in his barn.
+          A: ask the neighbor now and then for a hand with the work in his barn.
           B: say that the wood is surplus that would otherwise go to rot.
           C: vary the kind and timing of his gifts so that no total can be kept.
-          D: name a fair price for each load and let the neighbor pay at once.
+          D: assure the neighbor that nothing is expected in return.
         answer: A
         explanation:
           takeaway: On this author's account, an open debt produces equality only if each party is sometimes the one who asks.
@@ -131,7 +131,7 @@ passages:
           wrong:
             B: A tactful story leaves the gifts running one way. Equality needs the debt to change sides.
             C: Vagueness helps only when giving goes both ways. Here it leaves a one-sided debt that cannot be discharged.
-            D: This would free the neighbor, but squaring an account at once is how to need no further conversation. They would not stay close.
+            D: Nothing is demanded of the widow either, and that is why no amount of deference is ever enough.
           skill: Apply the mechanism, and check that its conditions hold. Several choices borrow the villagers' methods without the alternation.
           evidence:
             - to ask for something is to place oneself a little below the person asked
@@ -143,7 +143,7 @@ passages:
         choices:
           A: Pairs met less often than before, whether their incomes were alike or far apart.
           B: Pairs with like incomes drifted apart, while pairs with unlike incomes met more often.
-          C: Pairs with like incomes met more often, while pairs with unlike incomes slowly drifted apart.
+          C: Pairs with like incomes met more often, while pairs with unlike incomes drifted apart.
           D: Pairs met more often than before, whether their incomes were alike or far apart.
         answer: B
         explanation:

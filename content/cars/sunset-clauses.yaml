@@ -49,9 +49,9 @@ passages:
         skill: 1
         stem: 'The statement that the burden of proof "has crossed the aisle" (paragraph 3) means that:'
         choices:
-          A: those who oppose the law are now the ones who must make a case.
-          B: a power created by one party has come to be defended by its rival.
-          C: legislators now depend for evidence on the office that they oversee.
+          A: those who doubt the law are now the ones who must make a case.
+          B: the law is now defended by the party that first opposed it.
+          C: the law is now questioned by the party that first proposed it.
           D: the law's backers must now show results where promises once sufficed.
         answer: A
         explanation:
@@ -64,7 +64,7 @@ passages:
             The law now has staff, contractors, and a public that regards it as normal. A legislator who votes no is seen as removing a protection and will be blamed for what follows. Renewal has become the expected course, and it is the doubters who must explain themselves. The burden has passed from one side of the debate to the other.
           wrong:
             B: This takes "the aisle" to divide parties. Here it divides the law's supporters from its doubters.
-            C: An office has been staffed, but the passage says nothing of its controlling the evidence.
+            C: Nobody is said to change opinions. What moves is the need to justify a vote.
             D: That is where the burden rests on paper. The author's point is that in practice it has moved to the doubters.
           skill: Resolve a metaphor by finding what moves, from whom, and to whom.
           evidence:
@@ -75,10 +75,10 @@ passages:
         skill: 2
         stem: "In rejecting the critics' conclusion in paragraph 2, the author assumes that:"
         choices:
-          A: a threat can shape an agency's conduct without ever being carried out.
-          B: experienced politicians can generally tell which provisions matter.
-          C: a device that opposing factions both admire cannot be serving either.
-          D: a law's renewal without debate is a sign that it has proved its worth.
+          A: laws renewed in bundles are seldom examined on their merits.
+          B: experienced legislators can generally tell which provisions matter.
+          C: legislators are blamed more for repealing than for refusing.
+          D: laws admired by rival factions are likely to be effective.
         answer: B
         explanation:
           takeaway: An argument that infers importance from people's behavior assumes that those people know what they are doing.
@@ -89,9 +89,9 @@ passages:
 
             The step works only if politicians' efforts are a fair guide to what matters. If veterans routinely fought over empty provisions, their bargaining would be no evidence of anything and the critics' conclusion would stand. The author signals the assumption with "it would be odd" but never argues for it.
           wrong:
-            A: The author locates the effect at the law's passage, not in how agencies behave under a deadline.
-            C: The factions' admiration is the opening observation. The reply to the critics rests on how fiercely politicians bargain.
-            D: The author agrees with the critics that bundled renewals are no review on the merits.
+            A: The author believes this, but it is the critics' own evidence, not a ground for rejecting their conclusion.
+            C: This belongs to paragraph 3's account of how the clause works. Paragraph 2 infers only that it must do something.
+            D: The factions' admiration rests on an account that the author calls a failure. The reply rests on fierce bargaining.
           skill: Find the gap between the stated evidence and the conclusion, then negate each choice to see which one the step needs.
           evidence:
             - it would be odd for seasoned politicians to bargain so fiercely over a provision that did nothing
@@ -125,10 +125,10 @@ passages:
         skill: 2
         stem: "The comparison to a landlord (paragraph 4) is used to support the idea that:"
         choices:
-          A: the power to refuse is worth keeping even if it is seldom used.
-          B: an arrangement renewed often enough becomes ownership in all but name.
-          C: those whose tenure is short have little reason to invest for the future.
-          D: whoever grants a favor comes to depend on the party that receives it.
+          A: legislators gain something by keeping a benefit temporary.
+          B: a temporary arrangement soon comes to be regarded as normal.
+          C: a temporary promise is a poor basis for a lasting investment.
+          D: a threat to end an arrangement works only if it is believed.
         answer: A
         explanation:
           takeaway: An analogy supports one particular claim. Map its parts onto that claim and leave other associations aside.
@@ -139,9 +139,9 @@ passages:
 
             The legislator corresponds to the landlord, the industry to the tenant, and a permanent concession to the deed. So long as refusal remains possible, the industry returns "attentive and generous." A high renewal rate therefore does not show that the deadline is worthless to those who control it.
           wrong:
-            B: 'The comparison says the opposite: however often he renews, the landlord keeps the deed.'
+            B: 'Paragraph 3 says this of a police power. The landlord illustrates the difference that remains: he keeps the deed.'
             C: The next sentence says this of firms, but the landlord illustrates why legislators value the ritual.
-            D: The landlord stands for the party with the upper hand, not for one who has been captured.
+            D: That is the lesson of the airports in paragraph 5, about when a review is searching.
           skill: Identify the objection that an analogy answers, then pair each of its parts with a part of the real case.
           evidence:
             - any more than a landlord's habit of renewing leases makes him willing to hand over the deed
@@ -152,7 +152,7 @@ passages:
         choices:
           A: Laws with sunset clauses stay in force just as long as laws without them.
           B: Agencies facing an expiry date behave no differently from permanent ones.
-          C: Undecided legislators are no likelier to back a bill once a sunset clause is added.
+          C: Bills win no more votes after a sunset clause is added than before.
           D: Legislators who voted for a law with misgivings seldom oppose its renewal.
         answer: C
         explanation:
@@ -176,10 +176,10 @@ passages:
         skill: 3
         stem: "A legislature proposes that an independent evaluation be published six months before any law expires. The author would most likely predict that the evaluations will:"
         choices:
-          A: make renewal easier by giving it the appearance of having been earned.
-          B: carry weight mainly where a powerful group already wants the law ended.
-          C: come to be written by the very interests that they were meant to judge.
-          D: be heeded mainly on minor laws in which no organized group has a stake.
+          A: carry weight mainly where the law's expiry would cause a crisis.
+          B: carry weight mainly where a powerful group wants the law ended.
+          C: carry weight mainly where the law first passed by a narrow vote.
+          D: carry weight mainly where no organized group has a stake in the law.
         answer: B
         explanation:
           takeaway: If an author says that motive is what is lacking, more information will help only where the motive already exists.
@@ -190,8 +190,8 @@ passages:
 
             The author stops short of saying that evidence never counts. It "begins to matter when somebody has a use for it," which is to say when an influential party would gain from a lapse and can credibly press for one. The evaluations should therefore become weapons in those contests, and be ignored elsewhere.
           wrong:
-            A: The author expects reports to go unread, not to serve as cover.
-            C: The author does not doubt the experts' independence. What is lacking is someone with a use for their evidence.
+            A: Where expiry would close the airports, everyone knows that it will not be permitted, and nobody prepares a case.
+            C: The wavering legislator who supplied the majority is the very one who finds it hard to vote no later.
             D: This reverses paragraph 5. Where expiry would please nobody in particular, no one prepares an attack.
           skill: Extend the author's view to a new proposal while keeping its qualification intact.
           evidence:

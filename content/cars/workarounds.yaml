@@ -40,10 +40,10 @@ passages:
         skill: 1
         stem: "The author's hope that employees will be \"ingenious about something different each week\" (paragraph 6) is best understood as a hope that:"
         choices:
-          A: no one will stay at a task long enough to become irreplaceable.
-          B: clever fixes will be kept from hardening into official rules.
-          C: enough will be left unscripted for workers to keep their pride.
-          D: the same problem will not have to be dealt with repeatedly.
+          A: no one employee will become impossible to replace.
+          B: clever fixes will not harden into official rules.
+          C: scripted jobs will still leave some room for pride.
+          D: faults will be repaired once they have been found.
         answer: D
         explanation:
           takeaway: An author who accepts a practice in one form and criticizes it in another is drawing a line. Find where it falls.
@@ -66,10 +66,10 @@ passages:
         skill: 2
         stem: "The managers' astonishment at the collapse of a department (paragraph 3) is offered as support for the claim that:"
         choices:
-          A: the knowledge that matters most cannot be put in writing.
-          B: those in charge take care not to learn what they would have to fix.
-          C: capable workers can keep a system's faults from being seen.
-          D: an employee's rank is a poor guide to her real importance.
+          A: a fix in one place can create a shortage in another.
+          B: workers have reason to guard what makes them hard to replace.
+          C: able workers make a system look sounder than it really is.
+          D: workers can halt an enterprise just by following its rules.
         answer: C
         explanation:
           takeaway: Surprise is evidence of what someone did not know. Ask what kept the knowledge from them.
@@ -80,9 +80,9 @@ passages:
 
             A department that collapses when one clerk leaves must have been defective for a long time, with the clerk quietly making up the difference. The managers' sincere surprise shows that no sign of this had reached them. The retirement removes the patch and lets the message through at last, revealing how much one person's competence had concealed.
           wrong:
-            A: The author thinks that what workers know can be reported, and asks why it is not.
-            B: The managers are "sincerely" astonished. The message was intercepted, not refused.
-            D: The clerk may suggest this, but the paragraph's claim is about defects hidden from above.
+            A: The paragraph says this of the borrowed linen. The clerk's retirement shows concealment, not a shortage passed along.
+            B: This comes in paragraph 4, as an obstacle to reporting. The clerk is not said to have hidden anything on purpose.
+            D: That is the later researchers' proof in paragraph 2. It would not explain why the managers are surprised.
           skill: Link an example to the generalization that it follows, and attend to qualifiers such as "sincerely."
           evidence:
             - The abler the staff, the better the system looks from above, and the longer its defects can mature.
@@ -91,10 +91,10 @@ passages:
         skill: 3
         stem: "A regulator plans to rank hospitals by the number of supply problems that their staff record, and to penalize those with the most. The author would most likely object that the plan:"
         choices:
-          A: would punish hospitals for failures that begin with outside suppliers.
+          A: would punish hospitals for failures that begin with their suppliers.
           B: would draw effort toward countable problems and away from patients.
           C: would stamp out the informal fixes on which good care depends.
-          D: would give its best ranks to the hospitals whose staff cope most quietly.
+          D: would favor the hospitals whose staff are best at making do.
         answer: D
         explanation:
           takeaway: A count of recorded problems measures willingness to record as well as the number of problems.
@@ -142,10 +142,10 @@ passages:
         skill: 1
         stem: 'The author regards the view of the "later generation" of researchers (paragraph 2) as:'
         choices:
-          A: generous in intent, but a way of excusing managers who underpay.
-          B: the mirror image of the older view, and mistaken to the same degree.
-          C: correct in substance, though it has come to be accepted uncritically.
-          D: true of railways and factories, but inapplicable to the care of patients.
+          A: sound as a description, though it has had little influence.
+          B: unproven, though it has been a useful corrective to the older view.
+          C: sound as a description, though it is too seldom questioned now.
+          D: true of industry, though it does not extend to hospitals.
         answer: C
         explanation:
           takeaway: "An author's attitude can be mixed: a finding may be accepted while the uncritical use of it is not."
@@ -156,8 +156,8 @@ passages:
 
             A piety is a belief too well loved to be questioned. Fondness for the resourceful employee has kept people from asking what happens to the information that she absorbs. The rest of the passage takes up that neglected question, so it builds on the later researchers' work while correcting its emphasis.
           wrong:
-            A: The author's charge is that the view overlooks lost information, not that it serves as anyone's excuse.
-            B: The author calls it "a real discovery," and does not put it on a level with the view that it replaced.
+            A: It has had so much influence that it has hardened into a piety.
+            B: The author treats it as proved by the railway that halts when its rules are followed.
             D: The contrast between cars and patients concerns stopping the line. The nurse is herself an example of their view.
           skill: Identify attitude from evaluative words, and choose the answer that accounts for both the praise and the reservation.
           evidence:
