@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../hooks/useLayout';
 import { HomeScreen } from '../screens/HomeScreen';
 import { PerformanceScreen } from '../screens/PerformanceScreen';
@@ -17,6 +19,7 @@ export function TabNavigator(): ReactElement {
   return (
     <Tabs.Navigator
       backBehavior="history"
+      screenLayout={({ children }) => <TabPage>{children}</TabPage>}
       tabBar={(props) => (wide ? <SideRail {...props} /> : <TabBar {...props} />)}
       screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
     >
@@ -28,3 +31,17 @@ export function TabNavigator(): ReactElement {
     </Tabs.Navigator>
   );
 }
+
+/** In a browser the other tabs stay on the page, behind this one, where the Tab key would reach them. */
+function TabPage({ children }: PropsWithChildren): ReactElement {
+  const forBrowsers = { inert: !useIsFocused() };
+  return (
+    <View {...forBrowsers} style={styles.page}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+});

@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { IconName } from '../components/ui/Icon';
 import type { TabParams } from './routes';
 
-export interface TabItem {
+interface TabItem {
   name: keyof TabParams;
   icon: IconName;
   selected: boolean;
