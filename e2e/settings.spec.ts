@@ -75,3 +75,31 @@ test('a display name that could not be saved is kept for another try', async ({
   await expect(phone.getByText('Zoë', { exact: true })).toBeVisible();
   expect((await student.call('GET', '/me')).body).toMatchObject({ displayName: 'Zoë' });
 });
+
+test('the Tab key stays out of the tabs that are not showing', async ({ desktop }) => {
+  await tab(desktop, 'Settings').click();
+  await expect(radio(desktop, 'System')).toBeVisible();
+  // The first stop is the page itself, so that the arrow keys can scroll it.
+  await desktop.keyboard.press('Tab');
+  await desktop.keyboard.press('Tab');
+  await expect(button(desktop, 'Change display name')).toBeFocused();
+});
+
+test('on small phones every segment is wide enough to tap, and none breaks a word', async ({
+  phone,
+}) => {
+  await tab(phone, 'Settings').click();
+  await expect(radio(phone, /^2x/)).toBeVisible();
+  const misfits = () =>
+    phone
+      .getByRole('radio')
+      .evaluateAll((segments: HTMLElement[]) =>
+        segments
+          .filter((one) => one.offsetWidth < 44 || one.offsetHeight > 52)
+          .map((one) => one.ariaLabel),
+      );
+  for (const width of [320, 360, 375]) {
+    await phone.setViewportSize({ width, height: 568 });
+    await expect.poll(misfits).toEqual([]);
+  }
+});

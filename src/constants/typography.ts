@@ -30,7 +30,7 @@ export const textVariants = {
 export type TextVariant = keyof typeof textVariants;
 
 export const FONT_STEPS = [1, 2, 3, 4, 5] as const;
-export type FontStep = (typeof FONT_STEPS)[number];
+type FontStep = (typeof FONT_STEPS)[number];
 
 export interface ReadingSize {
   fontSize: number;

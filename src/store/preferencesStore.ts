@@ -13,7 +13,7 @@ const preferencesSchema = z.object({
   defaultTiming: z.enum(TIMINGS).catch('x1'),
 });
 
-export type Preferences = z.infer<typeof preferencesSchema>;
+type Preferences = z.infer<typeof preferencesSchema>;
 
 /** True once the stored preferences are read. Drawing earlier would flash the wrong theme. */
 export const usePreferencesReady = create<boolean>(() => false);

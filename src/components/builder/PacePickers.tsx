@@ -2,6 +2,7 @@
 import type { Mode, Timing } from '@stemlark/domain/sets';
 import { MODE_NAMES, modesOn, timingName, timingsOn } from '@stemlark/domain/timing';
 import type { ReactElement } from 'react';
+import { useLayout } from '../../hooks/useLayout';
 import { useServices } from '../../hooks/useRuntime';
 import { Segmented } from '../ui/Segmented';
 
@@ -31,10 +32,12 @@ export function ModePicker(props: Props<Mode>): ReactElement {
 }
 
 export function TimingPicker(props: Props<Timing>): ReactElement {
+  const { narrow } = useLayout();
   const options = timingsOn(useServices().surface).map((value) => ({
     value,
     label: timingName(value),
     detail: TIMING_DETAILS[value],
+    ownLine: narrow && value === 'unlimited',
   }));
   return <Segmented {...props} options={options} />;
 }

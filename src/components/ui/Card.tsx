@@ -5,10 +5,7 @@ import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-interface Props extends Pick<
-  ViewProps,
-  'children' | 'style' | 'role' | 'aria-label' | 'testID' | 'onLayout'
-> {
+interface Props extends Pick<ViewProps, 'children' | 'style' | 'role' | 'aria-label' | 'onLayout'> {
   /** A heading in small capitals. */
   label?: string;
   /** Sits at the far end of the label's line. */

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, type ReactElement, type ReactNode, type Ref } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '../../constants/theme';
@@ -37,7 +37,6 @@ interface Props {
   width?: Width;
   /** When false the children fill the screen edge to edge, and scroll themselves. */
   scroll?: boolean;
-  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -52,7 +51,6 @@ export function Screen({
   onRefresh,
   width,
   scroll = true,
-  scrollRef,
   children,
 }: Props): ReactElement {
   const styles = useStyles();
@@ -88,7 +86,6 @@ export function Screen({
         )}
         {scroll ? (
           <ScrollView
-            ref={scrollRef}
             tabIndex={0}
             refreshControl={refreshControl}
             keyboardShouldPersistTaps="handled"

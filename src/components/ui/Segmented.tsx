@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type StyleProp, type TextStyle, type ViewStyle } from 'react-native';
+import { PixelRatio, View, type StyleProp, type TextStyle, type ViewStyle } from 'react-native';
 import { radius, size, space } from '../../constants/theme';
 import { themedStyles } from '../../hooks/useTheme';
 import { Tappable } from './Tappable';
@@ -13,6 +13,8 @@ export interface Segment<T> {
   /** What a screen reader says, where the label is only a sample. */
   spoken?: string;
   labelStyle?: TextStyle;
+  /** Takes a whole line, to leave the others room. */
+  ownLine?: boolean;
   disabled?: boolean;
 }
 
@@ -31,7 +33,7 @@ interface Props<T> {
 function leastWidth({ label, detail = '' }: Segment<unknown>): number {
   const longestWord = (text: string): number =>
     Math.max(...text.split(' ').map((word) => word.length));
-  return Math.max(longestWord(label) * 8, longestWord(detail) * 7);
+  return Math.max(longestWord(label) * 8, longestWord(detail) * 7 + 6);
 }
 
 export function Segmented<T extends string | number>({
@@ -60,7 +62,11 @@ export function Segmented<T extends string | number>({
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
-              { minWidth: leastWidth(option) },
+              {
+                minWidth: option.ownLine
+                  ? '100%'
+                  : Math.max(size.target, leastWidth(option) * PixelRatio.getFontScale()),
+              },
               chosen && styles.chosen,
               option.disabled && styles.disabled,
             ]}
@@ -81,7 +87,7 @@ export function Segmented<T extends string | number>({
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', gap: 6 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   segment: {
     flex: 1,
     minHeight: size.target,
