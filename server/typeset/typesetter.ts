@@ -9,14 +9,14 @@ const FORMULA_TIMEOUT_MS = 10_000;
 const START_TIMEOUT_MS = 120_000;
 const WORKER_HEAP_MB = 384;
 
-export interface FormulaError {
+interface FormulaError {
   /** Which of the texts holds it. */
   textIndex: number;
   tex: string;
   message: string;
 }
 
-export interface Typesetter {
+interface Typesetter {
   /**
    * Typesets every formula in the texts. One that is wrong, too large or too slow is left out of
    * `math` and listed in `errors`, as are all that remain once `signal` aborts.

@@ -3,7 +3,7 @@ import { use, useRef, type ReactElement, type ReactNode } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import { RichTextContext } from './context';
 
-/** Measures the block that holds the first evidence, so that its pane can scroll there. */
+/** Measures the block that holds the topmost evidence, so that its pane can scroll there. */
 export function EvidenceFinder({
   blocks,
   children,
@@ -11,7 +11,10 @@ export function EvidenceFinder({
   blocks: Block[];
   children: ReactNode[];
 }): ReactNode {
-  const evidence = use(RichTextContext).washes.find((wash) => wash.color === 'evidence');
+  const { washes } = use(RichTextContext);
+  const [evidence] = washes
+    .filter((wash) => wash.color === 'evidence')
+    .sort((a, b) => a.start - b.start);
   if (!evidence) return children;
   return blocks.map((block, index) =>
     overlaps(block, evidence) ? (

@@ -1,4 +1,4 @@
-import { MAX_MESSAGE_LENGTH, QUICK_PROMPTS, TUTOR_NOTICES } from '@stemlark/domain/tutor';
+import { MAX_MESSAGE_LENGTH, TUTOR_NOTICES } from '@stemlark/domain/tutor';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
