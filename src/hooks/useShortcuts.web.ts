@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
+import { useLatestCallback } from './useLatestCallback';
 import type { Shortcuts } from './useShortcuts';
 
 function controlAt({ target }: Event): Element | null {
@@ -24,7 +25,7 @@ function belongsElsewhere({ key, target, ctrlKey, metaKey, altKey }: KeyboardEve
 /** Listens while the screen is in front and no sheet is open. */
 export function useShortcuts(shortcuts: Shortcuts): void {
   const focused = useIsFocused();
-  const find = useEffectEvent((event: KeyboardEvent) => shortcuts[nameOf(event)]);
+  const find = useLatestCallback((event: KeyboardEvent) => shortcuts[nameOf(event)]);
 
   useEffect(() => {
     if (!focused) return;
@@ -53,5 +54,5 @@ export function useShortcuts(shortcuts: Shortcuts): void {
     window.addEventListener('pointerdown', onPointerDown, options);
     window.addEventListener('keydown', onKeyDown, options);
     return () => listening.abort();
-  }, [focused]);
+  }, [focused, find]);
 }
