@@ -1,7 +1,7 @@
 import type { Draft } from '@stemlark/domain/changes';
 import { screen } from '@testing-library/react-native';
 import { answer, creation } from '../../test/app/device';
-import { phoneWith, tap } from '../../test/app/renderSet';
+import { pass, phoneWith, tap } from '../../test/app/renderSet';
 
 const STARTED: Draft[] = [creation('s', ['q5', 'q6']), answer('s', 'q5', 0), answer('s', 'q6', 0)];
 const COMPLETED: Draft[] = [...STARTED, { entity: 'end', setId: 's' }];
@@ -22,6 +22,7 @@ test('it opens on the question asked for, and offers Omitted only when there are
   expect(screen.queryByText(/Omitted/)).toBeNull();
   expect(screen.getByText('Incorrect. The answer is B.')).toBeVisible();
 
+  await pass(1);
   await tap('Practice this skill');
   expect(route()).toMatchObject({ name: 'Builder', params: { skills: ['sci1'] } });
 });

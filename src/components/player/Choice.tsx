@@ -1,6 +1,6 @@
 import { CHOICE_LETTERS } from '@stemlark/domain/blueprint';
 import type { Question } from '@stemlark/domain/content';
-import { memo, type ReactElement } from 'react';
+import { createContext, memo, use, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { radius, size, space } from '../../constants/theme';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
@@ -16,46 +16,57 @@ import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 
 interface Props {
-  question: Question;
   index: number;
   chosen: boolean;
   struck: boolean;
   revealed: boolean;
+  /** False until it is revealed. */
+  isKey: boolean;
   /** The share of peers who picked it, from 0 to 1. */
   pickRate: number | undefined;
   onChoose(index: number): void;
   onStrike(index: number): void;
 }
 
-const StrikeButton = memo(function StrikeButton({
-  index,
-  struck,
-  onStrike,
-}: Pick<Props, 'index' | 'struck' | 'onStrike'>): ReactElement {
+/** Hands each choice its words, so that a new question redraws them and not the card around them. */
+export const AskedContext = createContext<Question | null>(null);
+
+function Words({ index, struck }: Pick<Props, 'index' | 'struck'>): ReactElement | null {
+  const question = use(AskedContext);
   return (
-    <IconButton
-      icon={struck ? 'arrow-undo-outline' : 'remove-circle-outline'}
-      label={`${struck ? 'Restore' : 'Strike out'} ${CHOICE_LETTERS[index]}`}
-      color="inkMuted"
-      onPress={() => onStrike(index)}
-    />
+    question && (
+      <RichText
+        text={question.choices[index] ?? ''}
+        assets={question}
+        variant="choice"
+        struck={struck}
+      />
+    )
   );
-});
+}
+
+function Enlarge({ index }: Pick<Props, 'index'>): ReactElement | null {
+  const question = use(AskedContext);
+  const letter = CHOICE_LETTERS[index] ?? '';
+  return (
+    question && (
+      <ChoiceFigureButton text={question.choices[index] ?? ''} assets={question} letter={letter} />
+    )
+  );
+}
 
 export const Choice = memo(function Choice({
-  question,
   index,
   chosen,
   struck,
   revealed,
+  isKey,
   pickRate,
   onChoose,
   onStrike,
 }: Props): ReactElement {
   const styles = useStyles();
   const { tones } = useTheme();
-  const text = question.choices[index] ?? '';
-  const isKey = revealed && index === question.correctIndex;
   const chosenTone = revealed ? 'bad' : 'brand';
   const tone = isKey ? 'good' : chosen ? chosenTone : undefined;
 
@@ -79,7 +90,7 @@ export const Choice = memo(function Choice({
       >
         <LetterDisc index={index} tone={tone} />
         <View style={styles.words}>
-          <RichText text={text} assets={question} variant="choice" struck={struck && !isKey} />
+          <Words index={index} struck={struck && !isKey} />
           {revealed && tone && (
             <Row gap={space.xs}>
               <Icon name={isKey ? 'checkmark-circle' : 'close-circle'} size={16} tone={tone} />
@@ -101,8 +112,15 @@ export const Choice = memo(function Choice({
         </View>
       </Tappable>
       <View style={styles.tools}>
-        {!revealed && <StrikeButton index={index} struck={struck} onStrike={onStrike} />}
-        <ChoiceFigureButton text={text} assets={question} letter={CHOICE_LETTERS[index] ?? ''} />
+        {!revealed && (
+          <IconButton
+            icon={struck ? 'arrow-undo-outline' : 'remove-circle-outline'}
+            label={`${struck ? 'Restore' : 'Strike out'} ${CHOICE_LETTERS[index]}`}
+            color="inkMuted"
+            onPress={() => onStrike(index)}
+          />
+        )}
+        <Enlarge index={index} />
       </View>
     </View>
   );

@@ -1,7 +1,8 @@
 import type { Question } from '@stemlark/domain/content';
 import type { HighlightTool } from '@stemlark/domain/richText/highlights';
+import { parseRichText } from '@stemlark/domain/richText/parse';
 import { isInRun, runsOf, type Work } from '@stemlark/domain/sitting';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { space } from '../../constants/theme';
 import { useSetPeers } from '../../hooks/useSetPeers';
@@ -14,6 +15,9 @@ import { Layer } from './Layer';
 import { PassagePane } from './PassagePane';
 import { QuestionPane } from './QuestionPane';
 import type { Visit } from './useVisit';
+
+/** Long enough for the question on screen to be painted first. */
+const READ_AHEAD_MS = 50;
 
 const TABS = [
   { value: 'passage', label: 'Passage' },
@@ -54,6 +58,17 @@ function useSeen(subject: string | null, visible: boolean): boolean {
   return seen === subject;
 }
 
+/** Parses the next question while this one is read. The parser keeps its results. */
+function useReadAhead({ questions, passages }: SetContent, index: number): void {
+  useEffect(() => {
+    const next = questions[index + 1];
+    if (!next) return;
+    const texts = [passages.get(next.passageId ?? '')?.body ?? '', next.stem, ...next.choices];
+    const timer = setTimeout(() => texts.forEach((text) => parseRichText(text)), READ_AHEAD_MS);
+    return () => clearTimeout(timer);
+  }, [questions, passages, index]);
+}
+
 /** The passage and the question: side by side or as tabs, in one tree, so that rotating loses nothing. */
 export function Panes({ content, visit, title, tool = null, ...asked }: Props): ReactElement {
   const styles = useStyles();
@@ -65,6 +80,7 @@ export function Panes({ content, visit, title, tool = null, ...asked }: Props): 
   const passageHidden = visit.tabbed && !visit.questionHidden;
   const passageSeen = useSeen(question.passageId, !passageHidden);
   const questionSeen = useSeen(question.passageId ?? setId, !visit.questionHidden);
+  useReadAhead(content, index);
 
   return (
     <>

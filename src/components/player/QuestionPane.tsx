@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { RichText } from '../rich-text/RichText';
 import { Text } from '../ui/Text';
-import { Choice } from './Choice';
+import { AskedContext, Choice } from './Choice';
 import { Pane, type PaneHandle } from './Pane';
 import { Reveal } from './Reveal';
 import { useMarks } from './useMarks';
@@ -52,19 +52,21 @@ export const QuestionPane = memo(function QuestionPane({
       )}
       <RichText {...marks} text={question.stem} assets={question} variant="stem" tool={tool} />
       <View role="radiogroup" aria-label="Choices" style={styles.choices}>
-        {question.choices.map((_, index) => (
-          <Choice
-            key={index}
-            question={question}
-            index={index}
-            chosen={index === chosenIndex}
-            struck={struck.includes(index)}
-            revealed={verdict !== null}
-            pickRate={verdict ? peerStat?.pickRates[index] : undefined}
-            onChoose={onChoose}
-            onStrike={onStrike}
-          />
-        ))}
+        <AskedContext value={question}>
+          {question.choices.map((_, index) => (
+            <Choice
+              key={index}
+              index={index}
+              chosen={index === chosenIndex}
+              struck={struck.includes(index)}
+              revealed={verdict !== null}
+              isKey={verdict !== null && index === question.correctIndex}
+              pickRate={verdict ? peerStat?.pickRates[index] : undefined}
+              onChoose={onChoose}
+              onStrike={onStrike}
+            />
+          ))}
+        </AskedContext>
       </View>
       {verdict && (
         <Reveal
