@@ -147,7 +147,7 @@ passages:
           A: Participants had come to expect fewer knives in the rare block.
           B: Participants were less practiced in the rare block.
           C: Participants saw fewer examples of knives in the rare block.
-          D: Participants were less alert in the rare block.
+          D: Participants had grown less alert by the time of the rare block.
         answer: D
         explanation:
           takeaway: A within-subjects design needs **counterbalancing** so that order effects, such as fatigue and practice, are not confounded with the conditions.
@@ -171,7 +171,7 @@ passages:
           A: A shopper who glances down at his wallet fails to notice that a new clerk has replaced the first.
           B: A baker who has been at work for an hour fails to notice the smell of the bread.
           C: A witness who has read a mistaken news report fails to recognize the car that she saw.
-          D: A referee who is watching for fouls fails to see a coach standing on the court.
+          D: A referee who is watching the players for fouls fails to notice a coach standing on the court.
         answer: D
         explanation:
           takeaway: '**Inattentional blindness** is the failure to notice a clearly visible but unexpected object while attention is occupied by another task.'

@@ -159,7 +159,7 @@ questions:
       A: One who admires the celebrity and is comparing plans to buy this week
       B: One who is already insured and picks apart advertisements for fun
       C: One who finds insurance dull and is studying it to advise a parent
-      D: One who has no need of a plan and is following a new recipe
+      D: One who has no current need of a plan and is working through a new recipe
     answer: D
     explanation:
       takeaway: People who lack the motivation or ability to think about a message take the **peripheral route** and respond to surface cues.

@@ -67,7 +67,7 @@ passages:
           A: A rise in the economic value of children’s labor
           B: Wider access to schooling and paid work for women
           C: Better treatment of the diseases of old age
-          D: A more dependable supply of food and water
+          D: A more dependable supply of food and clean drinking water
         answer: D
         explanation:
           takeaway: In **stage 2** of the demographic transition, population grows rapidly because death rates fall while birth rates stay high.
@@ -136,7 +136,7 @@ passages:
         skill: 2
         stem: Which outcome would a functionalist classify as a latent function of the 1975 law?
         choices:
-          A: More parents were able to take paid jobs during the day.
+          A: More parents were able to take paid jobs during the working day.
           B: More young adults were able to read contracts for themselves.pers.
           C: Pupils acquired the punctual habits that factory work required.
           D: Pupils from distant regions came to see themselves as one people.

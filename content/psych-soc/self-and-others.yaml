@@ -88,7 +88,7 @@ questions:
       A: “I would report it, because I could be punished if anyone learned that I knew.”
       B: “I would not report it, because friends who cover for you are useful to have.”
       C: “I would not report it, because the right to relief from pain outweighs any statute.”
-      D: “I would report it, because order depends on everyone obeying the law.”
+      D: “I would report it, because a society can stay orderly only if everyone obeys its laws.”
     answer: D
     explanation:
       takeaway: '**Conventional** moral reasoning appeals to social approval or to maintaining law and order.'
@@ -130,7 +130,7 @@ questions:
       A: paying officials a fixed salary instead of a share of the fees.
       B: declining to bend a rule for a patient in unusual hardship.
       C: passing over a loyal employee for one with better credentials.
-      D: settling major policies by a formal ballot of the staff.
+      D: settling major questions of policy by a formal ballot of the staff.
     answer: D
     explanation:
       takeaway: An **ideal bureaucracy** has a hierarchy of authority, a division of labor, written rules, impersonality and selection by technical competence.

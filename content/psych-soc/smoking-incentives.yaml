@@ -135,7 +135,7 @@ passages:
         choices:
           A: They erased the association but left it quicker to be learned again.
           B: They suppressed the association only in the room where they were held.
-          C: They suppressed the association for a limited time.
+          C: They suppressed the association in a way that wore off with time.
           D: They habituated the reflex on which the association was built.
         answer: C
         explanation:

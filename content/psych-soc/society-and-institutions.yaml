@@ -47,7 +47,7 @@ questions:
     choices:
       A: It lets strangers entrust their bodies to people whose skill they have no way to judge.
       B: It gives the title of doctor a meaning that is acted out in each consultation.
-      C: It keeps the number of practitioners low and their fees high.
+      C: It limits the number of practitioners, so that those admitted can charge more.
       D: It attracts students who expect its rewards to exceed its costs.
     answer: C
     explanation:
@@ -69,7 +69,7 @@ questions:
     stem: Coworkers willingly cover for an employee with a back injury until they learn that he has been skipping his prescribed physical therapy. They then begin to resent his absence. The concept of the sick role attributes this change to which belief?
     choices:
       A: People are responsible for illnesses that their own habits bring on.
-      B: People who are ill ought to be working toward recovery.
+      B: People who are ill are expected to be making an effort to get well again.
       C: People who accept favors while ill take on a debt to repay them.
       D: People are not truly ill until a physician has certified the illness.
     answer: B
