@@ -3,7 +3,7 @@ import type { Question } from '@stemlark/domain/content';
 import type { HighlightTool } from '@stemlark/domain/richText/highlights';
 import { canReveal, workOn } from '@stemlark/domain/sitting';
 import { useKeepAwake } from 'expo-keep-awake';
-import { memo, useCallback, useReducer, useState, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, useReducer, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useLayout } from '../../hooks/useLayout';
 import { useSetView } from '../../hooks/useOpenSet';
@@ -90,6 +90,28 @@ export const SetPlayer = memo(function SetPlayer({
         },
   );
 
+  const timer = useMemo(
+    () => limitSec !== null && <Timer sitting={sitting} limitSec={limitSec} />,
+    [sitting, limitSec],
+  );
+  const tools = useMemo(
+    () => (
+      <>
+        <Tool
+          icon={armed ? 'brush' : 'brush-outline'}
+          label="Highlighter"
+          color={armed ? 'brandInk' : undefined}
+          selected={armed}
+          disabled={paused}
+          onPress={toggleHighlighter}
+        />
+        <FlagTool flagged={flagged} onPress={sitting.toggleFlag} />
+        <Tool icon="ellipsis-vertical" label="More" onPress={sheets.openMenu} />
+      </>
+    ),
+    [armed, paused, flagged, sitting, sheets.openMenu],
+  );
+
   return (
     <Frame
       title={name}
@@ -98,21 +120,8 @@ export const SetPlayer = memo(function SetPlayer({
       position={index + 1}
       total={questions.length}
       onOpenNavigator={sheets.openNavigator}
-      status={limitSec !== null && <Timer sitting={sitting} limitSec={limitSec} />}
-      tools={
-        <>
-          <Tool
-            icon={armed ? 'brush' : 'brush-outline'}
-            label="Highlighter"
-            color={armed ? 'brandInk' : undefined}
-            selected={armed}
-            disabled={paused}
-            onPress={toggleHighlighter}
-          />
-          <FlagTool flagged={flagged} onPress={sitting.toggleFlag} />
-          <Tool icon="ellipsis-vertical" label="More" onPress={sheets.openMenu} />
-        </>
-      }
+      status={timer}
+      tools={tools}
       actions={!paused && <Actions turn={turn} />}
     >
       <Layer hidden={paused}>
