@@ -16,7 +16,7 @@ figures:
       </svg>
   imposed-category:
     caption: Racialization runs from outsiders’ perceptions to a single category, whatever people call themselves.
-    alt: Three groups with different languages and religions are sorted by appearance into one category that is assumed to have inborn traits.
+    alt: People with their own languages, religions and homelands are sorted by appearance into one category that is assumed to have inborn traits.
     dot: |
       digraph {
         a [label="Own\nlanguage"];

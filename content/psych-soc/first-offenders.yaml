@@ -74,7 +74,7 @@ passages:
 
       Some of the youths were also interviewed. Youth 1 had a generous allowance, good grades and a close relationship with her parents. She said, “I used to think it was wrong. Then I started spending every afternoon with some girls who showed me how to get the tags off. They explained that big stores plan for it, so no one is hurt.”
 
-      Youth 2 said that among his friends, giving a name to the police was “about the most evil thing a person can do.” No one had spoken to a boy who did so since the day they found out.
+      Youth 2 said that among his friends, giving a name to the police was “about the most evil thing a person can do.” When they learned that one boy had done so, they all stopped speaking to him.
 
       Youth 3 had been arrested again for breaking windows during a nighttime street celebration. The researchers attributed his behavior to deindividuation.
     questions:

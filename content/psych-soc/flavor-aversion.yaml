@@ -144,9 +144,9 @@ passages:
         skill: 3
         stem: Which explanation of Group 2’s results can be ruled out only because Group 3 was included?
         choices:
-          A: The stress of being injected produced the aversion.
+          A: The clicks were appealing enough to encourage drinking.
           B: The rats were wary of a flavor that was still unfamiliar.
-          C: The clicks were too faint for the rats to use as a warning signal.
+          C: The clicks were too faint to serve as a signal.
           D: The drug had left the rats less thirsty at the test.
         answer: C
         explanation:
@@ -158,7 +158,7 @@ passages:
 
             Group 3 decides between these. With the same two cues and a different consequence, rats drank only 4 mL of clicking water, against 12 mL in the saline group. The clicks were therefore a usable signal. What mattered was the match between cue and consequence: taste with illness, and sound with pain.
           wrong:
-            A: Group 1 rules this out. Those rats were injected but drank the sweet water freely.
+            A: Group 1 rules this out. Those rats drank no more clicking water than sweet water.
             B: Group 1 rules this out. Those rats had equally little experience of saccharin.
             D: Group 2’s own normal intake of clicking water rules this out.
           skill: For each rival explanation, find the particular group or comparison that eliminates it.

@@ -111,19 +111,19 @@ passages:
 
       **Table 1** Detection thresholds (dB), which were alike in each patient’s two ears
 
-      In Study 2, blindfolded volunteers with normal hearing sat at the center of a ring of loudspeakers with their heads held still. Positions were measured clockwise from straight ahead (0°), so that 90° was directly opposite the right ear. The volunteers named the position from which a brief 500-Hz tone had come. At this frequency, listeners rely almost entirely on the difference between the times at which a sound reaches the two ears.
+      In Study 2, blindfolded volunteers with normal hearing sat at the center of a ring of loudspeakers with their heads held still. Positions were measured clockwise from straight ahead (0°), so that 90° was directly to the right. The volunteers named the position from which a brief 500-Hz tone had come. At this frequency, listeners rely almost entirely on the difference between the times at which a sound reaches the two ears.
 
       In Study 3, the same volunteers wore headphones that played a different spoken message to each ear. They repeated one message aloud, word for word, and were told to ignore the other. Partway through each trial, the researchers altered the ignored message. The volunteers were then asked whether they had noticed anything about it.
     questions:
       - id: ps-hearing-clinic-1
         topic: 6A
         skill: 4
-        stem: Patient 3’s thresholds are best explained by damage to which structures?
+        stem: Patient 3’s thresholds are best explained by damage to which part of the ear?
         choices:
-          A: The ossicles of the middle ear
+          A: The ossicles on the inner side of the eardrum
           B: Hair cells toward the base of the cochlea
           C: Hair cells toward the apex of the cochlea
-          D: The membranes at the end of the ear canals
+          D: The canal on the outer side of the eardrum
         answer: C
         explanation:
           takeaway: A loss that persists with bone conduction is **sensorineural**. Low frequencies are detected toward the apex of the cochlea, and high frequencies toward its base.
@@ -136,7 +136,7 @@ passages:
           wrong:
             A: Bone conduction bypasses the ossicles, so it would be normal, as it is in Patient 2.
             B: The base responds to high frequencies. Damage there gives Patient 1’s pattern.
-            D: Damaged eardrums can impair low-frequency hearing, but only for air-conducted sound.
+            D: A damaged or blocked ear canal raises thresholds only for air-conducted sound.
           skill: Use one comparison in the table to find the level of the damage and a second to find its place.
           evidence:
             - Table 1
@@ -233,7 +233,7 @@ passages:
 
             ![](fig:early-filter)
 
-            A rise in the speaker’s voice is a physical change, so it can be detected before the filter. Names, threats and contradictions can be recognized only after words have been identified. The fact that real listeners sometimes notice such things led to later models, in which ignored input is weakened instead of blocked.
+            A rise in pitch is a physical change, so it can be detected before the filter. Names, threats and contradictions can be recognized only after words have been identified. The fact that real listeners sometimes notice such things led to later models, in which ignored input is weakened instead of blocked.
           wrong:
             A: Some listeners do notice their names, but that requires recognizing a word and is evidence against a strict early filter.
             C: Detecting a contradiction requires analyzing the meaning of both messages.

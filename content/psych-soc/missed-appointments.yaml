@@ -128,7 +128,7 @@ passages:
         stem: From a dramaturgical perspective, which change would most reduce the behavior that the sociologist observed in the staff room?
         choices:
           A: Furnishing the staff room like an examination room
-          B: Having clinicians conduct difficult visits in pairs
+          B: Letting relatives sit in on patients’ examinations
           C: Letting patients use the staff room’s coffee machine
           D: Having patients rate each clinician’s bedside manner
         answer: C
@@ -142,7 +142,7 @@ passages:
             Removing white coats, joking about visits and practicing bad news are all back-stage behaviors. They are possible because patients, the audience for the professional performance, cannot see or hear them. If patients could enter the staff room, it would become another front stage. Clinicians would have to keep up their composed manner there, and the joking and admissions of doubt would stop or move elsewhere.
           wrong:
             A: Furniture is part of a setting, but a region becomes a front stage only when an audience is present.
-            B: A partner in the performance is a teammate, with whom clinicians can still joke and rehearse afterward.
+            B: This enlarges the audience in a room that is already a front stage. The staff room stays private.
             D: This raises the stakes of the front-stage performance but leaves the staff room free of an audience.
           skill: Identify the condition that a theory says produces a behavior, then choose the change that removes it.
           evidence: ['removed their white coats, joked about frustrating visits, admitted to uncertainty and tried out ways of phrasing bad news']

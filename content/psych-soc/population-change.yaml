@@ -137,7 +137,7 @@ passages:
         stem: Which outcome would a functionalist classify as a latent function of the 1975 law?
         choices:
           A: More parents were able to take paid jobs during the working day.
-          B: More young adults were able to read contracts for themselves.pers.
+          B: More young adults were able to read contracts for themselves.
           C: Pupils acquired the punctual habits that factory work required.
           D: Pupils from distant regions came to see themselves as one people.
         answer: A
@@ -150,7 +150,7 @@ passages:
 
             The classification depends on intent, so begin with the aims listed in the passage: literacy, preparation for industrial work and a common national identity. Any outcome that matches one of them is manifest. Supervising children during the working day is not on the list, yet it benefits families and the economy by freeing parents for employment. It is an unplanned but useful consequence, which makes it a latent function.
           wrong:
-            B: Literacy was the first stated aim of the law, so it is a manifest function.ed aim.
+            B: Literacy was the first stated aim of the law, so it is a manifest function.
             C: Work discipline is often an unstated lesson of school, but preparing young people for industry was an explicit aim of this law.
             D: Social cohesion is sometimes a by-product of schooling, but this law named national identity as a goal.
           skill: Apply a definition to the facts given instead of relying on the usual textbook examples.

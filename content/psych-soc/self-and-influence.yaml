@@ -156,9 +156,9 @@ questions:
     stem: A researcher is concerned that a new self-esteem scale merely measures the wish to make a good impression. Which finding would best answer this concern?
     choices:
       A: Scores on the scale are strongly related to scores obtained a month later.
-      B: Scores on half of the items are strongly related to scores on the other half.
-      C: Scores on the scale are weakly related to scores on a test of vocabulary.
-      D: Scores on the scale are weakly related to claims of having no common faults.
+      B: Scores on the scale are weakly related to a tendency to agree with any statement.
+      C: Scores on the scale are weakly related to a tendency to choose extreme ratings.
+      D: Scores on the scale are weakly related to a tendency to deny common faults.
     answer: D
     explanation:
       takeaway: A scale has **discriminant validity** when it is only weakly related to measures of the constructs with which it might be confused.
@@ -170,8 +170,8 @@ questions:
         If the new scale merely measured the wish to look good, people who scored high on it would also deny those faults. A weak relationship shows that the two are distinct. Evidence of reliability cannot settle the matter, since a scale can measure the wrong thing consistently.
       wrong:
         A: This is test–retest reliability. The wish to make a good impression could be just as stable.
-        B: This is internal consistency. It shows that the items measure one thing, but not which thing.
-        C: This separates the scale from verbal ability, which is not the rival construct.
+        B: This separates the scale from acquiescence, a habit of saying yes whether or not the answer is flattering.
+        C: This separates the scale from a habit of using the end points, whether they are flattering or not.
       skill: Name the rival construct, then look for evidence that separates the scale from that construct in particular.
   - id: ps-self-and-influence-5
     topic: 8A

@@ -64,7 +64,7 @@ questions:
     choices:
       A: Seat participants with passive confederates, and vary how many confederates are present.
       B: Seat participants with one confederate, and vary how alarmed the confederate looks.
-      C: Seat participants alone, and vary how seriously the victim seems to be injured.
+      C: Seat participants alone, and vary how many others they believe will later judge their conduct.
       D: Seat participants alone, and vary how many others they believe can hear the victim.
     answer: D
     explanation:
@@ -78,7 +78,7 @@ questions:
       wrong:
         A: Each added confederate is both another potential helper and another calm face, so the two causes are confounded.
         B: This manipulates social cues while holding the number of helpers constant, which tests pluralistic ignorance.
-        C: This removes social cues but never varies the number of people who share responsibility.
+        C: This varies concern about being evaluated. People who judge afterward cannot share the responsibility to help.
       skill: Choose a manipulation that varies the proposed cause while making the rival cause impossible.
   - id: ps-self-and-others-3
     topic: 8A

@@ -136,7 +136,7 @@ passages:
           A: They erased the association but left it quicker to be learned again.
           B: They suppressed the association only in the room where they were held.
           C: They suppressed the association in a way that wore off with time.
-          D: They habituated the reflex on which the association was built.
+          D: They suppressed the association only for the particular pack that was handled.
         answer: C
         explanation:
           takeaway: '**Spontaneous recovery** shows that extinction suppresses a conditioned response without erasing the original learning.'
@@ -149,7 +149,7 @@ passages:
           wrong:
             A: Relearning requires new pairings of the pack with smoke, but the participants remained abstinent.
             B: Extinction can be tied to its setting, but the response returned in the same room, and no other room was tested.
-            D: Habituating that reflex would require repeated smoke in the mouth, and none was presented.
+            D: Extinction can be specific to one stimulus, but the response returned to that same pack, and no other was tested.
           skill: Infer an unseen mechanism by asking what must be true for the observed response to return.
           evidence: [who had remained abstinent, 'The pack again elicited salivation, at about half of its original level']
       - id: ps-smoking-incentives-5

@@ -106,10 +106,10 @@ passages:
         skill: 3
         stem: The researchers hypothesize that errors fell in the additional condition because the majority was no longer unanimous, and not because students heard the correct answer. Which new condition would best test this hypothesis?
         choices:
-          A: Two confederates give the correct answer, and two give the same wrong answer.
+          A: One confederate is absent, and the other three give the same wrong answer.
           B: One confederate gives one wrong answer, and three give the other wrong answer.
           C: One confederate gives the correct answer, and seven give the same wrong answer.
-          D: All four confederates give the correct answer before the student responds.
+          D: One confederate claims to be an expert, and all four give the same wrong answer.
         answer: B
         explanation:
           takeaway: To separate two explanations, create a condition that contains **one without the other**. Conformity drops when unanimity is broken, even by a dissenter who is wrong.
@@ -120,9 +120,9 @@ passages:
 
             Each image has three marked sites, so there are two wrong answers. A confederate who picks the second wrong answer breaks the group’s unanimity while giving no support to the correct one. The two explanations now make different predictions. If unanimity is what matters, errors should still fall. If students need to hear the correct answer, errors should stay near 30%.
           wrong:
-            A: A second ally strengthens both the dissent and the support for the right answer, so they remain confounded.
+            A: The group is still unanimous and no one gives the correct answer, so both explanations predict many errors.
             C: This tests the size of the majority. The lone dissenter still supplies the correct answer.
-            D: With no wrong majority there is no pressure to resist, so both explanations predict few errors.
+            D: This tests the effect of status. It neither breaks unanimity nor supplies the correct answer.
           skill: Choose the condition for which the competing hypotheses predict different results.
           evidence: [which of three marked sites showed a fracture, one of the four confederates gave the correct answer]
       - id: ps-team-decisions-3

@@ -159,9 +159,9 @@ passages:
         stem: Which method is best suited to the further study that the sociologists proposed?
         choices:
           A: Asking patients to keep open-ended diaries for several months
-          B: Recording patients’ sleep with wrist sensors for several months
+          B: Recording patients’ sleep with wrist sensors on workdays and days off
           C: Observing the meetings at which physicians revise the criteria
-          D: Comparing patients’ insurance claims before and after diagnosis
+          D: Asking supervisors open-ended questions about diagnosed employees
         answer: A
         explanation:
           takeaway: The **illness experience** is how people perceive, interpret and live with a condition. It is studied mainly through their own accounts.
@@ -170,11 +170,11 @@ passages:
 
             ![](fig:disease-illness)
 
-            These are matters of subjective meaning, so the method must let patients describe them in their own terms. Open-ended diaries are a qualitative method that does this, and keeping them for months shows how the meanings change. Sensors and insurance claims may be more objective, but an objective measure of a different construct would not answer the research question.
+            These are matters of subjective meaning, so the method must let patients describe them in their own terms. Open-ended diaries are a qualitative method that does this, and keeping them for months shows how the meanings change. Sensors may be more objective, but an objective measure of a different construct would not answer the research question.
           wrong:
             B: This measures a bodily process, not how patients understand and live with it.
             C: This would show how professionals construct the diagnosis, not how patients experience it.
-            D: Claims record the use of services but say little about meaning or identity.
+            D: This could reveal stigma, but it records other people’s views of the condition, not patients’ own.
           skill: Define the construct first, then choose the method that gives access to it.
           evidence:
             - their data revealed little about the illness experience of people with Condition T
