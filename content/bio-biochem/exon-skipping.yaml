@@ -244,7 +244,7 @@ passages:
       A: Small nucleolar RNA
       B: Small nuclear RNA
       C: Small interfering RNA
-      D: Transfer RNA
+      D: MicroRNA
     answer: B
     explanation:
       takeaway: The spliceosome is built from snRNPs, whose small nuclear RNAs locate splice sites by base pairing.
@@ -257,7 +257,7 @@ passages:
       wrong:
         A: These RNAs mainly guide the chemical modification of ribosomal RNA in the nucleolus.
         C: These RNAs direct the cleavage of complementary messages and so silence genes.
-        D: Transfer RNA pairs with codons during translation, after splicing is complete.
+        D: These RNAs pair with mature messages and reduce their translation or stability.
       skill: Match a class of noncoding RNA to its function.
       evidence:
       - influence whether nearby splice sites are used

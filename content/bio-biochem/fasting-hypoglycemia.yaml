@@ -134,7 +134,7 @@ passages:
     skill: 2
     stem: The patient’s plasma glucose after 12 hours is partly explained by reduced allosteric activation of which liver enzyme?
     choices:
-      A: Pyruvate dehydrogenase
+      A: Phosphofructokinase-1
       B: Pyruvate kinase
       C: Acetyl-CoA carboxylase
       D: Pyruvate carboxylase
@@ -148,7 +148,7 @@ passages:
 
         In a healthy fasting liver, β-oxidation keeps acetyl-CoA high, signaling that pyruvate is not needed as fuel and can be used to make glucose. In this patient acetyl-CoA is scarce, so the signal is missing. Glucose production falls just when tissues, lacking ketone bodies, depend on it most.
       wrong:
-        A: Acetyl-CoA inhibits this complex, and its reaction does not lead to glucose.
+        A: This glycolytic enzyme does lose an activator during a fast, but that change helps the liver release glucose.
         B: This enzyme is glycolytic. Lower activity would favor glucose production.
         C: This enzyme begins fatty acid synthesis, is activated by citrate, and is normally off during a fast.
       skill: Use the timing to identify the failing pathway, then link it to the missing metabolite.

@@ -249,7 +249,7 @@ questions:
     A: Base excision repair
     B: Nucleotide excision repair
     C: Homologous recombination
-    D: Direct reversal
+    D: Nonhomologous end joining
   answer: A
   explanation:
     takeaway: Small chemical changes to a single base are corrected by base excision repair.
@@ -262,8 +262,8 @@ questions:
     wrong:
       B: This removes a stretch of DNA around a bulky lesion, such as a pyrimidine dimer.
       C: This repairs double-strand breaks by copying from an intact DNA molecule.
-      D: Some enzymes remove added alkyl groups directly, but none puts a lost amino group back on a base in DNA.
-    skill: Match the size and timing of a lesion to the system that handles it.
+      D: Nondividing cells use this to rejoin double-strand breaks, but deamination leaves the backbone intact.
+    skill: Match the kind and size of a lesion to the system that handles it.
 - id: bb-genomes-and-populations-3
   topic: 1B
   skill: 1

@@ -126,7 +126,7 @@ passages:
     choices:
       A: Synthesis of new copies of the genome
       B: Delivery of the genome to the cytosol
-      C: Budding of particles from the cell surface
+      C: Attachment of particles to the cell surface
       D: Transport of viral proteins through the Golgi
     answer: B
     explanation:
@@ -136,15 +136,16 @@ passages:
 
         ![](fig:window)
 
-        That timing points to entry. Many enveloped viruses are taken into endosomes, where acid triggers fusion of the envelope with the endosomal membrane. Raising the pH leaves the genome trapped inside the vesicle.
+        That timing points to entry, and the drug’s action on acidic compartments points to a step inside the cell. Many enveloped viruses are taken into endosomes, where acid triggers fusion of the envelope with the endosomal membrane. Raising the pH leaves the genome trapped inside the vesicle.
       wrong:
         A: New RNA appears at three hours, when the drug is present in both trials. Both yields would fall.
-        C: Particles appear at six hours, so either schedule would block their release.
+        C: This step is early enough, but it occurs outside the cell, not in an acidic compartment.
         D: Weak bases can disturb the Golgi, but this late step would also be blocked by drug added at two hours.
       skill: Line up the treatment schedules against the timing of the life cycle.
       evidence:
       - Table 1
       - new viral RNA was first detected at three hours and new particles at six hours
+      - This weak base raises the pH of acidic compartments
   - id: bb-hatchery-viruses-4
     topic: 2B
     skill: 1

@@ -165,7 +165,7 @@ questions:
 
     III. Long-chain fatty acids
   choices:
-    A: III only
+    A: II and III only
     B: I and II only
     C: I and III only
     D: I, II, and III
@@ -179,7 +179,7 @@ questions:
 
       Without bile, long-chain fatty acids are poorly absorbed, so III is correct. Vitamin K is fat-soluble and travels in the same micelles, so I is correct; prolonged obstruction can impair clotting for this reason. Vitamin C is water-soluble and is absorbed independently, so II is incorrect.
     wrong:
-      A: Fatty acids are affected, but vitamin K is fat-soluble and also depends on micelles.
+      A: Vitamin C is water-soluble, and this omits vitamin K, which depends on micelles.
       B: Vitamin C is water-soluble, and fatty acids need bile even when lipase is present.
       D: Vitamin C dissolves in water and enters through its own transporters, without micelles.
     skill: Sort the nutrients by solubility, then ask which need the missing secretion.

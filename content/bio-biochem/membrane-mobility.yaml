@@ -185,7 +185,7 @@ passages:
   - id: bb-membrane-mobility-2
     topic: 2A
     skill: 1
-    stem: Which change to the fatty acyl chains of the membrane would most likely shorten the half-time measured for the phospholipid?
+    stem: Which change to the fatty acyl chains of the membrane would cause the greatest decrease in the half-time measured for the phospholipid?
     choices:
       A: Longer chains with more cis double bonds
       B: Longer chains with fewer cis double bonds

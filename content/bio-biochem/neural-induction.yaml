@@ -40,7 +40,7 @@ figures:
       </svg>
   layers:
     caption: Each germ layer gives rise to its own set of tissues.
-    alt: Three concentric layers. Ectoderm forms epidermis, nerves, lens and adrenal medulla. Mesoderm forms muscle, bone, kidney and adrenal cortex. Endoderm forms the gut lining, liver and thyroid follicles.
+    alt: Three concentric layers. Ectoderm forms epidermis, nerves, pituitary and adrenal medulla. Mesoderm forms muscle, bone, kidney and adrenal cortex. Endoderm forms the gut lining, liver and thyroid follicles.
     svg: |
       <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 160">
         <circle cx="70" cy="80" r="64" fill="@blueWash" stroke="@blue"/>

@@ -2,17 +2,17 @@ format: 1
 section: BioBiochem
 figures:
   residue-a:
-    alt: An amino acid with a five-membered ring containing nitrogen.
+    alt: An amino acid with a saturated five-membered ring containing nitrogen.
     smiles: OC(=O)[C@@H]1CCCN1
   residue-b:
     alt: An amino acid with a methyl side chain.
     smiles: C[C@H](N)C(=O)O
   residue-c:
-    alt: An amino acid with a branched four-carbon side chain.
-    smiles: CC(C)C[C@H](N)C(=O)O
+    alt: An amino acid with two fused aromatic rings, one containing nitrogen.
+    smiles: c1ccc2[nH]cc(c2c1)C[C@H](N)C(=O)O
   residue-d:
-    alt: An amino acid with a thioether side chain.
-    smiles: CSCC[C@H](N)C(=O)O
+    alt: An amino acid with a six-membered aromatic ring of carbon atoms.
+    smiles: c1ccccc1C[C@H](N)C(=O)O
   backbone:
     caption: Within a chain, alanine keeps an N–H to donate a hydrogen bond. Proline’s ring nitrogen has none.
     alt: Acetylated alanine has a hydrogen on its amide nitrogen. In acetylated proline the nitrogen is bonded to three carbons.
@@ -112,8 +112,8 @@ questions:
       Proline is the exception. Its side chain loops back and bonds to its own nitrogen, forming a five-membered ring. Once that nitrogen is in a peptide bond, it has no hydrogen to donate. The ring also restricts backbone rotation and crowds the preceding turn. A proline in the middle of a helix therefore kinks or ends it.
     wrong:
       B: This is alanine, which strongly favors helices. It is easily confused with glycine, which is too flexible.
-      C: This is leucine. Its bulky side chain points outward and fits well in a helix.
-      D: This is methionine. Its sulfur cannot form a disulfide, and its flexible side chain suits a helix.
+      C: This is tryptophan. Its ring nitrogen belongs to the side chain, so the backbone keeps its N–H.
+      D: This is phenylalanine. Its bulky ring points outward and leaves the backbone free to form a helix.
     skill: Recognize an amino acid from its structure and recall its effect on folding.
 - id: bb-proteins-and-enzymes-2
   topic: 1A

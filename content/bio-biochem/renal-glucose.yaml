@@ -171,7 +171,7 @@ passages:
     skill: 1
     stem: Glucose crosses the apical membrane of proximal tubule cells by which mechanism?
     choices:
-      A: Primary active transport
+      A: Primary active antiport
       B: Secondary active symport
       C: Secondary active antiport
       D: Passive facilitated uniport
@@ -185,7 +185,7 @@ passages:
 
         SGLT2 admits sodium only together with glucose. The energy released as sodium moves down its electrochemical gradient pulls glucose into the cell, even when little remains in the lumen. Because ATP is spent by a different protein, the transport is secondary active. Because both solutes move inward, the carrier is a symporter.
       wrong:
-        A: A primary pump hydrolyzes ATP itself, and SGLT2 does not.
+        A: This describes the Na⁺/K⁺ ATPase. SGLT2 does not hydrolyze ATP, and both of its solutes move inward.
         C: An antiporter moves its solutes in opposite directions. Na⁺ and glucose both enter the cell.
         D: This describes the exit of glucose through the basolateral uniporter.
       skill: Classify a transporter by its energy source and by the directions of its solutes.
