@@ -63,7 +63,7 @@ passages:
         stem: 'The author argues against the view that responsibility is "a fixed quantity" chiefly by:'
         choices:
           A: observing that the best counsel may be upset by events.
-          B: observing that advisers like to take some credit when things go well.
+          B: observing that advisers remember their part in a success.
           C: observing that some listeners take a suggestion as an order.
           D: observing that an adviser cannot hear bad news as a stranger would.
         answer: B

@@ -66,10 +66,10 @@ passages:
         skill: 1
         stem: 'The skipper''s remark "You want me to be a case" expresses his objection to:'
         choices:
-          A: being publicly classed as someone in need of help.
-          B: being thought less skillful than the other skippers.
-          C: being studied by a visitor who will soon be leaving.
-          D: being made to depend on an official's goodwill.
+          A: being classed as someone who is in need of help.
+          B: being ranked by skill, with no excuse for failing.
+          C: being treated as a specimen in a visitor's theory.
+          D: being given a living that an official could take back.
         answer: A
         explanation:
           takeaway: A method of allocation gives people a description as well as a share, and they may care more about the description.
@@ -81,8 +81,8 @@ passages:
             Bad luck says nothing about a man and may change next year. An award for need would certify him as a poor provider before neighbors with whom he now drinks as an equal. The writer draws the lesson that any reasoned method "would say something about the people it ranked."
           wrong:
             B: That is his separate objection to allotting berths by skill.
-            C: He is speaking to the writer, but about the officer's formula and what it would make of him.
-            D: The plan uses a formula, and he would certainly gain by it. He objects to what it would say about him.
+            C: His subject is the officer's formula and what it would make of him, not the writer's research.
+            D: He expresses no fear of losing the award. He objects to what receiving it would say about him.
           skill: Interpret a quoted phrase through the contrast in which the speaker sets it.
           evidence:
             - This year I'm unlucky
@@ -205,7 +205,7 @@ passages:
 
             ![](fig:map)
 
-            The word "Or" introduces a doubt about that pleasing result. To improve an informant is to make his words subtler than he meant them. The secretary has said only what he always said, and it is suspiciously convenient that he should turn out to agree just when the research needs a conclusion.
+            The word "Or" introduces a doubt about that pleasing result. To improve an informant is to make his words subtler than he meant them. The saying itself has not changed since September, and it is suspiciously convenient that the secretary should turn out to agree just when the research needs a conclusion.
           wrong:
             B: That is the earlier mistake that the writer now suspects, in having written down "catch." The final worry is the opposite one.
             C: The secretary shows no doubt about the draw. He repeats that it comes out even.

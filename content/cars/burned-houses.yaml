@@ -130,10 +130,10 @@ passages:
         skill: 1
         stem: The author expresses the LEAST doubt about which of the following claims?
         choices:
-          A: Most of the houses in a village ended by being burned.
-          B: Many of the houses were burned to mark a death.
-          C: Many of the houses in the region were set alight on purpose.
-          D: The burning of houses kept any family from rising.
+          A: Few of the houses in a village were simply left to decay.
+          B: Many of the vessels in the houses were left as offerings.
+          C: Many of the houses were set alight on purpose.
+          D: The loss of goods did something to keep households equal.
         answer: C
         explanation:
           takeaway: Academic writers grade their confidence, and the grading is part of what they assert.
@@ -145,7 +145,7 @@ passages:
             One claim is called "beyond reasonable doubt": that many houses were deliberately fired. It rests on the experiments, which show that the rubble could not have been produced without added fuel and tending. The problem of sampling does not touch it, because the burned houses exist however many unburned ones have been overlooked.
           wrong:
             A: This is the conclusion that the last paragraph questions, since unburned houses are easily missed.
-            B: The author says only that this account "may well be correct," and criticizes the way it came to prevail.
+            B: This belongs to the funeral account, which the author says only "may well be correct."
             D: The link is called suggestive, and its direction uncertain.
           skill: Compare the qualifying words attached to each claim.
           evidence:
@@ -156,9 +156,9 @@ passages:
         stem: 'Suppose that in many villages burning ceased abruptly when nearby woodland ran out, and that houses began to differ in size only some generations later. This would most support the idea that:'
         choices:
           A: equality had been sustaining the custom.
-          B: the custom had been chiefly a matter of hygiene.
+          B: the custom had owed more to hygiene than to religion.
           C: the custom had been restraining inequality.
-          D: the custom had been less common than it appears.
+          D: the custom had owed more to religion than to hygiene.
         answer: C
         explanation:
           takeaway: When one of two linked things is removed by an outside cause and the other then changes, the first was probably affecting the second.
@@ -171,7 +171,7 @@ passages:
           wrong:
             A: On this view inequality should appear first and burning decline afterward. Here burning stops first, for an unrelated reason.
             B: Any deliberate burning needs fuel, so the finding says nothing about motive.
-            D: That would be shown by finding overlooked unburned houses from the period of burning.
+            D: A lack of wood would end a funeral rite and a cleansing alike, and the later change in house size favors neither.
           skill: Use the order of events to decide between two causal readings that the author leaves open.
           evidence:
             - Burning may have kept households equal, or it may be that only households with little hope of getting ahead were willing to burn.
@@ -180,10 +180,10 @@ passages:
         skill: 3
         stem: Which research plan would best address the concern raised in the final paragraph?
         choices:
-          A: Surveying many more village sites with magnetic instruments
-          B: Burning replicas with several different amounts of fuel
+          A: Surveying a random sample of village sites with magnetic instruments
+          B: Burning replicas with and without a supply of extra fuel
           C: Digging plots chosen by lot from across a village site
-          D: Counting the vessels in every burned house at a village site
+          D: Digging the smallest burned houses at a site as well as the largest
         answer: C
         explanation:
           takeaway: A biased sample is corrected by changing how cases are selected, not by collecting more in the same way.
@@ -194,9 +194,9 @@ passages:
 
             The remedy is to choose where to dig by a method that has nothing to do with burning. Plots drawn by lot would include faint stains about as often as they really occur, and so would show whether an unburned house was truly the exception.
           wrong:
-            A: A larger sample gathered in the same way would have the same bias toward burned rubble.
+            A: Choosing the sites at random leaves the bias within each site, where the instruments would still pick out burned rubble.
             B: This would refine the evidence that fires were deliberate, which the last paragraph does not doubt.
-            D: This bears on the motive for burning. It cannot reveal houses that were never burned.
+            D: This would give a fairer picture of the burned houses. It cannot reveal houses that were never burned.
           skill: Locate the step at which the bias enters, and choose the plan that alters that step.
           evidence:
             - burned rubble registers clearly on the magnetic instruments by which excavators decide where to dig

@@ -104,10 +104,10 @@ passages:
         skill: 3
         stem: "Suppose that the highland town's emigrants are granted citizenship abroad and decide to settle there. The reviewer would most likely predict that over the next few years they will:"
         choices:
-          A: keep supporting their relatives, and press the mayor more.
-          B: stop supporting their relatives, and press the mayor less.
-          C: keep supporting their relatives, but press the mayor less.
-          D: stop supporting their relatives, but press the mayor more.
+          A: keep supporting their relatives and press the mayor more.
+          B: stop supporting their relatives and press the mayor less.
+          C: keep supporting their relatives and press the mayor less.
+          D: stop supporting their relatives and press the mayor more.
         answer: C
         explanation:
           takeaway: If a behavior is explained by an expectation, removing the expectation should end that behavior and leave others intact.
@@ -180,10 +180,10 @@ passages:
         skill: 3
         stem: Given the reason for preferring one book in the final paragraph, the reviewer would most likely value which of the following most highly?
         choices:
-          A: A statistical study that omits every variable not bearing on its hypothesis
-          B: A memoir whose author openly takes the side of the people she lived among
+          A: A statistical study in which even a hostile reader can find no mistake
+          B: A memoir whose author wins the trust of her hosts by openly taking their side
           C: An excavation report that lists even the finds that its author could not use
-          D: A travel book that chooses each vivid detail to drive home a single thesis
+          D: A travel book that finds even in the smallest details a proof of its thesis
         answer: C
         explanation:
           takeaway: A record that exceeds its author's purpose lets later readers reach conclusions that the author did not.
@@ -194,9 +194,9 @@ passages:
 
             The empty houses are the example. She mentioned them only for their balconies, yet they gave the reviewer the clue that her emigrants plan to return. An excavation report that lists finds irrelevant to its author's argument has the same virtue, since it preserves evidence whose importance someone else may be the first to see.
           wrong:
-            A: This has the economist's rigor and economy, which the reviewer respects but does not prefer.
+            A: This has the economist's rigor, which the reviewer respects but does not prefer.
             B: Partiality is listed among the anthropologist's faults. The book is kept in spite of it.
-            D: The balconies matter because they were not chosen to serve the thesis. Vividness is not the merit.
+            D: The empty houses matter because they were not recorded to serve the thesis. Here every detail is made to serve it.
           skill: Isolate the stated ground of a preference from the other traits of the thing preferred.
           evidence:
             - she records so much more than her thesis requires that a reader can find in her pages the means of correcting it

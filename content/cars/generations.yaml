@@ -72,12 +72,12 @@ passages:
       - id: cars-generations-2
         topic: Social sciences
         skill: 2
-        stem: 'The remark "You can interview a million of them" (paragraph 2) is meant to show that a single survey:'
+        stem: 'The remark "You can interview a million of them" (paragraph 2) is meant to show that a single survey, however large, cannot distinguish:'
         choices:
-          A: cannot separate age from period, however large it is.
-          B: cannot separate cohort from period, however large it is.
-          C: cannot correct for faulty memory, however large it is.
-          D: cannot separate age from cohort, however large it is.
+          A: an age effect from a period effect.
+          B: a cohort effect from a period effect.
+          C: a period effect from a fault of memory.
+          D: an age effect from a cohort effect.
         answer: D
         explanation:
           takeaway: When two possible causes always occur together in the data, more data of the same kind cannot tell them apart.

@@ -65,7 +65,7 @@ passages:
         stem: Which of the following minor characters in a detective novel would best pass the test proposed in paragraph 4?
         choices:
           A: A clerk who hands over a file in a hurry because she is late for choir practice
-          B: A porter who grumbles about his sore feet, and so gives away the vital clue
+          B: A porter whose idle grumbling about his sore feet turns out to be the vital clue
           C: A landlady who shows in each visitor in silence, and about whom nothing is ever learned
           D: A constable whose marriage, though irrelevant to the case, gets a chapter of its own
         answer: A
@@ -78,7 +78,7 @@ passages:
 
             The clerk performs her function by handing over the file, but her attention is on something that belongs to her own life and is never explained. Like the cab driver with the doctor at home, she seems to have been interrupted in the middle of another story, which the reader must credit without being shown.
           wrong:
-            B: The remark only seems idle. Once the plot has a use for it, the porter is exhausted by his function.
+            B: His complaint seems unnecessary at first, but the plot has a use for it, so he is still exhausted by his function.
             C: Mere blankness is not enough. She has no concern of her own, like the servants who exist to bring in letters.
             D: The plot has no use for it, but a chapter makes him one more person whom we understand. The test is to be met "in no more space."
           skill: Apply a stated criterion to new cases, and notice those that meet only half of it.

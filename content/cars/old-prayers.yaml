@@ -57,7 +57,7 @@ passages:
         skill: 1
         stem: 'In saying that the new service "kept interrupting her," the grandmother most likely meant that:'
         choices:
-          A: its wording lacked the beauty of the old language.
+          A: its plainness left her with nothing to wonder at.
           B: its doctrines were ones that she could not accept.
           C: its verses set off quarrels in the congregation.
           D: its meanings got in the way of her own feelings.
@@ -161,8 +161,8 @@ passages:
         choices:
           A: serves a good end, but would hand authority back to a learned few.
           B: serves a good end, but would deny people one real way of praying.
-          C: is misguided, since the older language ought to be restored instead.
-          D: is misguided, since people seldom think about words however plain.
+          C: is misguided, since a mystery that has been arranged is no longer a mystery.
+          D: is misguided, since people understand best the words they have said longest.
         answer: B
         explanation:
           takeaway: To predict an ambivalent author's response, preserve both of the commitments that produce the ambivalence.
@@ -174,8 +174,8 @@ passages:
             Words worn smooth can hold whatever a worshipper brings, and the translation is just beginning to allow that. Constant rewording would make sure that the service always interrupted. The author would therefore approve of the purpose while seeing that it rules out prayer as a visit, which no longer seems to be mere humming.
           wrong:
             A: The author ties that danger to words that people cannot understand. Fresh wording would keep them understood.
-            C: The author says that we should certainly not go back, and has not changed sides.
-            D: The dispute over the verse on obedience shows that plain words did make people think.
+            C: The author says something like this about chosen ignorance. The committee is seeking understanding, not mystery.
+            D: 'The neighbor''s boy shows the reverse: long use wears the meaning away. The author calls the committee "quite right."'
           skill: Infer the reason for the closing hesitation, and extend it to a stronger version of the same proposal.
           evidence:
             - They are quite right, and they have asked me to join. I have not yet answered the letter.

@@ -81,9 +81,9 @@ passages:
         skill: 1
         stem: 'By the end of the dialogue, the sisters appear to agree that a promise to someone who has died:'
         choices:
-          A: binds the promiser for as long as other people know that it was made.
-          B: binds the promiser more strictly than a promise to someone still living.
-          C: binds the promiser only until it has served to comfort the dying person.
+          A: binds the promiser for the sake of others who will one day be dying.
+          B: binds the promiser unless keeping it would come at a cost to the living.
+          C: binds the promiser until whoever knew the dead person best releases her.
           D: binds the promiser unless the dead person would have agreed to drop it.
         answer: D
         explanation:
@@ -95,9 +95,9 @@ passages:
 
             What survives is a debt that can still be released, by someone "asking what he would have said." Their remaining problem, the choice of a judge, makes sense only if both accept this much.
           wrong:
-            A: This is the view of "most people," which the Elder rejects as a reason only for keeping up appearances.
-            B: The Younger calls this result monstrous, and the Elder agrees that the power of release cannot have vanished.
-            C: This is the Younger's opening position, which she has left behind by the time she asks who should judge.
+            A: This is the view of "most people," which the Elder rejects because it makes the debt payable to everyone except the father.
+            B: The Younger would plead her costs to her father, but it is his answer that would release her. He would refuse the quarry company at any price.
+            C: The Younger suggests this, but the Elder objects that the one who knew him best is also the one who gets the money.
           skill: Track what each speaker concedes, then state the position that both are taking for granted at the close.
           evidence:
             - Someone must exercise it for him, asking what he would have said.
@@ -134,8 +134,8 @@ passages:
         stem: 'In replying that most people "would thereby have told you to sell quietly," the Elder implies that their argument:'
         choices:
           A: gives no reason against a breach that stays hidden.
-          B: gives too little weight to the needs of the living.
-          C: overstates the comfort that the dying take in promises.
+          B: treats a promise as spent once it has given comfort.
+          C: supposes a grievance with no one left to own it.
           D: leaves no room for a promiser to be released.
         answer: A
         explanation:
@@ -147,8 +147,8 @@ passages:
 
             So the argument recommends discretion as much as fidelity, which is why the Elder calls it "a reason for keeping up appearances." She turns down an argument for her own side because it locates the wrong in the wrong place. On her view the debt is owed to the father, and secrecy would do nothing to cancel it.
           wrong:
-            B: 'Her complaint is the reverse: it makes the debt payable to the living and to nobody else.'
-            C: She does not question the comfort. She questions whether protecting it explains what is owed to this man.
+            B: That is the Younger's opening view. The common argument holds that the promise still matters, for the sake of others who will be dying.
+            C: That is the Younger's objection to the Elder. The common argument has living owners for the grievance, and the Elder thinks them the wrong ones.
             D: That is the Younger's later objection to the Elder's own view.
           skill: Spell out the step that a compressed retort leaves unstated.
           evidence:
@@ -159,9 +159,9 @@ passages:
         stem: Four executors each claim to be doing what a dead novelist would have wanted. By the test that the Elder sets her sister, whose claim is most credible?
         choices:
           A: One who publishes the letters but gives up a film deal that he had hoped for
-          B: One who knew the novelist best and finds that they agree on every question
-          C: One who withholds the diaries, which he had always thought an embarrassment
-          D: One who licenses a sequel after announcing his reasons to the novelist's readers
+          B: One who knew the novelist best and can quote her in support of each of his plans
+          C: One who releases the diaries but turns away a biographer whom he distrusts
+          D: One who licenses a sequel but freely admits that he stands to profit from it
         answer: A
         explanation:
           takeaway: An interpreter shows that he is consulting another person's wishes when those wishes sometimes defeat his own.
@@ -174,7 +174,7 @@ passages:
           wrong:
             B: Intimacy is the Younger's first credential, and the Elder finds it insufficient. Constant agreement is what makes her suspicious.
             C: He refuses something, but the refusal suits him. The test asks for a refusal that goes against the interpreter's own wish.
-            D: Openness before the living does not show that he has consulted anyone but himself.
+            D: Admitting an interest does not show that the novelist's wishes ever overrule it. He still gets what he wants.
           skill: Extract both conditions of the test before comparing the new cases.
           evidence:
             - when you can tell me of something you wish to do that he would still refuse
@@ -209,10 +209,10 @@ passages:
         skill: 1
         stem: 'The Elder''s closing remark, "I walk here every evening," conveys that she:'
         choices:
-          A: has a better claim to the land than her sister does.
+          A: would be sure to find out if the land were quietly sold.
           B: knows the trees to be healthier than her sister says.
           C: has a motive of her own for wanting the land to be kept.
-          D: has been more faithful to their father's memory.
+          D: has found a way of her own to keep faith with their father.
         answer: C
         explanation:
           takeaway: A stake in keeping things as they are can bias a judge as much as a stake in changing them.
@@ -223,9 +223,9 @@ passages:
 
             She is applying her own standard to herself. She would lose a pleasure if the land were sold, so a father who always forbade the sale would be as convenient for her as a permissive one is for her sister. Hence the search for someone who was fond of him and "does not care for apples," that is, who has no interest either way.
           wrong:
-            A: She is withdrawing from the role of judge, not asserting a right.
+            A: A quiet sale came up only as a flaw in the argument of "most people." Here she is explaining why she cannot be the judge.
             B: She never disputes the blight. The remark answers the suggestion that she has nothing at stake.
-            D: She has agreed that nobody knew him better than her sister, and draws no comparison of loyalty here.
+            D: She does not connect her walks with his memory. She offers them as a reason for disqualifying herself.
           skill: Read an indirect remark as an answer to the question that comes just before it.
           evidence:
             - since you gain nothing by a sale

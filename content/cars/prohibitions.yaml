@@ -116,7 +116,7 @@ passages:
         stem: Which discovery would most weaken the author's argument about the amendments described in paragraph 4?
         choices:
           A: Court rolls trace all of the added clauses to a single family.
-          B: Excavations show that pigs were rare in the town throughout the years in question.
+          B: Market records show that pigs grew scarcer while the clauses were being added.
           C: The added clauses appear in an older textbook owned by the town clerk.
           D: The added clauses are missing from the laws of all the neighboring towns.
         answer: C
@@ -130,7 +130,7 @@ passages:
             A lawyers' textbook would be exactly such a source. If the clerk copied the tethered pig and the brother's pig from classroom exercises, the clauses could appear in a town where no one had ever offered those excuses. The amendments would then reveal only the minds of lawyers, as the author's skeptical colleagues maintain.
           wrong:
             A: The author grants that a handful of householders could have provoked them all. Someone still tried the excuses.
-            B: The author no longer expects the statute book to say how many pigs there were.
+            B: The author does not use the amendments to count pigs. A handful of ingenious householders could have provoked them all.
             D: Clauses peculiar to one town are more likely to have come from its own disputes, which helps the author.
           skill: Look for an alternative explanation of the author's evidence, and discard findings that the author has conceded.
           evidence:

@@ -187,9 +187,9 @@ passages:
         stem: 'The "danger" described in the sixth article arises because:'
         choices:
           A: the cure for one distraction tends in time to create another.
-          B: the figures will come to seem stale once they are familiar.
-          C: the operators will come to prefer applause to their principles.
-          D: the simplest figures are the hardest ones to handle without error.
+          B: a figure seen often enough leaves spectators nothing to supply.
+          C: a company that mocks old jokes will in time have old jokes of its own.
+          D: an operator who knows a figure well begins to suffer along with it.
         answer: A
         explanation:
           takeaway: A dilemma arises when the step needed to avoid one failure leads toward a second.
@@ -200,9 +200,9 @@ passages:
 
             The company would then have become the great actor over again. Since both too little skill and conspicuous skill pull the eye toward the performer, there is no permanent solution. That is why the authors promise to burn the figures and start over with something cruder, instead of promising to stop practicing.
           wrong:
-            B: The forty spectators are fascinated, not bored. They are fascinated by the wrong thing.
-            C: Nothing is said of the operators' vanity. The change occurs in what spectators watch, and the authors vow to resist it.
-            D: Fumbling is a risk that practice removes. The danger comes after the company has become good.
+            B: The figures do not wear out through familiarity. The forty spectators are fascinated, but by the wrong thing.
+            C: Stale material is the subject of the fourth article. The sixth concerns how well the figures are handled.
+            D: That fault belongs to the third article, and its remedy is dismissal. The connoisseur is watching the wrist, not the operator's face.
           skill: Trace the chain of causes and notice that it ends at the same fault that it set out to avoid.
           evidence:
             - a fumbled string calls attention to the hand as surely as a flourish does

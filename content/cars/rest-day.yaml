@@ -59,8 +59,8 @@ passages:
         choices:
           A: it does not matter which day is free, provided that it is restful.
           B: it does not matter which day is free, provided that it is shared.
-          C: a second holiday would make up for the harm done by rotation.
-          D: a midweek holiday would relieve the crowding of the parks.
+          C: it does not matter which day is free, provided that each man chooses it.
+          D: it does not matter which day is free, provided that it can be foreseen.
         answer: B
         explanation:
           takeaway: A writer may distance himself from allies in order to show exactly what his own objection is.
@@ -72,8 +72,8 @@ passages:
             What he requires is that people be free at the same time, as the next paragraph explains. Bands, clubs, and family dinners need a common day, and any common day will serve. Rotation fails because it scatters the free days, even though it provides more of them.
           wrong:
             A: The author grants this of sleep alone. Rotation already supplies rest, and he still objects.
-            C: He proposes no additional day. Wednesday is imagined as the one general holiday.
-            D: A general holiday would crowd the parks on whatever day it fell, a cost that he accepts.
+            C: Individual choice would scatter the free days, as the author argues in rejecting free contract.
+            D: Days assigned by rotation can be foreseen too. The complaint is that other people are working on them.
           skill: Read the remark in light of both the view that it disowns and the argument that it introduces.
           evidence:
             - Nor do I associate myself with those witnesses who opposed the scheme upon religious grounds
@@ -108,10 +108,10 @@ passages:
         skill: 3
         stem: "A firm lets its staff choose their own office days and guarantees that any who ask to be scheduled together will be. The author's reasoning suggests that the arrangement would most reduce:"
         choices:
-          A: help exchanged between employees who work on the same project.
+          A: frank criticism exchanged between employees who share a project.
           B: useful tips passed between employees who barely know each other.
-          C: meals shared between employees who have long been close friends.
-          D: the rest obtained by employees who prefer to spend time alone.
+          C: informal coaching given by senior employees to their favorite juniors.
+          D: quiet hours enjoyed by employees who do their best thinking alone.
         answer: B
         explanation:
           takeaway: A system of requests protects only the relationships that people already know they want.
@@ -123,8 +123,8 @@ passages:
             What disappears is acquaintance "too slight to be entered upon any form," through which people hear of jobs and lodgings. In the office, friends and project partners will arrange to coincide. Those who would have met only by being present on the same day will not, and the information that they would have exchanged is lost.
           wrong:
             A: Such colleagues know that they need each other and can ask to be scheduled together.
-            C: Friends can name one another, like the members of a household in the Commissioners' answer.
-            D: Solitary rest is like sleep, for which one day is as good as another.
+            C: A mentor and a favorite can name one another, like the members of a household in the Commissioners' answer.
+            D: Time spent alone is like sleep, for which one day is as good as another.
           skill: Match the new policy with the proposal in the passage, and apply the author's objection to it.
           evidence:
             - it is from such acquaintance, too slight to be entered upon any form, that he hears of a vacant situation
@@ -133,7 +133,7 @@ passages:
         skill: 3
         stem: Which situation best parallels the process that the author describes in discussing "free contract"?
         choices:
-          A: Each shopper who avoids the busiest hour makes that hour more pleasant for the others.
+          A: Each diner who joins a line persuades others that the food must be worth the wait.
           B: Each rider who gives up the bus causes cuts in service that lead others to give it up.
           C: Each owner who sells to a developer raises the price that the remaining owners can ask.
           D: Each tenant who signs a harsh lease does so because the landlords have secretly agreed on terms.
@@ -147,7 +147,7 @@ passages:
 
             The bus has the same structure. Each rider leaves freely, the departure worsens the service for people who were not consulted, and that prompts more departures. A town can lose its bus line in this way although nobody would have voted to close it.
           wrong:
-            A: Here one person's departure benefits those who remain, so the process limits itself.
+            A: The diners copy one another because each choice looks like evidence. In the passage, each sale really does lower the value of what the others still hold.
             C: This reverses the mechanism. In the passage each sale makes the next man part with his day for less.
             D: The author's process needs no conspiracy. Every step is voluntary, and the harm comes from the other participants.
           skill: Reduce the argument to its mechanism, and check the direction of the effect in each candidate.
@@ -159,9 +159,9 @@ passages:
         stem: 'The author''s observation that none of the employers "mentioned it as an inconvenience" serves to:'
         choices:
           A: concede that one of his fears has little testimony behind it.
-          B: show that the employers had not studied the scheme with care.
+          B: turn his opponents' own witnesses against their figures.
           C: hint at a motive that he is not prepared to allege outright.
-          D: fault his colleagues for hearing only one side's witnesses.
+          D: show that a harm can be real although no one intends it.
         answer: C
         explanation:
           takeaway: A writer can disclaim an accusation while supplying the fact that invites the reader to make it.
@@ -173,8 +173,8 @@ passages:
             The next sentence takes back much of the disclaimer. "I observe only" introduces the fact that no employer complained of this effect, and the dry word "inconvenience" reminds us that for them it would be the opposite. He keeps within what he can prove, as an official dissent must, while leaving the reader to suspect that the scheme's backers welcome the result.
           wrong:
             A: The employers' silence is offered as telling, not reassuring. They are the people who would benefit.
-            B: The suggestion is that the effect suited them, not that they were careless.
-            D: The Commission also examined workmen, as well as religious objectors.
+            B: He disputes none of the Report's figures. The remark concerns who would benefit if the hands could never meet.
+            D: He declines to say that the harm was designed, but does not say that it was not. The employers' silence is cited to keep the suspicion alive.
           skill: 'Attend to tone: understatement after a disclaimer often carries the real charge.'
           evidence:
             - I do not say that this was designed.

@@ -81,9 +81,9 @@ passages:
         skill: 2
         stem: 'The comparison to "a blind man receiving change" (paragraph 4) supports the idea that a translator should:'
         choices:
-          A: supply the knowledge that his readers happen to lack.
-          B: be most scrupulous where he is least likely to be checked.
-          C: let readers decide for themselves what is worth their time.
+          A: help most boldly where his reader can least help himself.
+          B: deal honestly with a reader who has to take his word.
+          C: leave his reader in doubt wherever the first audience was in doubt.
           D: give equal value even when he cannot give the same words.
         answer: B
         explanation:
@@ -95,8 +95,8 @@ passages:
 
             The image explains an apparently odd piece of reasoning. The translator says that he could have filled the ruined lines and never been detected, and that this is "the very reason" he did not. Safety from detection, which might seem to permit a liberty, is for him what forbids it. A learned reader could call him to account, but the intended reader can only trust him.
           wrong:
-            A: The translator does so in paragraph 2. The blind man's trouble is that he can be cheated, and here nothing is supplied.
-            C: That is the point of turning the leaf in paragraph 5.
+            A: The translator supplies missing knowledge in paragraph 2. The blind man's trouble is that he can be cheated, and here nothing is supplied.
+            C: That is the rule for the Queen's farewell in paragraph 3. The starred lines were spoiled by copyists, and did not trouble the first audience.
             D: This follows the image of money but not its use. The translator is refusing to offer any substitute.
           skill: Ask which feature of a comparison is needed by the sentence that it supports.
           evidence:

@@ -142,10 +142,10 @@ passages:
         skill: 1
         stem: 'The author regards the view of the "later generation" of researchers (paragraph 2) as:'
         choices:
-          A: sound as a description, though it has had little influence.
-          B: unproven, though it has been a useful corrective to the older view.
-          C: sound as a description, though it is too seldom questioned now.
-          D: true of industry, though it does not extend to hospitals.
+          A: a true insight that is now too often forgotten.
+          B: an attractive error that is now rightly forgotten.
+          C: a true insight that is now too seldom questioned.
+          D: an attractive error that is now too seldom questioned.
         answer: C
         explanation:
           takeaway: "An author's attitude can be mixed: a finding may be accepted while the uncritical use of it is not."
@@ -156,9 +156,9 @@ passages:
 
             A piety is a belief too well loved to be questioned. Fondness for the resourceful employee has kept people from asking what happens to the information that she absorbs. The rest of the passage takes up that neglected question, so it builds on the later researchers' work while correcting its emphasis.
           wrong:
-            A: It has had so much influence that it has hardened into a piety.
-            B: The author treats it as proved by the railway that halts when its rules are followed.
-            D: The contrast between cars and patients concerns stopping the line. The nurse is herself an example of their view.
+            A: The view has not been forgotten. The author says that it has hardened into a piety.
+            B: The author calls it a real discovery, and says that it has become a piety.
+            D: It is too seldom questioned, but the author calls it a real discovery and agrees that improvisation will always be needed.
           skill: Identify attitude from evaluative words, and choose the answer that accounts for both the praise and the reservation.
           evidence:
             - This was a real discovery, and it has hardened into a piety.
