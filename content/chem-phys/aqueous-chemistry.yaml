@@ -79,7 +79,7 @@ questions:
         A: This doubles the fluoride concentration instead of squaring it. A coefficient of 2 becomes an exponent in the solubility product.
         B: This divides by 0.10 without squaring it. Fluoride has a coefficient of 2 in the dissolution equation.
         D: This solves 4s³ = 4 × 10⁻¹¹, which gives the solubility in pure water and ignores the NaF.
-      skill: You wrote an equilibrium expression and simplified it by seeing which source of an ion dominates.
+      skill: Write an equilibrium expression and simplify it by seeing which source of an ion dominates.
   - id: cp-aqueous-2
     topic: 5A
     skill: 3
@@ -144,7 +144,7 @@ questions:
         A: This inverts the ratio, putting acid over base. Adding NaOH cannot lower the pH.
         B: This is the pH before the addition. A buffer limits a change in pH but does not prevent it.
         C: This uses 0.50/0.30, which adds to the lactate without subtracting from the lactic acid.
-      skill: You solved this in two stages, a reaction that goes to completion followed by an equilibrium.
+      skill: Solve this in two stages, a reaction that goes to completion followed by an equilibrium.
   - id: cp-aqueous-5
     topic: 5E
     skill: 1

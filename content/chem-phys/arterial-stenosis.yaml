@@ -129,7 +129,7 @@ passages:
             A: This follows if the cosine is taken to grow with the angle. It is the sine that grows between 45° and 60°.
             B: This has the cosine growing with the angle and also pairs faster flow with a wider throat.
             D: The speed is right, but Table 1 shows that lower speeds go with wider throats, not narrower ones.
-          skill: You traced a violated assumption of a measurement through to the conclusion that would be drawn from it.
+          skill: Trace a violated assumption of a measurement through to the conclusion that would be drawn from it.
           evidence: [on the assumption that θ is 45°, Table 1]
       - id: cp-stenosis-4
         topic: 4B

@@ -102,7 +102,7 @@ passages:
             A: This halves twice, by putting the average voltage of 1000 V into ½QV. The ½ already does the averaging.
             C: This is CV², which treats all of the charge as if it had been moved through the full 2000 V.
             D: This is 2CV², the result of dividing by ½ instead of multiplying by it.
-          skill: You had to pick the two passage values that fix the energy and convert the prefix before substituting. The load plays no part.
+          skill: Pick the two passage values that fix the energy and convert the prefix before substituting. The load plays no part.
           evidence: [The 100 µF capacitor, the supply charges the capacitor to 2000 V]
       - id: cp-defibrillator-2
         topic: 4C
@@ -170,7 +170,7 @@ passages:
             A: This treats the three resistances as parallel branches, which would share power in proportion to 1/R.
             C: "This is 15/35, which counts only one contact and then finds that contact's share instead of the tissues' share."
             D: "This is 20/35, which counts only one contact. Current must both enter and leave the body."
-          skill: You turned a verbal description of a current's path into a circuit, then chose the power formula that uses the shared quantity.
+          skill: Turn a verbal description of a current's path into a circuit, then choose the power formula that uses the shared quantity.
           evidence: ['current crosses the contact between one electrode pad and the skin, then the tissues of the chest, and finally the contact at the second pad']
       - id: cp-defibrillator-5
         topic: 5E
@@ -196,5 +196,5 @@ passages:
             A: This counts the 50 J of only one shock.
             C: This divides 100 J by the mass alone, as if the specific heat were 1 J/(g·°C).
             D: This divides 100 J by the specific heat alone, which gives the rise for a single gram of gel.
-          skill: You combined a constant from the passage with values in the question, then turned a change into a final value.
+          skill: Combine a constant from the passage with values in the question, then turn a change into a final value.
           evidence: [The gel has a specific heat of 4.0 J/(g·°C)]

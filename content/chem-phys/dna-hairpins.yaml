@@ -89,7 +89,7 @@ passages:
             A: "This is 1/0.20, the total divided by the unfolded fraction. The product belongs on top and the reactant below."
             B: This is the fraction of molecules that are folded, not a ratio of the two forms.
             D: "This is the fraction unfolded, read straight from the graph. It compares the product with the total, not with the reactant."
-          skill: You read a fraction from a graph, inferred its complement, and turned the two into the ratio that was asked for.
+          skill: Read a fraction from a graph, infer its complement, and turn the two into the ratio that is asked for.
           evidence: [Figure 1, a short hairpin is in equilibrium between just two states]
       - id: cp-hairpins-2
         topic: 5E
@@ -113,7 +113,7 @@ passages:
             A: This divides by 47, the Celsius temperature. Thermodynamic equations need kelvins.
             C: This leaves the enthalpy in kilojoules and also divides by the Celsius temperature.
             D: "This is 160/320, which leaves the enthalpy in kilojoules although the answer is in joules."
-          skill: You recognized a special condition that makes one term of an equation zero, then solved for the remaining unknown.
+          skill: Recognize a special condition that makes one term of an equation zero, then solve for the remaining unknown.
           evidence: [The Tₘ of Hairpin P was 47°C, absorbs 160 kJ of heat per mole as it unfolds]
       - id: cp-hairpins-3
         topic: 5D
@@ -159,5 +159,5 @@ passages:
             A: The paired bases are tucked inside the stem. Sodium ions interact mainly with the charged phosphates on the outside.
             B: "This treats added ions as a source of repulsion. They screen the phosphates, so removing them strengthens it."
             C: "The direction is right, but paired bases are joined directly by hydrogen bonds. Sodium ions act on the charged backbone."
-          skill: You predicted the effect of a new condition by finding the force it alters and asking whether that force favors folding.
+          skill: Predict the effect of a new condition by finding the force it alters and asking whether that force favors folding.
           evidence: [a pH 7.0 buffer containing 100 mM NaCl, Slow cooling retraced the same curves]

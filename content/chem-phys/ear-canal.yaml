@@ -170,7 +170,7 @@ passages:
     stem: The second series of measurements, made with the bare microphone, allowed the students to rule out which explanation for a peak?
     choices:
       A: The wall of the tube vibrates most at that frequency.
-      B: The seal around the plug leaks least at that frequency.
+      B: A passing noise in the room coincided with that tone.
       C: The air in the tube loses the least energy at that frequency.
       D: The source of the tones is strongest at that frequency.
     answer: D
@@ -181,10 +181,10 @@ passages:
 
         ![](fig:reference)
 
-        The same loudspeaker and microphone were used, in the same positions, in both series. If the **source were strongest** at one frequency, both recordings would rise there by the same number of decibels, and the rise would vanish from their difference. Anything that belongs to the tube, including its wall, its seal and the air inside, affects only one series and remains in the gain.
+        The same loudspeaker and microphone were used, in the same positions, in both series. If the **source were strongest** at one frequency, both recordings would rise there by the same number of decibels, and the rise would vanish from their difference. Anything that affects only one series, whether it belongs to the tube or happens just once, remains in the gain.
       wrong:
         A: The wall is present in only one series, so its effect would remain in the calculated gain.
-        B: A leak matters only when the tube is in place, so subtracting the second series cannot remove its effect.
+        B: A noise that occurs during only the first series is missing from the second, so subtraction cannot remove it.
         C: Losses inside the tube are part of the tube's own effect and are absent from the second series.
       skill: Ask what the reference trial shares with the experimental trial, since only that can be canceled.
       evidence:

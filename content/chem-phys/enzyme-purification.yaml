@@ -150,8 +150,8 @@ passages:
     skill: 2
     stem: 'The results suggest that one molecule of active Enzyme E consists of:'
     choices:
-      A: two chains, joined to each other by disulfide bonds.
-      B: two chains, held together without disulfide bonds.
+      A: two chains, joined as one pair by disulfide bonds.
+      B: three chains, two of them joined by disulfide bonds.
       C: four chains, joined in two pairs by disulfide bonds.
       D: four chains, all joined to one another by disulfide bonds.
     answer: C
@@ -167,7 +167,7 @@ passages:
         Two of these pairs associate noncovalently to form the active enzyme. A single band does not mean a single chain, because pieces of equal mass travel together.
       wrong:
         A: This accounts for the 80 kDa and 40 kDa bands, but not for the active enzyme's mass of 160 kDa.
-        B: This takes the 80 kDa band for a single chain. Reduction splits it in half.
+        B: One 80 kDa chain and two linked 40 kDa chains would give two bands after reduction. Only one was seen.
         D: If all four were covalently linked, SDS without a reducing agent would give a band at 160 kDa.
       skill: Ask which interactions survive each technique, and find the one structure that fits all three masses.
       evidence:

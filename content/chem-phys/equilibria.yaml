@@ -133,7 +133,7 @@ questions:
   explanation:
     takeaway: A reaction with a positive ΔG° still runs forward if its **product is kept scarce** enough.
     reasoning: |
-      The standard free energy change applies when reactant and product are equally concentrated. For any other mixture, a term that depends on the reaction quotient, Q, is added:
+      For an isomerization, ΔG equals the standard value when reactant and product are equally concentrated. For any other mixture, a term that depends on the reaction quotient, Q, is added:
 
       ΔG = ΔG° + 2.3RT log Q
 

@@ -101,7 +101,7 @@ passages:
             A: This puts the push time, 0.20 s, into ½gt². She is not in free fall during the push.
             C: This multiplies the takeoff speed of 3.0 m/s by 0.30 s, as if she did not slow down while rising.
             D: This uses the whole 0.60 s as the time of the fall. Half of that time is spent rising.
-          skill: You selected the relevant interval and used the symmetry of free fall to simplify the calculation.
+          skill: Select the relevant interval and use the symmetry of free fall to simplify the calculation.
           evidence: [Table 1, It calculates this height from flight time alone]
       - id: cp-force-plate-3
         topic: 4A
@@ -137,10 +137,10 @@ passages:
         skill: 3
         stem: Which departure from the procedure would cause the software to report a height greater than the true height of that jump?
         choices:
-          A: "Dipping first, so that stretched tendons add to the push"
+          A: Dipping at the knees just before the push
           B: Touching down with the knees already bent
-          C: Taking off a heavy vest after being weighed on the plate
-          D: "Drifting forward, so that the path through the air is longer"
+          C: Leaving the plate with the knees still bent
+          D: Sinking at the knees just after touching down
         answer: B
         explanation:
           takeaway: An indirect measurement is biased when an **assumption** behind its calculation fails, not merely when the measured quantity changes.
@@ -151,10 +151,10 @@ passages:
 
             ![](fig:tuck)
 
-            The software assigns half of this extra time to the rise and reports too great a height. The other departures may change how high she jumps, but flight time still measures that height correctly.
+            The software assigns half of this extra time to the rise and reports too great a height. Bent knees at takeoff cause the opposite error. Bending them only before the push or after touchdown causes none.
           wrong:
-            A: "A quick dip can produce a higher jump, but the extra height is real and the software measures it correctly."
-            C: "Shedding the vest would raise the jump, but mass does not appear in h = ½gt², so the reported height would still be accurate."
-            D: Horizontal motion is independent of vertical motion and does not alter the relation between flight time and height.
+            A: A quick dip can produce a higher jump, but the extra height is real and the software measures it correctly.
+            C: Her center of mass would be higher at touchdown than at takeoff. That cuts the fall short, so the reported height would be too small.
+            D: Flight time ends when her feet meet the plate, so nothing that she does afterward affects the reported height.
           skill: Distinguish a change in the true value from an error in measuring it by checking each choice against the method's assumption.
           evidence: [assuming that the body has the same straight-legged posture at the instants of takeoff and touchdown]

@@ -117,7 +117,7 @@ passages:
             A: The negative sign shows only which enantiomer predominates. A pure sample would rotate light by the full −45°.
             C: This is the enantiomeric excess. A sample that was 80% S and 20% R would have a rotation of −27°.
             D: This is the share of the R enantiomer, which for this compound has the positive rotation.
-          skill: You modeled a measurement as the sum of two opposing contributions and solved for the composition.
+          skill: Model a measurement as the sum of two opposing contributions and solve for the composition.
           evidence: [Table 1, has a specific rotation of −45°]
       - id: cp-ketoreductase-3
         topic: 5C
@@ -169,7 +169,7 @@ passages:
             B: This confuses being a reducing agent with being reduced. Glucose gives up the electrons that NADP⁺ gains.
             C: Both changes described are oxidations, so nothing would accept the electrons.
             D: This is a balanced redox pair, but it would use up the NADPH that the ketoreductase needs.
-          skill: You noticed that a reagent was present in far too small an amount and followed the electrons to explain how it is replenished.
+          skill: Notice that a reagent is present in far too small an amount and follow the electrons to explain how it is replenished.
           evidence: [50 mM Compound 1 and 0.1 mM NADPH, less than 1% of Compound 1 was converted to product]
       - id: cp-ketoreductase-5
         topic: 5E

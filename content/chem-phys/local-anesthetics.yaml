@@ -105,7 +105,7 @@ passages:
             B: This uses pH 7.4, which is the pH of the receiving chamber, not of the donor solution.
             C: The two forms are equally abundant only when the pH equals the pKₐ of 7.9. A nearly neutral solution does not make them equal.
             D: This inverts the ratio. Below the pKₐ, it is the protonated, charged form that makes up 91%.
-          skill: You found the condition in the table, applied an equilibrium relation, and converted a ratio into a share of the whole.
+          skill: Find the condition in the table, apply an equilibrium relation, and convert a ratio into a share of the whole.
           evidence: [Table 1, the pKₐ of BH⁺ is 7.9 for lidocaine]
       - id: cp-anesthetics-2
         topic: 5B
@@ -131,7 +131,7 @@ passages:
             A: "A localized pair is the more basic kind, but the pair on the amide nitrogen is shared with the neighboring carbonyl group."
             B: "Delocalization stabilizes the neutral amide and would be lost on protonation, so it makes this nitrogen less basic."
             D: "This is the right atom, but a CH₂ group separates it from the carbonyl, so its lone pair cannot take part in resonance."
-          skill: You identified two functional groups in a structure and recalled how delocalization affects a lone pair.
+          skill: Identify two functional groups in a structure and recall how delocalization affects a lone pair.
           evidence: [Figure 1]
       - id: cp-anesthetics-3
         topic: 5D
@@ -205,5 +205,5 @@ passages:
             A: This is the pH of 0.010 M free base, B. It also results from forgetting the square root of KₐC.
             B: The pH equals the pKₐ only when B and BH⁺ are equally concentrated. This solution is almost all BH⁺.
             C: This treats the salt like NaCl. Unlike Na⁺, the cation BH⁺ can donate a proton to water.
-          skill: You had to decide which dissolved species reacts with water before setting up the equilibrium.
+          skill: Decide which dissolved species reacts with water before setting up the equilibrium.
           evidence: ['the drugs are supplied as their hydrochloride salts, BH⁺Cl⁻', the pKₐ of BH⁺ is 7.9 for lidocaine]

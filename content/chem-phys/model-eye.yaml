@@ -71,7 +71,7 @@ passages:
             B: This treats the 25 cm screen distance as the farthest point of clear vision. That point is 100 cm away.
             C: The size is right, but a converging lens would move the focus even farther in front of the screen.
             D: This is the total power required. The model's own lens already supplies +5.0 D.
-          skill: You found the power that the whole system needs and compared it with the power already present.
+          skill: Find the power that the whole system needs and compare it with the power already present.
           evidence: [Table 1, a power of +5.0 diopters (D)]
       - id: cp-model-eye-2
         topic: 4D
@@ -95,7 +95,7 @@ passages:
             A: This inverts the ratio of distances and drops the sign. An enlarged, upright image forms only with the object inside the focal length.
             B: This divides object distance by image distance. Whichever of the two is nearer to the lens is the smaller.
             C: The size is right, but an upright image from a single lens is virtual and cannot appear on a screen.
-          skill: You combined distances from the table with a height from the text and interpreted the sign of the result.
+          skill: Combine distances from the table with a height from the text and interpret the sign of the result.
           evidence: [Table 1, an arrow-shaped opening 8.0 cm tall]
       - id: cp-model-eye-3
         topic: 4D

@@ -81,7 +81,7 @@ passages:
             A: This runs from most positive to most negative, as if the beads repelled cations. Sulfonate groups attract them.
             B: This is the order of decreasing mass, the rule for size exclusion. This column separates by charge.
             D: This is the order of increasing mass, as if small peptides simply moved faster through the column.
-          skill: You derived a property from each sequence and matched it to the way the stationary phase works.
+          skill: Derive a property from each sequence and match it to the way the stationary phase works.
           evidence: [Table 1, loaded onto a column of beads bearing sulfonate (–SO₃⁻) groups]
       - id: cp-peptides-2
         topic: 5C
@@ -155,7 +155,7 @@ passages:
             A: This is 2.0/8.0, the value for the lower spot. That spot is the more polar lysine.
             B: This is 3.0/9.0, which takes the lysine spot and measures from the edge of the plate.
             C: This is 6.0/9.0, which measures the spot from the origin but the solvent front from the edge.
-          skill: You used polarity to identify the spot, then converted positions into distances traveled.
+          skill: Use polarity to identify the spot, then convert positions into distances traveled.
           evidence: [The product was spotted 1.0 cm above the bottom edge, 'Staining revealed two spots, 3.0 cm and 7.0 cm above the bottom edge. The solvent front was 9.0 cm above that edge']
       - id: cp-peptides-5
         topic: 5D
@@ -177,5 +177,5 @@ passages:
             A: Oxidation is what joined the two peptides. Losing hydrogen atoms is oxidation, not reduction.
             C: "This would reverse an addition of water, which raises the mass by 18 Da. It cannot split a dimer."
             D: "Hydrolysis reverses a condensation, but a dimer formed by loss of water would have a mass of 1442 − 18 = 1424 Da."
-          skill: You identified a reaction from a small difference in mass and a unique residue, then chose its reverse.
+          skill: Identify a reaction from a small difference in mass and a unique residue, then choose its reverse.
           evidence: [Table 1, most of Peptide Z had been converted to a compound with a mass of 1440 Da]

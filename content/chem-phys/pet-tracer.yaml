@@ -103,7 +103,7 @@ passages:
             A: This multiplies by the number of half-lives, 3, instead of by 2³.
             B: This doubles only twice, which covers 220 minutes of the 330-minute delay.
             D: This doubles four times, counting the times 0, 110, 220 and 330 minutes instead of the three intervals between them.
-          skill: You extracted a constant from a graph and used it beyond the range that was plotted.
+          skill: Extract a constant from a graph and use it beyond the range that is plotted.
           evidence: [Figure 1]
       - id: cp-pet-tracer-3
         topic: 4D
@@ -151,5 +151,5 @@ passages:
             B: This keeps carbon 2 as it is in FDG and inverts every other stereocenter. The reaction does the opposite.
             C: This assumes that inversion reflects the whole molecule. Only the carbon under attack is inverted.
             D: This assumes retention of configuration. Backside attack on a glucose precursor would give the mannose analogue.
-          skill: You inferred a mechanism from its description and reasoned backward from the product to the starting material.
+          skill: Infer a mechanism from its description and reason backward from the product to the starting material.
           evidence: ['Fluoride displaces the leaving group in a single, concerted step', with no other change in structure or stereochemistry]

@@ -67,7 +67,7 @@ questions:
         A: This is 700/385, a ratio of the forces that is upside down and leaves out the length of the board.
         C: This is the middle of the board. A center of mass there would give a scale reading of 350 N.
         D: This is the distance from the scale. It results from using the 315 N borne by the support in place of the scale's reading.
-      skill: You turned a description into a diagram of forces and chose the pivot that leaves a single unknown.
+      skill: Turn a description into a diagram of forces and choose the pivot that leaves a single unknown.
   - id: cp-physics-2
     topic: 4B
     skill: 2
@@ -164,4 +164,4 @@ questions:
         A: This makes the kinetic energy proportional to wavelength. Shorter wavelengths carry more energy per photon.
         B: The maximum kinetic energy is unchanged when the intensity changes. It does depend on wavelength.
         C: This doubles the electron's energy. It is the photon's energy that doubles, while the work function stays the same.
-      skill: You used one measurement to find a hidden constant and then applied it to a new condition.
+      skill: Use one measurement to find a hidden constant and then apply it to a new condition.

@@ -125,7 +125,7 @@ passages:
             B: An ethyl group causes little crowding, but it is weakly electron donating and does nothing to activate the carbonyl.
             C: Branching speeds reactions that pass through a carbocation. None forms here, and the branches block the incoming hydroxide.
             D: Nitrogen is electronegative, but when attached directly to a carbonyl it donates its lone pair by resonance, which greatly slows attack.
-          skill: You predicted a trend in rate by asking how each substituent affects the slow step of a known mechanism.
+          skill: Predict a trend in rate by asking how each substituent affects the slow step of a known mechanism.
           evidence: [differed only in the group R attached to the carbonyl carbon]
       - id: cp-prodrug-3
         topic: 5E
@@ -156,7 +156,7 @@ passages:
         skill: 3
         stem: Which result would best support the chemists' proposal over the colleague's alternatives?
         choices:
-          A: Hydrolysis slows when the plasma is dialyzed to remove its small solutes.
+          A: Hydrolysis slows when the plasma is treated with a cysteine-blocking agent.
           B: Hydrolysis slows when the plasma is cooled from 37°C to room temperature.
           C: Hydrolysis slows when the plasma is treated with a metal-binding reagent.
           D: Hydrolysis slows when the plasma is treated with a serine-blocking agent.
@@ -172,7 +172,7 @@ passages:
 
             Cooling would slow the reaction under all three explanations, so that result cannot choose among them.
           wrong:
-            A: "Dialysis leaves enzymes behind, so a loss of activity would point to the colleague's ions or small nucleophiles."
+            A: This would point to a thiol, either in a different kind of enzyme or in a small nucleophile such as free cysteine.
             B: Cooling slows nearly all reactions, whether or not an enzyme is involved.
             C: This result would discriminate between the explanations, but in favor of the colleague's metal ions.
           skill: For each result, ask whether the rival explanation would have predicted it too.

@@ -108,7 +108,7 @@ questions:
         A: This straight chain would require attack by the terminal CH₃ carbon, whose anion is not stabilized by resonance.
         B: This is the condensation product, which forms only after the addition product loses water.
         D: This joins the two carbonyl carbons, as if base removed the aldehyde's own hydrogen. The α hydrogens are the acidic ones.
-      skill: You applied a general mechanism to a particular molecule by finding its nucleophilic and electrophilic carbons.
+      skill: Apply a general mechanism to a particular molecule by finding its nucleophilic and electrophilic carbons.
   - id: cp-structure-4
     topic: 5C
     skill: 1

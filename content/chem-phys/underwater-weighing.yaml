@@ -178,9 +178,9 @@ passages:
     stem: The fully submerged aluminum block is moved from a depth of 0.5 m to a depth of 1.0 m and held at rest. How do the absolute pressure on the block and the buoyant force on it change?
     choices:
       A: The pressure doubles, and the buoyant force is unchanged.
-      B: The pressure doubles, and the buoyant force doubles.
+      B: The pressure doubles, and the buoyant force increases.
       C: The pressure rises slightly, and the buoyant force is unchanged.
-      D: The pressure rises slightly, and the buoyant force rises slightly.
+      D: The pressure rises slightly, and the buoyant force increases.
     answer: C
     explanation:
       takeaway: Pressure increases with depth, but the buoyant force on a rigid, submerged object **does not depend on depth**.

@@ -218,7 +218,7 @@ passages:
         The other three products fall below the limit. Neither concentration decides the matter alone, which is why a potassium salt is preferred to a sodium salt for treatment that increases the urate in urine.
       wrong:
         A: This has the most sodium, but the ion product is only 4 × 10⁻⁵.
-        B: The ion product is 3 × 10⁻⁵. It seems to exceed the limit only if a concentration is left in millimolar.
+        B: The ion product is (6.0 × 10⁻²)(5 × 10⁻⁴) = 3 × 10⁻⁵, the lowest of the four.
         C: This has the most urate, but the ion product is only 4 × 10⁻⁵.
       skill: Convert the units, calculate a reaction quotient for each case, and compare it with the constant in the passage.
       evidence:

@@ -195,7 +195,7 @@ passages:
 
         Doubling the current doubles the number of electrons but leaves each with 22 keV, so I fails. At 25 kV, each electron has more than the 23.2 keV required, so **II** works. In molybdenum the requirement is only 20.0 keV, which 22 keV already exceeds, so **III** works too.
       wrong:
-        A: This overlooks the shallower first shell of molybdenum, which a 22 keV electron can empty.
+        A: This overlooks the shallower first shell of molybdenum, from which 22 keV is enough to remove an electron.
         B: A larger current supplies more electrons, but no more energy for each. A change of target does lower the threshold.
         D: This swaps the roles of current and voltage. Voltage sets the energy of each electron.
       skill: Find the condition that the mechanism requires, then test each change against that condition.
