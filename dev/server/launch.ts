@@ -7,6 +7,7 @@ import { parseArgs } from 'node:util';
 import { exitWithError, stopSignal } from '../../server/cli/exit';
 import { openDatabase, type Db } from '../../server/db/connection';
 import { listen } from '../../server/http/listen';
+import { showProgress } from '../../server/import/commandLine';
 import { importBank } from '../../server/import/importBank';
 import { describeProblem } from '../../server/import/problems';
 import { SetupError } from '../../server/settings';
@@ -42,6 +43,7 @@ async function loadBank(db: Db, folder: string): Promise<void> {
   console.log(`Importing ${folder}. The first run draws every figure, which takes a while.`);
   const { problems, added, changed, unchanged } = await importBank(db, [folder], {
     skipInvalid: true,
+    onProgress: showProgress,
   });
   for (const problem of problems) console.warn(describeProblem(problem));
   console.log(`${added} questions added, ${changed} changed, ${unchanged} unchanged.`);
