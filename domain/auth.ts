@@ -71,7 +71,6 @@ export const signInRequestSchema = z.discriminatedUnion('method', [
   z.object({ method: z.literal('code'), email: emailSchema, code: codeSchema, delivery }),
   z.object({ method: z.literal('passkey'), credential, delivery }),
 ]);
-export type SignInRequest = z.infer<typeof signInRequestSchema>;
 
 /** `POST /auth/refresh` (a Session) and `POST /auth/signout` (204). No token means the cookie's. */
 export const refreshRequestSchema = z.object({ refreshToken: z.string().max(200).nullish() });

@@ -56,13 +56,11 @@ export function trendOf(
   // From the newest back, so that the point a student cares most about is a full one.
   while (sets.length > 0) {
     points.unshift(
-      sets
-        .splice(-setsPerPoint)
-        .reduce((sum, set) => ({
-          at: set.at,
-          correct: sum.correct + set.correct,
-          total: sum.total + set.total,
-        })),
+      sets.splice(-setsPerPoint).reduce((sum, set) => ({
+        at: set.at,
+        correct: sum.correct + set.correct,
+        total: sum.total + set.total,
+      })),
     );
   }
   return { points, setsPerPoint };

@@ -44,7 +44,7 @@ export interface Sitting {
   end(): void;
 }
 
-/** Gives the changes to write, if it has any. */
+/** Gives the changes to write, which may be none. */
 type Action = (question: Question) => Draft[] | void;
 
 export function openSitting(study: Study, opened: PracticeSet): Sitting {

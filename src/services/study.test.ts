@@ -80,15 +80,13 @@ test('59 questions taken offline go up in three requests', async () => {
   for (const [index, questionId] of ids.entries()) {
     await app.study().save({ entity: 'position', setId: 'long', currentIndex: index });
     for (let seconds = 5; seconds < 97; seconds += 5) {
-      await app
-        .study()
-        .save({
-          entity: 'time',
-          setId: 'long',
-          questionId,
-          timeSpentSec: seconds,
-          elapsedSec: index * 95 + seconds,
-        });
+      await app.study().save({
+        entity: 'time',
+        setId: 'long',
+        questionId,
+        timeSpentSec: seconds,
+        elapsedSec: index * 95 + seconds,
+      });
     }
     await app.study().save(answer('long', questionId, 0));
   }

@@ -7,16 +7,14 @@ export async function stockBank(db: Db, bank: FakeBank): Promise<void> {
   await db
     .insert(passages)
     .values(bank.passages.map((passage) => ({ ...passage, contentHash: '' })));
-  await db
-    .insert(questions)
-    .values(
-      bank.questions.map((question, position) => ({
-        ...question,
-        position,
-        positionInPassage: 0,
-        contentHash: '',
-      })),
-    );
+  await db.insert(questions).values(
+    bank.questions.map((question, position) => ({
+      ...question,
+      position,
+      positionInPassage: 0,
+      contentHash: '',
+    })),
+  );
   await db
     .insert(questionVersions)
     .values(bank.questions.map((question) => ({ ...question, questionId: question.id })));
