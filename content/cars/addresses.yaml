@@ -115,29 +115,29 @@ passages:
       - id: cars-addresses-4
         topic: Social sciences
         skill: 2
-        stem: 'The author notes that "the middle of the ocean" has a coordinate in order to emphasize that location codes:'
+        stem: 'The reasoning of the "influential school" (paragraph 2) would give it grounds to distrust private location codes as well as house numbers, because the codes:'
         choices:
           A: can be assigned without the permission of any official.
-          B: say nothing about whether anyone has a home in the place.
-          C: let a stranger find a place without asking anyone the way.
+          B: let a stranger find a place without asking anyone the way.
+          C: say nothing about whether anyone has a home in the place.
           D: can bring a delivery to a place that no street reaches.
         answer: B
         explanation:
-          takeaway: A label that applies to everything equally cannot confer a special status on anything.
+          takeaway: An objection to one device extends to any other device that shares the feature objected to.
           reasoning: |
-            Paragraph 5 asks why residents still petition for addresses when a private code can already bring a parcel to the door. The answer is a contrast. A coordinate is true of a spot "whether anyone lives there or not," and the empty ocean is the extreme illustration of that.
+            The school holds that "local obscurity is the natural shelter of the weak." Paragraph 1 shows how the shelter works. A stranger has to ask, and the tea seller decides whether to know the answer, so nobody is found without the neighbors' consent. House numbers are suspect because they abolish that requirement.
 
-            ![](fig:code)
+            ![](fig:map)
 
-            An address is different because a public authority has to grant it, and in doing so admits that there is a dwelling on a street. That admission supports claims to drains, lighting, and protection from removal. The ocean example thus separates being locatable from being recognized, and shows why technology has not ended the dispute.
+            A private code abolishes it too. Whoever holds the code, whether courier or bailiff, can go straight to the spot without being looked over. The author later stresses a difference between codes and addresses, but that difference concerns official recognition. On the point that matters to the school, the two are alike.
           wrong:
-            A: Paragraph 5 says so, but the ocean is chosen because nobody lives there, not because no official governs it.
-            C: Codes do this, but so do addresses. The ocean illustrates how the two differ.
-            D: This is the usefulness that the author concedes before turning, with the ocean, to what codes lack.
-          skill: An illustration takes its purpose from the contrast in which it sits. Read the sentences on both sides.
+            A: The school fears official control, so independence from officials would if anything reassure it.
+            C: This is the author's reason for thinking that codes fall short of addresses. A school that prizes obscurity would not mind it.
+            D: A delivery is a benefit, and the shelter never lay in a lack of streets. It lay in the neighbors' power to withhold directions.
+          skill: Find the premise behind a view, then ask which feature of a second case falls under it.
           evidence:
-            - A coordinate is true of a spot whether anyone lives there or not
-            - An address is an entry in a public register, and says that here is a dwelling
+            - Finding a person, under these conditions, requires the consent of the person's neighbors.
+            - local obscurity is the natural shelter of the weak
       - id: cars-addresses-5
         topic: Social sciences
         skill: 3

@@ -60,81 +60,79 @@ passages:
       - id: cars-advice-2
         topic: Humanities
         skill: 2
-        stem: 'The author argues against the view that responsibility is "a fixed quantity" chiefly by:'
+        stem: 'The author keeps the claim that an adviser is "wholly answerable" (paragraph 2) from demanding too much chiefly by:'
         choices:
-          A: observing that the best counsel may be upset by events.
-          B: observing that advisers remember their part in a success.
+          A: observing that advisers remember their part in a success.
+          B: observing that the best counsel may be upset by events.
           C: observing that some listeners take a suggestion as an order.
           D: observing that an adviser cannot hear bad news as a stranger would.
         answer: B
         explanation:
-          takeaway: One way to discredit a principle is to show that its holders apply it only when it suits them.
+          takeaway: After asserting a responsibility, an author often limits it by saying what it does not cover.
           reasoning: |
-            The excuse assumes that if the friend has all the responsibility for deciding, none can be left for the adviser. The author tests this by changing the outcome. When the friend prospers, the adviser happily remembers his part, and does not think that doing so takes anything from her.
-
-            ![](fig:map)
-
-            So in good times we accept that two people can each be responsible without dividing a fixed amount. Using the opposite rule only after failures looks like convenience, hence "probably not a principle." This clears the ground for the thesis that deciding and advising are separate acts, each with its own answerable author.
-          wrong:
-            A: Paragraph 3 says this to show that advisers need not be right. The fixed-quantity view has already been dismissed.
-            C: This explains in paragraph 4 when reticence is justified. The argument about responsibility concerns a friend who chose freely.
-            D: This comes in paragraph 5, and builds on the rejection of the view instead of arguing for it.
-          skill: Describe the form of the argument, here an appeal to inconsistency, and keep it apart from arguments made elsewhere.
-          evidence:
-            - But we do not reason this way when things turn out well.
-            - A principle that we consult only after failures is probably not a principle.
-      - id: cars-advice-3
-        topic: Humanities
-        skill: 3
-        stem: "After carefully weighing a student's goals and finances, a teacher recommends a graduate program. A year later the program closes without warning. The author would most approve of the teacher's saying:"
-        choices:
-          A: '"I had a hand in this choice, and I apologize for steering you there."'
-          B: '"You chose well on what we knew, so neither of us need dwell on it."'
-          C: '"Here is a list of other programs. Which is best is not for me to say."'
-          D: '"Come by tomorrow, and we will work out where you should apply next."'
-        answer: D
-        explanation:
-          takeaway: For this author, a blameless adviser owes no apology for bad luck but does owe continued attention.
-          reasoning: |
-            First classify the case. The teacher reasoned from the student's own goals and means, and the closure could not have been foreseen. This is the situation of the last paragraph, in which someone advised as well as anyone could and the result was ruin all the same.
+            Paragraph 2 ends by making the adviser wholly answerable for advising. That might seem to make him guilty whenever things go wrong, so paragraph 3 asks at once what advising commits him to, and begins with an exclusion: "Not to being right." The reason is that the world may upset the best counsel.
 
             ![](fig:grid)
 
-            The author rules out two responses to it. Apologizing claims a fault that does not exist, and stepping away abandons an affair that the adviser had made partly her own. What remains is "to turn up" and think through the new situation together. Only the offer to consider next steps does that.
+            If advisers had to guarantee results, a sensible person would never advise at all. The author therefore attaches the responsibility to something within the adviser's control, namely whether he reasoned from the other person's aims and means. He answers fully for that, and is not at fault for bad luck.
           wrong:
-            A: It sounds responsible, but the author says that after good advice an apology would be false, and perhaps presumptuous.
-            B: The first half is true, but the second closes the matter. The author says the adviser must help think through the new situation.
-            C: This retreats to laying out options, the false delicacy of paragraph 4. She should deliberate with the student as she did before.
-          skill: Match the new case to one of the author's categories, then apply the verdict given for that category.
+            A: This establishes that advisers have a responsibility. It does nothing to limit it.
+            C: This adds a duty of care with certain listeners. It belongs to the later discussion of refusing to advise at all.
+            D: This extends what is asked of the adviser, who owes further help even when he has done no wrong.
+          skill: Sort an author's observations by whether they establish, limit, or extend the thesis.
           evidence:
-            - I have done no wrong, and an apology would be false
-            - "What I owe is to turn up: to think the new situation through with her, as I did the old."
+            - The world may upset the best counsel, and a person who had to guarantee results would be wise to say nothing.
+      - id: cars-advice-3
+        topic: Humanities
+        skill: 3
+        stem: After carefully weighing a student's goals and finances, a teacher recommends a graduate program. A year later the program closes without warning. Which remark would the author consider a correct verdict on the advice, but also a way of "reaching for his hat"?
+        choices:
+          A: '"I had a hand in this choice, and I apologize for steering you there."'
+          B: '"Come by tomorrow, and we will work out where you should apply next."'
+          C: '"Here is a list of other programs. Which is best is not for me to say."'
+          D: '"You chose well on what we knew, so neither of us need dwell on it."'
+        answer: D
+        explanation:
+          takeaway: A statement can be true and still serve as an excuse for leaving.
+          reasoning: |
+            The teacher reasoned from the student's own goals and means, and the closure could not have been foreseen. This is the case of the last paragraph, in which the adviser has "done no wrong." A correct verdict will therefore find no fault in the choice.
+
+            ![](fig:grid)
+
+            Blamelessness does not end the matter, however. The adviser still owes it to the student to turn up and think through the new situation, and the person who reaches for his hat is preparing to leave instead. To say that the choice was sound, and that there is therefore nothing more to discuss, does this politely. Like "It was only advice," it uses a truth about the past to escape a present duty.
+          wrong:
+            A: This gets the verdict wrong. After good advice an apology would be false, and perhaps presumptuous.
+            B: This is what the author would approve. The teacher stays to think through the new situation.
+            C: This passes no verdict on the earlier advice. Its fault is the false delicacy of paragraph 4.
+          skill: Translate the closing image, then check each remark against both parts of the question.
+          evidence:
+            - I am not entitled to choose the moment of disaster for discovering that it is none of my business
+            - He is reaching for his hat.
       - id: cars-advice-4
         topic: Humanities
         skill: 2
-        stem: 'The remark that professional delicacy "invariably leaves the professional in the clear" (paragraph 4) serves mainly to:'
+        stem: 'The author speaks of "a curious form of respect" (paragraph 4) mainly in order to:'
         choices:
           A: concede that withholding an opinion is sometimes the right course.
-          B: suggest that withholding an opinion underrates the client's judgment.
+          B: question the motive of those who make a rule of withholding an opinion.
           C: show that saying only true things falls short of giving advice.
-          D: question the motive of those who make a rule of withholding an opinion.
+          D: suggest that withholding an opinion underrates the client's judgment.
         answer: D
         explanation:
-          takeaway: Pointing out who reliably benefits from a practice is a way of questioning the reason given for it.
+          takeaway: An ironic phrase can show that a practice offends the very value cited in its defense.
           reasoning: |
-            Professionals who refuse to recommend anything say that they are respecting the client's autonomy. The author allows that this is sometimes so, then makes two criticisms of the blanket policy. The first is that it insults clients by presuming that they cannot withstand an opinion.
+            Professionals who never recommend anything call their manner respect for autonomy. The author allows that it sometimes deserves the name, then asks what is implied by treating everyone in this way. The policy makes sense only if no client can hear an opinion and still think for herself.
 
             ![](fig:map)
 
-            The quoted remark is the second. Its contrast is between an uncertain benefit to the client ("whatever it does") and a certain one to the professional ("invariably"). The reader is invited to suspect that avoiding blame is the real attraction. That ties the silent professional to the friend of paragraph 1, since both try to escape answering for advice.
+            That is a low estimate of clients, and a low estimate is the opposite of respect. The word "curious" points to the contradiction. The criticism would hold even for a perfectly sincere professional, since it concerns what his silence presumes about the listener. Only in the next sentence does the author raise the separate suspicion that silence is self-serving.
           wrong:
-            A: The author concedes this earlier in the paragraph, for overawed listeners. The quoted remark is an accusation.
-            B: That is the previous sentence's criticism. The quoted remark turns from the client to what the professional gains.
+            A: The concession comes earlier, with "Sometimes it deserves the name." The quoted phrase follows the "But" that ends it.
+            B: Motive is questioned in the next sentence, about leaving the professional in the clear. This phrase concerns what is presumed about the client.
             C: That is the point of the timetable in paragraph 3.
-          skill: Use tone to identify function. A dry aside beginning "And I notice" adds to the criticism before it.
+          skill: When two criticisms stand side by side, attach the quoted words to the right one.
           evidence:
-            - it goes by the name of respect for autonomy
-            - whatever it does for the client, invariably leaves the professional in the clear
+            - to presume that no one can hear an opinion and survive with her own judgment intact
       - id: cars-advice-5
         topic: Humanities
         skill: 3
@@ -163,7 +161,7 @@ passages:
       - id: cars-advice-6
         topic: Humanities
         skill: 3
-        stem: "A financial planner urges every client to buy the same risky stock that he holds himself, and the stock triples. The author would most likely judge that the planner:"
+        stem: 'A financial planner urges every client to buy the same risky stock that he holds himself, and the stock triples. The author would most likely judge that the planner:'
         choices:
           A: advised well, because he stood to share any loss that his clients suffered.
           B: advised well, because he committed himself where others would have hedged.

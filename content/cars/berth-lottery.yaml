@@ -165,52 +165,52 @@ passages:
       - id: cars-berth-lottery-5
         topic: Social sciences
         skill: 3
-        stem: 'A school fills its places by a public lottery among applicants who have been nominated by alumni. Someone reasoning as the landlady does would be most likely to ask:'
+        stem: 'A school that used to rank the children nominated for its places now holds a public drawing among them. Someone testing the theory that the writer forms on November 2 would be most likely to ask:'
         choices:
           A: whether the drawing could be secretly rigged.
-          B: why some children never get into the drawing.
-          C: whether the losers think any worse of themselves.
+          B: whether the losers think any worse of themselves.
+          C: why some children never get into the drawing.
           D: why the neediest nominees are not placed first.
         answer: B
         explanation:
-          takeaway: A procedure can be perfectly impartial among its participants while the choice of participants is not.
+          takeaway: To test a theory in a new setting, look for the effect that the theory says the practice produces.
           reasoning: |
-            The landlady responds to the writer's admiring theory with one question: who decided on twenty-two corks? At least thirty households would like one, but corks pass from father to son. She shifts attention from how the lottery treats those in it to how anyone comes to be in it.
+            On November 2 a skipper rejects a plan from which he would gain. Allotment by need or by skill would tell everyone what sort of man he is, whereas the draw makes him merely unlucky. The writer concludes that the merit of the can is "that it has no reasons," and so passes no judgment on anyone.
 
-            ![](fig:stages)
+            ![](fig:verdicts)
 
-            The school also has two stages. Nomination by alumni corresponds to inheriting a cork, and the public lottery to the milk can. She would pass over the visible, impartial stage and ask about the earlier one, in which connections decide who has any chance at all.
+            The school has moved from a method with reasons to one without them. If the theory is right, a rejected child should now feel unlucky instead of inferior. The test therefore lies in how the losers regard themselves. Questions about who enters the drawing, or who most needs a place, belong to other people in the notes.
           wrong:
-            A: She does not question the honesty of the draw. Its honesty is what distracts from the prior selection.
-            C: That is the writer's concern on November 2, the theory to which she is responding.
-            D: That is the fisheries officer's approach, which still considers only those already admitted to the pool.
-          skill: Distinguish the viewpoints of the people in the passage, and extend the one that is named.
+            A: The writer never doubts that the draw is honest. The theory concerns what an honest draw spares its losers.
+            C: This is the landlady's question on November 20. It exposes something that the theory left out, but does not test what it claims.
+            D: This is the fisheries officer's approach, whose rejection prompts the writer's theory.
+          skill: Identify which of several successive theories is named, and derive its prediction for the new case.
           evidence:
-            - asked who I supposed had decided on twenty-two corks
-            - Corks descend from father to son
+            - the merit of the can is precisely that it has no reasons
+            - Any sensible method would say something about the people it ranked
       - id: cars-berth-lottery-6
         topic: Social sciences
         skill: 1
-        stem: 'In the last entry, the worry about "improving my informant" is that the writer may be:'
+        stem: 'In the last entry, the writer stops short of fetching the account books because of a sudden suspicion of having been:'
         choices:
-          A: reading a favorite theory into words that were meant more simply.
-          B: taking literally a saying that was meant as a figure of speech.
+          A: taking literally a saying that was meant as a figure of speech.
+          B: reading a favorite theory into words that were meant more simply.
           C: teaching the secretary to doubt a custom that has served well.
           D: relying on one official to speak for the whole of the village.
         answer: A
         explanation:
-          takeaway: An interpretation that makes a source agree with one's own theory deserves extra suspicion.
+          takeaway: Evidence against a statement is useless if the statement has been misunderstood.
           reasoning: |
-            The writer first took "it comes out even" to be about the catch, and proved it false. In December a second reading appears: the men leave the loft on even terms. This would mean that the secretary had been stating the writer's own theory about dignity all along.
+            The secretary repeats that it comes out even, and the writer's impulse is to refute him with forty years of figures. Those figures concern the catch. What checks the impulse is the realization that nobody ever said that "it" was the catch. The writer supplied that word in September.
 
             ![](fig:map)
 
-            The word "Or" introduces a doubt about that pleasing result. To improve an informant is to make his words subtler than he meant them. The saying itself has not changed since September, and it is suspiciously convenient that the secretary should turn out to agree just when the research needs a conclusion.
+            The saying may instead mean that the men leave the loft "on even terms," with no one ranked above another. In that case the writer has spent three months treating a remark about standing as a claim about quantities of fish, and the books are beside the point. A further doubt, that this new reading is too clever, arrives only afterward.
           wrong:
-            B: That is the earlier mistake that the writer now suspects, in having written down "catch." The final worry is the opposite one.
+            B: That is the later worry about "improving my informant." It casts doubt on the new reading, and would make the books relevant again.
             C: The secretary shows no doubt about the draw. He repeats that it comes out even.
-            D: The saying was everyone's, and the writer has consulted others. The doubt concerns interpretation.
-          skill: Read the phrase as the alternative to the interpretation offered in the sentence before it.
+            D: The saying was everyone's, and the writer has consulted others. The doubt concerns what it meant.
+          skill: Keep two successive doubts apart, and choose the one that explains the action named.
           evidence:
-            - Or I may be improving my informant
+            - I was about to fetch the account books when it struck me
             - He may have been telling me since September that they come out of the loft on even terms.

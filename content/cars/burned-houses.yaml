@@ -103,28 +103,28 @@ passages:
       - id: cars-burned-houses-2
         topic: Social sciences
         skill: 2
-        stem: 'The author mentions houses "found full" and "found empty" (paragraph 4) in order to suggest that the ceremonial account:'
+        stem: 'The author imagines a people for whom "a death made a dwelling unwholesome" (paragraph 4) in order to raise the possibility that the case for the ceremonial account:'
         choices:
-          A: depends on a distinction that the villagers did not draw.
-          B: has been excused from the risk of being proved wrong.
+          A: has been excused from the risk of being proved wrong.
+          B: depends on a distinction that the villagers did not draw.
           C: rests on a sample that may not represent all houses.
           D: explains a wider range of findings than its rivals do.
         answer: B
         explanation:
-          takeaway: An explanation that claims support from a finding and from its opposite is not being tested by either.
+          takeaway: Two explanations that seem to be rivals may be divided only in the mind of the investigator.
           reasoning: |
-            The advocates' best evidence is that houses were burned with their contents. One would then expect an empty house to count against them. Instead it is described as "ritually cleared," and becomes another example of ceremony.
+            In paragraph 3, advocates of the ceremonial account argue for it by arguing against the practical one: people who were merely cleansing a plot would have removed the dishes. That reasoning treats ceremony and cleansing as alternatives, so that a point against one is a point for the other.
 
-            ![](fig:map)
+            ![](fig:evidence)
 
-            The pair illustrates the preceding sentence, which says that ritual "alone is never required to pass a test." Accident and warfare made predictions and were rejected when the predictions failed. Ritual, as it is often handled, can absorb any result. The author does not conclude that the account is false, only that part of its success has been too easily won.
+            The author suggests that this opposition "may itself be an import," something brought to the evidence by modern scholars. The imagined people illustrate how. For them, burning a house after a death would be a rite and a sanitary measure at once, and they would not understand being asked which it was. The contest that the ceremonial account has won may thus be unreal.
           wrong:
-            A: The paragraph goes on to suggest this about religion and hygiene, but that is a separate criticism.
+            A: That is the point of the houses found full and found empty, a separate criticism made just before.
             C: That caution belongs to the last paragraph and applies to every account.
-            D: Advocates might say so, but the author offers the pair as an instance of a questionable procedure.
+            D: The example does not rank the accounts. It questions whether two of them are really different.
           skill: Read an illustration together with the general claim that it follows.
           evidence:
-            - so that it alone is never required to pass a test
+            - The opposition between the last two explanations may itself be an import.
       - id: cars-burned-houses-3
         topic: Social sciences
         skill: 1
@@ -153,25 +153,25 @@ passages:
       - id: cars-burned-houses-4
         topic: Social sciences
         skill: 3
-        stem: 'Suppose that in many villages burning ceased abruptly when nearby woodland ran out, and that houses began to differ in size only some generations later. This would most support the idea that:'
+        stem: 'Suppose that in many villages a new trade in copper let some households grow rich while burning was still general, and that these households then became the first to give it up. This would most support the idea that:'
         choices:
-          A: equality had been sustaining the custom.
+          A: the custom had been restraining inequality.
           B: the custom had owed more to hygiene than to religion.
-          C: the custom had been restraining inequality.
+          C: equality had been sustaining the custom.
           D: the custom had owed more to religion than to hygiene.
         answer: C
         explanation:
-          takeaway: When one of two linked things is removed by an outside cause and the other then changes, the first was probably affecting the second.
+          takeaway: When an outside cause changes one of two linked things and the other then follows, the first was probably affecting the second.
           reasoning: |
-            Paragraph 5 notes that villages that burned houses show little inequality, and leaves the direction open. Burning may have kept households equal by destroying what they would have inherited. Or households may have been willing to burn only while they had no prospect of getting ahead.
+            Paragraph 5 notes that villages that burned houses show little inequality, and leaves the direction of the connection open. Burning may have kept households equal by destroying what they would have inherited. Or households may have been willing to burn only while they had little hope of getting ahead.
 
             ![](fig:map)
 
-            The supposed finding separates the two. Burning ends because fuel runs out, not because some families have begun to rise. Differences in house size follow after enough time for inheritances to build up. That order of events is what we would expect if the fires had been holding inequality down.
+            The supposed finding separates the two. Inequality arrives first, from an outside source, and the fires do not prevent it. The custom then gives way, beginning with just those households that now have something to pass on. That order of events is what we would expect if the willingness to burn had depended on nobody's being able to rise.
           wrong:
-            A: On this view inequality should appear first and burning decline afterward. Here burning stops first, for an unrelated reason.
-            B: Any deliberate burning needs fuel, so the finding says nothing about motive.
-            D: A lack of wood would end a funeral rite and a cleansing alike, and the later change in house size favors neither.
+            A: On this view burning should stop first and inequality follow. Here households grew rich while the custom was still in force.
+            B: Rich households might abandon a costly practice whatever its purpose. The finding does not reveal what the burners believed.
+            D: A funeral and a cleansing would both destroy property, so the reluctance of the rich favors neither.
           skill: Use the order of events to decide between two causal readings that the author leaves open.
           evidence:
             - Burning may have kept households equal, or it may be that only households with little hope of getting ahead were willing to burn.

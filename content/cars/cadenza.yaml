@@ -78,7 +78,7 @@ passages:
       - id: cars-cadenza-2
         topic: Humanities
         skill: 2
-        stem: "The author mentions improvisation in drawing rooms (paragraph 2) in order to show that:"
+        stem: 'The author mentions improvisation in drawing rooms (paragraph 2) in order to show that:'
         choices:
           A: pianists gave up improvising in concertos while still able to do it.
           B: pianists improvised best when they were free of a composer's themes.
@@ -155,51 +155,51 @@ passages:
       - id: cars-cadenza-5
         topic: Humanities
         skill: 3
-        stem: Which finding would most weaken the author's reply to the "awkward objection" in paragraph 5?
+        stem: Which finding would support the "awkward objection" in paragraph 5 while leaving the author's reply to it intact?
         choices:
-          A: Even expert listeners cannot tell rehearsed hesitations from real ones on one hearing.
+          A: Listeners respond to a cadenza in the same way after learning that it was rehearsed.
           B: Listeners who discover one staged cadenza begin to doubt the genuine ones.
           C: Listeners who witness a soloist's breakdown rate that evening's concert very poorly.
-          D: Listeners respond to a cadenza in the same way after learning that it was rehearsed.
+          D: Even expert listeners cannot tell rehearsed hesitations from real ones on one hearing.
         answer: D
         explanation:
-          takeaway: To weaken a reply, attack what it adds to the debate. Confirming a point that it concedes does no damage.
+          takeaway: Evidence for an objection does no harm to a reply that has already conceded the point.
           reasoning: |
-            The objection is that faked spontaneity would deliver the same benefit as the real thing. The author's reply has two steps: fakes will be found out, and once listeners stop believing in the hesitations, the benefit will vanish. Real risk is therefore needed to keep trust alive.
+            The objection is that a good actor could memorize a cadenza, hesitations and all, and give an audience the whole benefit of improvisation. It needs the fake to be convincing. A finding that even experts cannot detect rehearsed hesitations on one hearing supplies just that premise.
 
             ![](fig:map)
 
-            If listeners who know that the hesitations are staged still hear the written music afresh, the second step fails. The benefit would not depend on trust at all, so exposure would cost nothing, and a rehearsed cadenza could do the job night after night without anyone taking a risk.
+            The author's reply begins, "I admit this, for one evening." It rests on what happens later, when audiences compare notes, recordings circulate, and listeners cease to believe in any hesitation. A result confined to a single hearing says nothing about those later effects. The objection gains its support, and the reply stands as it did before.
           wrong:
-            A: The author admits as much, "for one evening." The reply rests on what happens once audiences find out.
-            B: 'This is what the author predicts: the counterfeit spends a trust on which other performances depend.'
-            C: The author calls it a disaster too. Its value is said to lie in vouching for the other nights.
-          skill: Break the reply into its steps, then test each new finding against them.
+            A: This would help the objection, but by destroying the reply, which needs exposure to spoil the effect.
+            B: This supports the reply, not the objection. It shows the counterfeit spending a trust on which other performances depend.
+            C: This has no bearing on whether a fake can succeed, and the author also calls such an evening a disaster.
+          skill: Mark exactly what a reply concedes, then check each finding against both conditions in the question.
           evidence:
-            - The counterfeit spends a trust that only real risk can replenish
+            - I admit this, for one evening.
+            - But audiences compare notes, and recordings circulate.
       - id: cars-cadenza-6
         topic: Humanities
         skill: 2
-        stem: The author's remark that printed cadenzas "will do very well" for an unknown concerto relies on which assumption?
+        stem: The author's dispute with those who defend the present way of performing cadenzas proceeds from which shared premise?
         choices:
-          A: Music written at a desk is usually better than music made up on stage.
-          B: Music heard for the first time does not yet seem predictable.
+          A: Music heard for the first time does not yet seem predictable.
+          B: Music written at a desk is usually better than music made up on stage.
           C: Music must earn its standing before anyone may take liberties with it.
           D: Music heard for the first time is easily mistaken for improvisation.
         answer: B
         explanation:
-          takeaway: When an author exempts a case from a remedy, the likely assumption is that the problem is absent there.
+          takeaway: Opponents can agree on a fact and differ over whether it is the fact that matters.
           reasoning: |
-            Improvisation is offered as the cure for one ailment: a familiar work "comes to sound inevitable." The last paragraph then divides concertos by how well the audience knows them. Those we can hum need an improviser, and those nobody knows can do without one.
+            The present practice is to play a cadenza that was printed long ago and practiced for months. Its defenders say that this is simply better music. One might expect a champion of improvisation to deny it, but the author replies, "I do not dispute it," and even adds that a transcribed improvisation will be found marking time.
 
-            ![](fig:paths)
+            ![](fig:map)
 
-            That division makes sense only if an unfamiliar work does not suffer from the ailment. Try denying it: if a concerto sounded inevitable even on first hearing, it would need its other possible routes shown just as much as an old favorite does, and the author would have no ground for the exception.
+            The disagreement begins at the next step. The defenders suppose that a cadenza's job is to be good music, so for them its quality settles the matter. The author thinks that it has another job, which a rougher piece can do better. The comparison of quality is thus common ground, and only its relevance is in dispute.
           wrong:
-            A: The author grants this of all cadenzas, so it cannot explain why unknown concertos are treated differently.
-            C: On the author's history, standing is what made liberties seem an impertinence. It was never a license for them.
-            D: The printed cadenza will do because the concerto does not yet sound inevitable, not because anyone is fooled.
-          skill: Test an assumption by negating it. If the author's remark no longer follows, the assumption was needed.
+            A: The author assumes this in exempting unknown concertos, but the defenders' argument makes no use of familiarity.
+            C: Neither side says so. In the author's history, a work's standing is what made liberties seem an impertinence.
+            D: Neither side claims this. The only music said to be mistaken for improvisation is an actor's deliberate counterfeit.
+          skill: Separate the premise that an author grants from the inference that the author refuses.
           evidence:
-            - A familiar work comes to sound inevitable
-            - For a concerto that nobody knows, they will do very well.
+            - Defenders of the prepared cadenza answer that it is simply better music, and I do not dispute it.

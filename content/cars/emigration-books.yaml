@@ -127,29 +127,29 @@ passages:
       - id: cars-emigration-books-4
         topic: Social sciences
         skill: 3
-        stem: Which finding would most weaken the reviewer's own way of reconciling the two books?
+        stem: Which finding would best support the reviewer's criticism of the economist's method?
         choices:
           A: Emigrants who win permanent residence by lottery send home as much money as those who lose.
           B: Emigrants on temporary permits report far more anxiety than those who have been naturalized.
-          C: Emigrants on temporary permits more often unseat local officials than national governments.
-          D: Emigrants who win permanent residence by lottery lobby their hometowns as much as those who lose.
+          C: Emigrants who win permanent residence by lottery lobby their hometowns as much as those who lose.
+          D: Emigrants on temporary permits more often unseat local officials than national governments.
         answer: D
         explanation:
-          takeaway: An explanation is weakened when the factor it relies on varies and the outcome does not.
+          takeaway: A measure is shown to be too narrow when the effect being sought occurs mostly where the measure does not look.
           reasoning: |
-            The reviewer proposes that emigrants press for reform when they expect to return, and cease to do so when they have a permanent home elsewhere. This predicts a difference in political activity between secure and temporary emigrants.
+            The reviewer says that each author has chosen a method that hides the other's evidence. The economist compares ninety countries and counts as political change only the fall of a national government, so that "a hundred bosses could be turned out without disturbing his tables."
 
-            ![](fig:return)
+            ![](fig:map)
 
-            A lottery for permanent residence is a good test, because winners and losers should be alike in other ways. If both groups lobby their hometowns equally, the prospect of staying abroad makes no difference to the behavior that it was supposed to explain. The contrast between the two books would then need some other explanation, such as the authors' methods.
+            That is a serious fault only if emigrants really do bring about change below the national level. A finding that they unseat local officials more often than governments shows that they do, and that most of their successes would escape his count. His tables could then be free of error and still understate what emigration does to those in power.
           wrong:
-            A: The reviewer expects both kinds of emigrant to send money. The predicted difference lies in political pressure.
-            B: The reviewer grants that insecurity is bad for the migrant. The claim is about its effect on the homeland.
-            C: This fits the anthropologist's town, and does not compare those who will return with those who will not.
-          skill: Identify the proposed cause and its predicted effect, and check that a finding concerns both.
+            A: Both authors accept that money is sent home. The amount does not show whether his measure of political change misses anything.
+            B: This bears on the cost of insecurity to migrants, which is no part of the complaint about his tables.
+            C: This would weaken the reviewer's own idea about expecting to return. It compares two groups' efforts, and shows no change that his tables miss.
+          skill: Locate the particular criticism, and ask what would have to be true for it to matter.
           evidence:
-            - do the emigrants expect to come back?
-            - Naturally they pester the mayor about the drains.
+            - counts as political change only the fall of a national government
+            - a hundred bosses could be turned out without disturbing his tables
       - id: cars-emigration-books-5
         topic: Social sciences
         skill: 2

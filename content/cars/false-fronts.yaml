@@ -93,33 +93,32 @@ passages:
       - id: cars-false-fronts-3
         topic: Humanities
         skill: 3
-        stem: Which of the following is most like the merchant who "had given a hostage" (paragraph 3)?
+        stem: Which of the following people is most like the merchant who "might be the better provided" (paragraph 3)?
         choices:
           A: A young lawyer who dresses for the partnership that she hopes one day to be offered
-          B: A drummer who has the name of his newly formed band tattooed across his forearm
-          C: A caterer who shows her new partners her faith by sinking her savings into a delivery van
+          B: A caterer who shows her new partners her faith by sinking her savings into a delivery van
+          C: A drummer who has the name of his newly formed band tattooed across his forearm
           D: A shopkeeper who must keep enlarging his sign because his rivals keep enlarging theirs
         answer: B
         explanation:
-          takeaway: A commitment is believable when it is visible to others and would be wasted if the person walked away.
+          takeaway: An outlay that is useful and can be taken away proves little about its owner's commitment, however large it is.
           reasoning: |
-            In the mining camp, each settler's willingness to stay depended on whether the others would. The cornice answered the question because it was costly, had no practical use, and could not be recovered if the town failed. Only someone who meant to remain would pay for it, and everyone could see that he had.
+            Paragraph 3 compares two merchants who spend the same sum. One buys a cornice, which keeps off no rain and cannot be resold if the town fails. The other buys extra stock. The second is "the better provided," since his purchase is of practical use, but he reassures nobody, because "stock can be loaded on a wagon."
 
             ![](fig:hostage)
 
-            The tattoo has the same structure. The band's members are each unsure whether the others are committed, and one of them takes a visible, useless, and irreversible step that will be worthless if the group breaks up. Its lack of any other value is what makes it informative.
+            The caterer is in his position. Her van equips the business, and she may sincerely mean it as a sign of faith. Yet if the partnership falters she can drive it away or sell it, so it does not bind her to stay. The match depends on what happens to the money when its owner leaves.
           wrong:
-            A: This catches the future tense but not the hostage. The clothes can go with her to another firm, so they bind her to nothing.
-            C: The outlay is large, but a van can be driven off or resold. It matches the stock that can be loaded on a wagon.
-            D: This is wasteful competition, the "mere advertisement" of paragraph 4. It assures no one that he means to stay.
-          skill: List the features that make the passage's example work, and choose the case that has them all.
+            A: Her spending is for show and announces a hoped-for future. The merchant in question passes up display for practical goods.
+            C: The tattoo is useless and cannot be recovered. He resembles the other merchant, whose wall was a hostage.
+            D: This is competitive advertisement, the subject of paragraph 4. It leaves him no better supplied.
+          skill: Work out which side of a contrast is named, then match its features and ignore the professed motive.
           evidence:
-            - kept off no rain and could be resold to no one if the town should fail
-            - stock can be loaded on a wagon
+            - The merchant who put the same money into extra stock might be the better provided, but stock can be loaded on a wagon.
       - id: cars-false-fronts-4
         topic: Humanities
         skill: 3
-        stem: "A survey finds that nearly all original false fronts still standing are in towns that dwindled after a brief boom. The author would most likely say that this finding:"
+        stem: 'A survey finds that nearly all original false fronts still standing are in towns that dwindled after a brief boom. The author would most likely say that this finding:'
         choices:
           A: is to be expected, since the shakiest towns had the most need to look solid.
           B: is to be expected, since growing towns soon had the means to build in brick.
@@ -170,7 +169,7 @@ passages:
       - id: cars-false-fronts-6
         topic: Humanities
         skill: 1
-        stem: "According to the passage, the fronts of the modern shopping village differ from the originals in all of the following respects EXCEPT:"
+        stem: 'According to the passage, the fronts of the modern shopping village differ from the originals in all of the following respects EXCEPT:'
         choices:
           A: the number of their owners.
           B: the period to which they refer.

@@ -3,13 +3,13 @@ section: CARS
 figures:
   map:
     caption: No design separates the three effects unaided, yet cohort claims can be made responsibly and matter greatly.
-    alt: Argument map. One survey confuses age with cohort. Following one group with an unchanged question confuses age with period. So assumptions must be open, and a cohort claim must name an event. Where cohort rules, opinion changes by replacement.
+    alt: Argument map. One survey confuses age with cohort. Following one group with an unchanged question confuses age with period. So assumptions must be open, and a cohort claim must name an event instead of an arbitrary date. Where cohort rules, opinion changes by replacement.
     dot: |
       digraph {
         a [label="One survey: age\nor cohort? (¶2)", fillcolor="@orangeWash"];
         b [label="Same question, later:\nage or period? (¶3–4)", fillcolor="@orangeWash"];
         c [label="Assumptions are needed;\nstate them openly (¶4)", fillcolor="@blueWash"];
-        d [label="Name the event and\nthe age exposed (¶5)", fillcolor="@greenWash"];
+        d [label="No arbitrary dates: name the\nevent and the age exposed (¶5)", fillcolor="@greenWash"];
         e [label="Society can change by\nreplacement alone (¶6)", fillcolor="@grayWash"];
         a -> c;
         b -> c;
@@ -97,79 +97,81 @@ passages:
       - id: cars-generations-3
         topic: Social sciences
         skill: 2
-        stem: 'In praising a question "that nobody has been allowed to improve," the lecturer assumes that:'
+        stem: 'As the lecturer defines the terms, those who conclude from the survey that "we have a suspicious generation" (paragraph 1) are assuming that:'
         choices:
           A: people answer dull questions more honestly than lively ones.
-          B: a change of wording could be mistaken for a change of opinion.
+          B: opinions formed in youth generally last for the rest of a life.
           C: the earliest surveys were more carefully written than later ones.
-          D: opinions formed in youth generally last for the rest of a life.
+          D: a change of wording could be mistaken for a change of opinion.
         answer: B
         explanation:
-          takeaway: Measuring change requires an instrument that does not itself change.
+          takeaway: An inference that picks one of several possible explanations assumes whatever sets that explanation apart.
           reasoning: |
-            The lecturer wants to compare today's young people with their elders at the same age. Memory will not serve, since people rebuild their past opinions from their present ones. Somebody must have asked them at the time, and the answers from then must be comparable with the answers from now.
-
-            ![](fig:map)
-
-            That explains why improvement is forbidden only if rewording a question can alter the answers. If wording made no difference, researchers could polish it freely and lose nothing. Because it may make a difference, a gap between old and new results could reflect the new question instead of any real change in people.
-          wrong:
-            A: The question is valued for having stayed the same. Its dullness is merely the price of that.
-            C: The word "improve" allows that the question could be made better. The point is that it should not be.
-            D: Whether they last is what the repeated question is supposed to find out.
-          skill: Negate each candidate assumption and see whether the praise still makes sense.
-          evidence:
-            - you need somebody to have asked them at the time
-            - a dull question that nobody has been allowed to improve for fifty years
-      - id: cars-generations-4
-        topic: Social sciences
-        skill: 1
-        stem: "The lecturer's complaint about the software is that it:"
-        choices:
-          A: keeps a debatable choice out of the sight of its user.
-          B: relies on assumptions where it should rely on data.
-          C: divides people into generations at arbitrary dates.
-          D: needs more years of surveys than anyone has gathered.
-        answer: A
-        explanation:
-          takeaway: Objecting that an assumption is hidden differs from objecting that an assumption is made.
-          reasoning: |
-            Paragraph 4 says that more than one mixture of age, period, and cohort will always fit the data. Any single answer must therefore come from an added assumption. The software produces a precise answer because "somewhere inside" it has made one for the user.
-
-            ![](fig:map)
-
-            The lecturer immediately heads off a misreading: "I don't mind assumptions." They are unavoidable. What matters is that they be stated openly, where a person with knowledge of history can challenge them. The software's fault is to present the result of a contestable judgment as though it were simply the output of a calculation.
-          wrong:
-            B: The lecturer does not mind assumptions, and says that the data alone can never settle the matter.
-            C: That is the complaint about brand-name generations in the next paragraph.
-            D: More batches would not help. There will always be more than one mixture that fits.
-          skill: Notice when a speaker explicitly disowns the more obvious version of a criticism.
-          evidence:
-            - I want them out where somebody who knows some history can object.
-      - id: cars-generations-5
-        topic: Social sciences
-        skill: 3
-        stem: Which of the following would the lecturer most likely regard as a serious claim about a generation?
-        choices:
-          A: Those who lived through a currency collapse, at whatever age, became more cautious savers.
-          B: Those who were learning to read when a war shut the schools still read less than others.
-          C: Those born in the first twenty years of a century are more idealistic than those born later.
-          D: Those who have just left their parents' homes change jobs more often than those long settled.
-        answer: B
-        explanation:
-          takeaway: A credible cohort claim identifies an event, explains why it struck one age group in particular, and shows a lasting mark.
-          reasoning: |
-            The lecturer's model is the slump that lowers the earnings of people seeking a first job. Everyone lived through it, but only some were "standing in the doorway." A serious claim names the event, says why one age was exposed, and lets those facts set the boundaries.
+            The survey shows only that twenty-year-olds are now warier than sixty-year-olds. The lecturer calls it "perfectly good," so the trouble lies in the step from that result to talk of a generation. Paragraph 2 reserves the word for a cohort effect, in which people are marked while impressionable and "carry it to the grave."
 
             ![](fig:patterns)
 
-            The closing of the schools fits each requirement. There is a definite event, there is a reason why children at one stage were especially vulnerable, and the effect has stayed with them since. The affected group might span only two or three birth years and have no popular name, which would not trouble the lecturer at all.
+            To announce a suspicious generation is thus to suppose that the young will keep their wariness, and that their elders have kept an early trust. Try denying it. If people commonly outgrow their youthful attitudes, the same gap could appear because everyone mellows with age, and the survey would reveal nothing special about those who are young today.
           wrong:
-            A: This names an event, but one that shifted everybody at once. It describes a period effect.
-            C: This takes its boundaries from the calendar and names no event, like the brand names that the lecturer dismisses.
-            D: This describes a stage of life through which every group passes, and so an age effect.
-          skill: Turn the stated standard into a checklist and apply every item to each case.
+            A: The lecturer prizes a dull question for having stayed the same. The headline makes no comparison between kinds of question.
+            C: The headline makes no use of earlier surveys, which is part of what is wrong with it.
+            D: This is the lecturer's own assumption about comparing surveys over time. The headline rests on a single survey.
+          skill: Negate each candidate assumption and see whether the conclusion still follows.
           evidence:
-            - It names the event, says why one age was exposed, and lets the boundaries fall where they fall.
+            - they'll carry it to the grave
+            - Maybe people are wary at twenty and mellow
+      - id: cars-generations-4
+        topic: Social sciences
+        skill: 1
+        stem: 'The lecturer accepts the comparison with "astrology" insofar as the thinking under attack:'
+        choices:
+          A: divides people into generations at arbitrary dates.
+          B: relies on assumptions where it should rely on data.
+          C: keeps a debatable choice out of the sight of its user.
+          D: needs more years of surveys than anyone has gathered.
+        answer: A
+        explanation:
+          takeaway: A partial agreement covers only the part that the speaker goes on to specify.
+          reasoning: |
+            Some colleagues say that generations are astrology, and the lecturer agrees "as far as the brand names go." The next sentence gives the reason. Nothing happens at midnight on New Year's Eve to make one baby an idealist and the next a cynic. Like star signs, the popular labels assign a character according to which side of a line a birthday falls on.
+
+            ![](fig:map)
+
+            The agreement stops there. The lecturer warns against throwing out cohorts with the labels, since an event really can mark people who meet it at a particular age. In a serious claim the event sets the boundaries. The fault of the brand names is that their boundaries answer to no such event.
+          wrong:
+            B: The lecturer does not mind assumptions, and says that the data alone can never settle the matter.
+            C: That is the complaint about the software in paragraph 4. The boundaries of the brand names are in plain view.
+            D: Long-running surveys are prized in paragraph 3, but no number of them would make midnight a real dividing line.
+          skill: Use the example that follows a concession to fix how far the concession goes.
+          evidence:
+            - as far as the brand names go, I agree
+            - to make one baby an idealist and the next a cynic
+      - id: cars-generations-5
+        topic: Social sciences
+        skill: 3
+        stem: Which of the following describes an effect of the kind that would allow the orchestra's manager in the final paragraph to "relax"?
+        choices:
+          A: Those who lived through a currency collapse, at whatever age, became more cautious savers.
+          B: Those who have just left their parents' homes change jobs more often than those long settled.
+          C: Those born in the first twenty years of a century are more idealistic than those born later.
+          D: Those who were learning to read when a war shut the schools still read less than others.
+        answer: B
+        explanation:
+          takeaway: A trait that belongs to a stage of life is renewed as each new group reaches that stage.
+          reasoning: |
+            The manager can relax if the gray audience reflects age, because "the world is making new sixty-year-olds every day." A taste for concerts would then be something that people acquire at a certain point in life, whenever they were born. The task is to find another trait that comes and goes with a stage of life.
+
+            ![](fig:patterns)
+
+            Frequent job changes among those who have just left home fit. Each group passes through that stage and later settles down, and another takes its place. No historical event or birth date is involved, so the supply of restless beginners, like the supply of concertgoers, would never run out.
+          wrong:
+            A: An event that shifts people of every age at once is a period effect.
+            C: This ties a trait to dates of birth, so it would vanish with the people who have it.
+            D: This is a cohort effect, a lasting mark on one group. It is the kind that would leave the manager with a last audience.
+          skill: Translate the example into the lecturer's terms, then classify each new case in the same terms.
+          evidence:
+            - the world is making new sixty-year-olds every day
+            - Maybe people are wary at twenty and mellow as they acquire a mortgage and a hedge.
       - id: cars-generations-6
         topic: Social sciences
         skill: 1

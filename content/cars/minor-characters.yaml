@@ -62,29 +62,29 @@ passages:
       - id: cars-minor-characters-2
         topic: Humanities
         skill: 3
-        stem: Which of the following minor characters in a detective novel would best pass the test proposed in paragraph 4?
+        stem: Which of these minor characters in a detective novel would the author be likely to admire on first meeting, but finally to judge "exhausted" by a function (paragraph 4)?
         choices:
-          A: A clerk who hands over a file in a hurry because she is late for choir practice
-          B: A porter whose idle grumbling about his sore feet turns out to be the vital clue
+          A: A porter whose idle grumbling about his sore feet turns out to be the vital clue
+          B: A clerk who hands over a file in a hurry because she is late for choir practice
           C: A landlady who shows in each visitor in silence, and about whom nothing is ever learned
           D: A constable whose marriage, though irrelevant to the case, gets a chapter of its own
         answer: A
         explanation:
-          takeaway: For this author, a minor character succeeds through a hint of private concern that the story neither uses nor explains.
+          takeaway: A detail suggests a life beyond the story only so long as the story has no use for it.
           reasoning: |
-            The test is whether a character is allowed "some scrap of concern for which the plot has no use." Two things are required. The concern must be unnecessary to the story, and it must remain a scrap, since paragraph 2 says that the effect is lost if we follow the character home.
+            The author's test is whether a figure is permitted "some scrap of concern for which the plot has no use." One who has such a concern appears to have been interrupted in a life of his own. One whose every line serves the story is exhausted by his function. The question asks for a character who seems to be the first kind and proves to be the second.
 
             ![](fig:edge)
 
-            The clerk performs her function by handing over the file, but her attention is on something that belongs to her own life and is never explained. Like the cab driver with the doctor at home, she seems to have been interrupted in the middle of another story, which the reader must credit without being shown.
+            The porter's sore feet at first resemble the illness at the cab driver's home, a private trouble mentioned in passing. But of the driver's remark the author says, "Nothing comes of this." Once the grumbling solves the case, it is revealed as part of the machinery, and nothing of the porter is left over.
           wrong:
-            B: His complaint seems unnecessary at first, but the plot has a use for it, so he is still exhausted by his function.
-            C: Mere blankness is not enough. She has no concern of her own, like the servants who exist to bring in letters.
-            D: The plot has no use for it, but a chapter makes him one more person whom we understand. The test is to be met "in no more space."
-          skill: Apply a stated criterion to new cases, and notice those that meet only half of it.
+            B: Her choir practice never becomes useful to the plot, so the author would admire her to the end.
+            C: She is only a function from the start, like the servants who bring in letters. There is nothing to admire at first.
+            D: The author might regret the chapter, but because it explains too much. The marriage still serves no function in the case.
+          skill: Apply the author's test twice, once to what a reader first sees and once to the finished book.
           evidence:
             - whether the figure is permitted some scrap of concern for which the plot has no use
-            - Give the driver his chapter and he becomes one more person whom we understand
+            - Nothing comes of this.
       - id: cars-minor-characters-3
         topic: Humanities
         skill: 2
@@ -139,7 +139,7 @@ passages:
       - id: cars-minor-characters-5
         topic: Humanities
         skill: 1
-        stem: "The retelling imagined in the final paragraph would appeal to the author because it:"
+        stem: 'The retelling imagined in the final paragraph would appeal to the author because it:'
         choices:
           A: grants the lady a trouble that has nothing to do with the cook.
           B: grants the cook an insight that the lady's own family lacks.
@@ -165,26 +165,26 @@ passages:
       - id: cars-minor-characters-6
         topic: Humanities
         skill: 3
-        stem: "A painter wishes to apply the author's principles to a large picture of a coronation. She would most likely:"
+        stem: 'A painter who accepts "the theory" mentioned in paragraph 1 is planning a large picture of a coronation. She would most likely:'
         choices:
-          A: show a guard by the door frowning over a letter.
+          A: show a maid's whole day in a row of side panels.
           B: show a page at the edge with his face left blank.
           C: show a beggar at a window straining to see the crown.
-          D: show a maid's whole day in a row of side panels.
+          D: show a guard by the door frowning over a letter.
         answer: A
         explanation:
-          takeaway: To carry a principle into another art, keep the relationship between center and margin and change only the medium.
+          takeaway: Before applying a view to a new case, check whether it is the author's or the one that the author opposes.
           reasoning: |
-            The author is content for a work to have a center and a margin. What matters is that someone at the margin should show a concern for which the main subject has no use, and that the concern should be left unexplained. The audience then senses a world larger than the work.
+            The theory belongs to the retellers, and the author distrusts it. It supposes that a minor character is "a major character to whom something has been done." A small part is an injustice, and the remedy is to restore what was withheld by telling the servant's story in full.
 
-            ![](fig:edge)
+            ![](fig:map)
 
-            A guard absorbed in a letter that we cannot read does this in paint. He remains a small figure at a great event, but his attention belongs to something that we will never see. As the heroine's catastrophe is only a fare to the driver, the coronation is only a day's duty to him.
+            A painter who believed this would not be content to hint at the lives of those around the throne. She would pick someone whom such pictures neglect and give that person the space ordinarily reserved for the monarch. Panels that follow a maid through her whole day do this. They are the equivalent of giving the cab driver his chapter.
           wrong:
-            B: A blank figure has no concern of its own. The author wants one who seems to have been interrupted.
-            C: He is marginal, but his whole attention serves the main event. He has no concern for which the picture has no use.
-            D: This gives the driver his chapter. She becomes one more person whom we understand.
-          skill: Restate the literary claim in general terms, then find its counterpart in a different medium.
+            B: A blank face withholds an inner life, which is the very wrong that the theory wants repaired.
+            C: The beggar is humble, but he remains at the margin, attending to someone else's story.
+            D: 'This is what the author would paint: a glimpse of a concern that is never explained. The theory would count the guard as still slighted.'
+          skill: State the opposing view in general terms, then find its counterpart in a different medium.
           evidence:
-            - A careless author makes a character who is exhausted by his function.
-            - makes a character who appears to have been interrupted
+            - the new author restores what was withheld
+            - a minor character is a major character to whom something has been done

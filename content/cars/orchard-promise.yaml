@@ -105,54 +105,54 @@ passages:
       - id: cars-orchard-promise-2
         topic: Humanities
         skill: 2
-        stem: "The Elder's example of the woman who works on a remedy is meant to show that:"
+        stem: 'The Younger gives up part of her opening argument. The premise from which she reasons to that first concession is that:'
         choices:
           A: a person can be wronged by an act of which she never hears.
-          B: a person may want a thing and not merely the belief that she has it.
+          B: events after a person's death can alter what is true of her life.
           C: those who survive a person are apt to misreport her wishes.
-          D: events after a person's death can alter what is true of her life.
+          D: a person may want a thing and not merely the belief that she has it.
         answer: D
         explanation:
-          takeaway: To find an example's purpose, identify the objection that it immediately answers.
+          takeaway: A concession and the reason for making it are separate claims, even when they are spoken together.
           reasoning: |
-            The Younger has granted that a person can be wronged without feeling it, but raises a new difficulty: a grievance needs an owner, and her father no longer exists. The Elder answers that the owner is the living man who asked last March. For that to work, something done now must be able to bear on him as he was then.
+            The Younger begins by arguing that her father cannot be injured, since he will never hear of the sale. The Elder asks about a slander of which no word comes back. The Younger answers in two steps: "I want a good name, and not merely the belief that I have one," and then, "Very well: a person may be wronged without feeling it."
 
             ![](fig:map)
 
-            The remedy supplies a familiar case. Whether the woman wasted her life is decided by a trial held after her death. In the same way, whether the father was a fool to trust his daughter will be decided by what she does now.
+            The words "Very well" mark the second statement as the conclusion. The first is its ground. If what she wants is the reputation itself, a distant slander takes it from her while leaving her peace of mind untouched, and so an injury need not be an experience.
           wrong:
-            A: The slander example has already won this point. Nobody wrongs the woman with the remedy.
-            B: This is the Younger's own comment on the slander. It leaves open her next question, about someone who no longer exists.
-            C: The Elder says this later, about heirs. No one is interpreting the woman's wishes.
-          skill: Two neighboring examples answer two different objections. Match each to its own.
+            A: This is the concession itself. The question asks for the premise that leads her to it.
+            B: This is the Elder's point about the remedy, offered after the first concession to meet a new objection.
+            C: This is the Elder's later suspicion about heirs, and plays no part in the exchange about slander.
+          skill: Use a speaker's connecting words to tell a premise from the conclusion drawn from it.
           evidence:
-            - Who is the owner here?
-            - We often settle such things afterward.
+            - I want a good name, and not merely the belief that I have one.
       - id: cars-orchard-promise-3
         topic: Humanities
         skill: 2
-        stem: 'In replying that most people "would thereby have told you to sell quietly," the Elder implies that their argument:'
+        stem: 'In speaking of "a monstrous creditor," the Younger implies that her sister''s position, as stated so far:'
         choices:
-          A: gives no reason against a breach that stays hidden.
+          A: leaves no room for a promiser to be released.
           B: treats a promise as spent once it has given comfort.
           C: supposes a grievance with no one left to own it.
-          D: leaves no room for a promiser to be released.
+          D: gives no reason against a breach that stays hidden.
         answer: A
         explanation:
-          takeaway: An argument from the public effects of an act condemns the act only when it becomes public.
+          takeaway: A speaker may grant an opponent's premise in order to show that it has an unacceptable consequence.
           reasoning: |
-            The common argument says that deathbed promises should be kept so that other dying people can go on trusting them. That trust is damaged only by breaches that people hear about. A daughter who sold the orchard without anyone learning of her promise would leave it intact.
+            The Younger begins this speech with a concession: "Suppose, then, that I owe it to him." She is no longer denying the debt. Her new complaint concerns what kind of debt it has become. A living father could have heard about the blight and the schooling, and could have let her off.
 
             ![](fig:map)
 
-            So the argument recommends discretion as much as fidelity, which is why the Elder calls it "a reason for keeping up appearances." She turns down an argument for her own side because it locates the wrong in the wrong place. On her view the debt is owed to the father, and secrecy would do nothing to cancel it.
+            Every promise between the living "has that door in it." If the obligation survives his death but his power to waive it does not, he becomes a creditor who can never be asked for mercy. That is what makes him monstrous. The Elder's answer confirms the reading, since she agrees that this power cannot simply have vanished.
           wrong:
-            B: That is the Younger's opening view. The common argument holds that the promise still matters, for the sake of others who will be dying.
-            C: That is the Younger's objection to the Elder. The common argument has living owners for the grievance, and the Elder thinks them the wrong ones.
-            D: That is the Younger's later objection to the Elder's own view.
-          skill: Spell out the step that a compressed retort leaves unstated.
+            B: That is the Younger's own opening view. Her sister holds that the promise still binds.
+            C: That was the Younger's earlier objection. In calling her father a creditor, she grants that the debt has an owner.
+            D: That is the Elder's objection to the argument of "most people." Her own position forbids a hidden breach too.
+          skill: Track which objections a speaker has given up, and use the reply to confirm the new one.
           evidence:
-            - Theirs is a reason for keeping up appearances before the living.
+            - Every promise between the living has that door in it
+            - You honor him by turning him into a man who cannot listen.
       - id: cars-orchard-promise-4
         topic: Humanities
         skill: 3

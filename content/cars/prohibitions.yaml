@@ -62,7 +62,7 @@ passages:
       - id: cars-prohibitions-2
         topic: Humanities
         skill: 2
-        stem: "The author refers to laws against raising storms in order to show that historians:"
+        stem: 'The author refers to laws against raising storms in order to show that historians:'
         choices:
           A: mistake the routine repetition of a law for a sign of its failure.
           B: give up too soon when they treat a law as the record of a fear.
@@ -87,54 +87,53 @@ passages:
       - id: cars-prohibitions-3
         topic: Humanities
         skill: 3
-        stem: A future historian is studying a college's dormitory rules. By the author's reasoning, which rule would be the best evidence of something that students had actually done?
+        stem: A future historian is studying a college's dormitory rules. Judging by its wording, which rule would the author most suspect of having been prompted by a rumor from some other campus?
         choices:
           A: A ban on candles that is reprinted without change in thirty annual handbooks
-          B: A ban on hazing that is adopted abruptly and describes the rituals in vivid terms
+          B: A ban on pets that is extended in a later handbook to animals staying only for the day
           C: A ban on gambling whose penalty is doubled by each of three successive deans
-          D: A ban on pets that is extended in a later handbook to animals staying only for the day
+          D: A ban on hazing that is adopted abruptly and describes the rituals in vivid terms
         answer: D
         explanation:
-          takeaway: A rule that closes an oddly specific loophole suggests that someone tried to use the loophole.
+          takeaway: A rule written from alarm tends to be dramatic, while one written from experience tends to be fussy.
           reasoning: |
-            The author trusts one feature of a law above others: a petty amendment that answers a particular excuse. Officials do not dream up such details unprompted. They add them because "someone stood before" them and tried the excuse. Repetition and alarm, by contrast, can both exist without any offender.
+            Paragraph 2 warns that a law may answer an offense committed once, far away, and talked about everywhere. Such a law records a fear. Paragraph 4 then offers a way to recognize one from its language: "Fear, left to itself, paints in broad and lurid strokes," whereas real opponents make a lawgiver tedious.
 
-            ![](fig:conversation)
+            ![](fig:map)
 
-            The revision about animals that are only visiting is just like the clause about the brother's pig. It reads as a reply, and we can reconstruct the remark that provoked it: some student, found with an animal, claimed that it did not live there. It would not tell the historian how many students kept pets.
+            The ban on hazing has those marks. It appears all at once, as a response to a sensational story would, and it dwells on the horror of the offense without answering any excuse. Its vividness might seem to show firsthand knowledge, but for this author the sign of contact with real offenders is a dull clause that closes a loophole.
           wrong:
-            A: An order copied word for word "tells me little," since reissuing may be routine.
-            B: Lurid strokes are the mark of fear, which may come from an event at some distant college.
-            C: Rising penalties measure the deans' alarm. They do not answer any excuse that a student offered.
-          skill: Extract the author's test for good evidence and apply it to documents of another period.
+            A: An order copied word for word "tells me little." It suggests routine, not alarm.
+            B: This petty amendment answers an excuse, so it is the rule most likely to have come from the college's own students.
+            C: Rising penalties may show concern, or new deans asserting themselves. Nothing in the wording is lurid or points to a distant story.
+          skill: Join a warning in one paragraph to the test supplied in another, and apply both to new documents.
           evidence:
-            - Someone stood before him and tried them.
-            - it takes an opponent to make a lawgiver tedious
+            - offenses that were committed once, in a distant city, and talked about everywhere
+            - Fear, left to itself, paints in broad and lurid strokes
       - id: cars-prohibitions-4
         topic: Humanities
         skill: 3
-        stem: Which discovery would most weaken the author's argument about the amendments described in paragraph 4?
+        stem: Which discovery would most directly bear out the reason that the author gives for saying that the amendments "will not give us a census"?
         choices:
-          A: Court rolls trace all of the added clauses to a single family.
+          A: The added clauses appear in an older textbook owned by the town clerk.
           B: Market records show that pigs grew scarcer while the clauses were being added.
-          C: The added clauses appear in an older textbook owned by the town clerk.
+          C: Court rolls trace all of the added clauses to a single family.
           D: The added clauses are missing from the laws of all the neighboring towns.
         answer: C
         explanation:
-          takeaway: An inference from an effect to its cause is weakened by another cause that would produce the same effect.
+          takeaway: Evidence that something was tried does not show how many people tried it.
           reasoning: |
-            The author reasons that fussy clauses must come from real disputes, because no official would invent them: "it takes an opponent to make a lawgiver tedious." Everything in the last paragraph, including the claim to overhear ordinary people, rests on there being no other likely source for such detail.
+            The author believes that each fussy clause answers an excuse that someone really offered. The last paragraph then limits what follows from this. The amendments cannot tell us how common the offense was, because "a handful of ingenious householders could have provoked them all."
 
             ![](fig:conversation)
 
-            A lawyers' textbook would be exactly such a source. If the clerk copied the tethered pig and the brother's pig from classroom exercises, the clauses could appear in a town where no one had ever offered those excuses. The amendments would then reveal only the minds of lawyers, as the author's skeptical colleagues maintain.
+            Court rolls that trace every clause to one family would turn that possibility into a fact. The tethered pig, the brother's pig, and the sty over the gutter would all be real excuses, as the author claims, and yet the whole series would be consistent with a town in which only one household kept pigs in the street. The amendments would preserve an argument without measuring a practice.
           wrong:
-            A: The author grants that a handful of householders could have provoked them all. Someone still tried the excuses.
-            B: The author does not use the amendments to count pigs. A handful of ingenious householders could have provoked them all.
-            D: Clauses peculiar to one town are more likely to have come from its own disputes, which helps the author.
-          skill: Look for an alternative explanation of the author's evidence, and discard findings that the author has conceded.
+            A: This would suggest that no householder provoked the clauses. It undermines the author's account instead of bearing it out.
+            B: This concerns a trend in the number of pigs. It does not show how few people lay behind the clauses, which is the author's stated reason.
+            D: This suggests that the disputes were local, but they might have involved three households or three hundred.
+          skill: Find the reason attached to a qualification, and choose the evidence that matches that reason.
           evidence:
-            - No councillor dreamed these things in his chamber.
             - A handful of ingenious householders could have provoked them all
       - id: cars-prohibitions-5
         topic: Humanities

@@ -3,7 +3,7 @@ section: CARS
 figures:
   map:
     caption: One aim governs how the company performs and what it chooses to play.
-    alt: Argument map. The aim is attention on the subject. In manner this means plain figures, visible operators, and starting over when skill is admired. In matter it means undivided feelings and, like the old showman, present-day targets.
+    alt: Argument map. The aim is attention on the subject. In manner this means plain figures, visible operators, and starting over when skill is admired. In matter it means undivided feelings and, like the old showman, present-day targets. The friends of folklore would keep his jokes unchanged.
     dot: |
       digraph {
         a [label="Keep attention on the subject,\nnot on the performer (1)", fillcolor="@blueWash"];
@@ -11,10 +11,12 @@ figures:
         c [label="Start over once skill\nis admired (6)", fillcolor="@orangeWash"];
         d [label="Hunger, fear, age; no\ndivided hearts (5)", fillcolor="@greenWash"];
         e [label="Today’s targets, as\nthe showman had (4)", fillcolor="@greenWash"];
+        f [label="Folklore: keep his\njokes unchanged (4)", fillcolor="@grayWash"];
         a -> b [label=" manner"];
         b -> c [label=" danger"];
         a -> d [label=" matter"];
         d -> e [label=" and"];
+        e -> f [label=" unlike", style=dashed];
       }
   attention:
     caption: Whatever makes the performance interesting in itself stops attention short of the subject.
@@ -134,28 +136,28 @@ passages:
       - id: cars-puppet-manifesto-4
         topic: Humanities
         skill: 3
-        stem: Which of the following most resembles the authors' stance toward the fairground showman?
+        stem: Which of the following most resembles the stance of those whose money the authors refuse?
         choices:
           A: A singer honors a village balladeer by setting his verses to the dance rhythms of her own day.
-          B: A printer honors an early master by reissuing his books with all of their errors left intact.
-          C: An architect honors a pioneer of cast iron by building in the newest material of her own day.
+          B: An architect honors a pioneer of cast iron by building in the newest material of her own day.
+          C: A printer honors an early master by reissuing his books with all of their errors left intact.
           D: A painter honors her late teacher by giving up the kind of work in which he could not be equaled.
         answer: C
         explanation:
-          takeaway: One can follow a predecessor by repeating what he made, or by doing for one's own time what he did for his.
+          takeaway: One can honor a predecessor by preserving what he made, or by doing for one's own time what he did for his.
           reasoning: |
-            The friends of folklore want the showman's old jokes repeated. The authors reply that the showman himself preserved nothing: he attacked the magistrate who was then in office. What defined him was being current, so repeating his jokes would make them unlike him.
+            The money is offered by the friends of folklore in the fourth article. They revere the fairground showman and want his old jokes repeated, even though the officials mocked in them are forgotten. For these patrons, fidelity means handing on the material unchanged, including the parts that no longer serve any purpose.
 
             ![](fig:map)
 
-            They will therefore be faithful "by keeping none of his material." The architect reasons in the same way. The pioneer's distinction lay in using what was then new, and she follows him by using what is new now, although this means abandoning the cast iron with which he is identified.
+            The printer takes the same view. He reproduces the master's books exactly, and keeps even the errors because they are the master's. The authors stand on the other side. They point out that the showman "never preserved anything," and propose to follow his practice of attacking present targets while discarding everything that he actually said.
           wrong:
-            A: She keeps the old material and changes its dress. The authors will keep none of the material.
-            B: This is the preservation favored by the friends of folklore.
-            D: She withdraws from her predecessor's activity. The authors mean to do for their time what the showman did for his.
-          skill: State the relationship abstractly, keeping the practice while discarding its products, and look for the same pattern.
+            A: She updates the old material for a new audience. The friends of folklore want it repeated as it was.
+            B: "This is the authors' own stance: keep the predecessor's practice of being current, and drop his material."
+            D: She withdraws from her predecessor's work. The friends of folklore want the showman's work to go on being performed.
+          skill: Identify the party described, state its attitude abstractly, and keep it apart from the authors' reply.
           evidence:
-            - We shall be faithful to him by keeping none of his material.
+            - you would have us repeat his old jokes about officials whose very uniforms are forgotten
       - id: cars-puppet-manifesto-5
         topic: Humanities
         skill: 3

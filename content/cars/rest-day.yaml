@@ -55,29 +55,29 @@ passages:
       - id: cars-rest-day-1
         topic: Social sciences
         skill: 1
-        stem: 'In remarking that "my objection would be equally satisfied by a Wednesday," the author indicates that:'
+        stem: 'With the comparison to "coal" (paragraph 3), the author attributes to his fellow Commissioners the belief that:'
         choices:
-          A: it does not matter which day is free, provided that it is restful.
-          B: it does not matter which day is free, provided that it is shared.
+          A: it does not matter which day is free, provided that it is shared.
+          B: it does not matter which day is free, provided that it is restful.
           C: it does not matter which day is free, provided that each man chooses it.
           D: it does not matter which day is free, provided that it can be foreseen.
         answer: B
         explanation:
-          takeaway: A writer may distance himself from allies in order to show exactly what his own objection is.
+          takeaway: A comparison may state the view that a writer opposes. Check whose belief it expresses before interpreting it.
           reasoning: |
-            Some witnesses opposed rotation for religious reasons, which attach to one particular day of the week. The author reaches the same verdict but does not want it to rest on their ground. Saying that a Wednesday would do shows that no day is special to him.
+            Coal warms a man equally "whether or not his neighbor has any." To think of leisure in that way is to suppose that a free day does its good to each person separately, so that only the amount matters. This is why the Commissioners add up nearly nine extra days and expect gratitude.
 
             ![](fig:week)
 
-            What he requires is that people be free at the same time, as the next paragraph explains. Bands, clubs, and family dinners need a common day, and any common day will serve. Rotation fails because it scatters the free days, even though it provides more of them.
+            The author grants that one use of leisure does work like coal: "For sleep, I grant, one day is as good as another." The Report's error is to treat that use as the whole. The workers who had tried rotation did not complain of fatigue, so by the Commissioners' standard they had lost nothing, although their band and their club had failed.
           wrong:
-            A: The author grants this of sleep alone. Rotation already supplies rest, and he still objects.
-            C: Individual choice would scatter the free days, as the author argues in rejecting free contract.
-            D: Days assigned by rotation can be foreseen too. The complaint is that other people are working on them.
-          skill: Read the remark in light of both the view that it disowns and the argument that it introduces.
+            A: This is the author's own belief, expressed by the rival comparison to a language.
+            C: The Report distributes days by rotation, not by choice. Choice enters later, with the argument about free contract.
+            D: Neither side discusses notice. The point about coal is that it benefits one man regardless of the rest.
+          skill: Read a comparison together with its opposite and with the concession that follows it.
           evidence:
-            - Nor do I associate myself with those witnesses who opposed the scheme upon religious grounds
-            - of use to him in proportion as others possess it
+            - a hundredweight warms a man equally whether or not his neighbor has any
+            - For sleep, I grant, one day is as good as another.
       - id: cars-rest-day-2
         topic: Social sciences
         skill: 2
@@ -131,28 +131,29 @@ passages:
       - id: cars-rest-day-4
         topic: Social sciences
         skill: 3
-        stem: Which situation best parallels the process that the author describes in discussing "free contract"?
+        stem: Suppose that workmen prized their holiday chiefly for the parks and railway carriages, and enjoyed these more when they were less crowded. The working of "free contract" (paragraph 5) would then be most like which situation?
         choices:
           A: Each diner who joins a line persuades others that the food must be worth the wait.
-          B: Each rider who gives up the bus causes cuts in service that lead others to give it up.
-          C: Each owner who sells to a developer raises the price that the remaining owners can ask.
+          B: Each owner who sells to a developer raises the price that the remaining owners can ask.
+          C: Each rider who gives up the bus causes cuts in service that lead others to give it up.
           D: Each tenant who signs a harsh lease does so because the landlords have secretly agreed on terms.
         answer: B
         explanation:
-          takeaway: When a good depends on participation, each withdrawal lowers its value to the rest and encourages further withdrawals.
+          takeaway: Reversing one premise of a mechanism can turn a process that feeds itself into one that checks itself.
           reasoning: |
-            The argument for free contract says that people who value the common day will simply keep it. The author replies that each person who sells his day makes the holiday emptier for others, who then value it less and sell more cheaply. In the end everyone may lose something that all of them wanted.
+            The author's case against free contract assumes that the holiday is valued for company. Each man who sells his day leaves it emptier, so the next man parts with it for less, and the selling gathers speed until the common day is gone.
 
             ![](fig:map)
 
-            The bus has the same structure. Each rider leaves freely, the departure worsens the service for people who were not consulted, and that prompts more departures. A town can lose its bus line in this way although nobody would have voted to close it.
+            The supposition reverses that premise. If what men want is room in the parks and carriages, which are now "suffocating," then each man who goes to work improves the holiday for those who keep it. The next man will demand a larger premium instead of a smaller one. The owners are in the same position, since every sale raises the price at which the others will part with what they hold.
           wrong:
-            A: The diners copy one another because each choice looks like evidence. In the passage, each sale really does lower the value of what the others still hold.
-            C: This reverses the mechanism. In the passage each sale makes the next man part with his day for less.
-            D: The author's process needs no conspiracy. Every step is voluntary, and the harm comes from the other participants.
-          skill: Reduce the argument to its mechanism, and check the direction of the effect in each candidate.
+            A: Here each choice draws others after it by serving as evidence. In the supposed town, each sale makes others less willing to follow.
+            C: This parallels the author's own account, in which each departure worsens things for the rest. The supposition reverses that effect.
+            D: Nothing in the supposition involves collusion. The terms change because of what other workmen freely do.
+          skill: Change the premise as directed, rerun the author's mechanism, and check the direction of the effect.
           evidence:
             - as it grows emptier, the next man will part with it for less
+            - now suffocating on one day and deserted on six
       - id: cars-rest-day-5
         topic: Social sciences
         skill: 2

@@ -35,7 +35,7 @@ passages:
       - id: cars-small-debts-1
         topic: Social sciences
         skill: 1
-        stem: "In calling the villagers' ignorance \"an accomplishment\" (paragraph 3), the author suggests that they:"
+        stem: 'In calling the villagers'' ignorance "an accomplishment" (paragraph 3), the author suggests that they:'
         choices:
           A: have learned to forgive debts that they know will not be repaid.
           B: take care not to notice which of their neighbors are in need.
@@ -87,33 +87,33 @@ passages:
       - id: cars-small-debts-3
         topic: Social sciences
         skill: 1
-        stem: "The observers mentioned at the end of paragraph 4 have overlooked the cost of:"
+        stem: 'The "real loss" mentioned in the final paragraph corresponds most closely, in village life, to:'
         choices:
           A: having one's poverty made known to the whole village.
           B: having to return each favor with a slightly larger one.
-          C: having to stay on the right side of a neighbor.
-          D: having no further excuse to call on a neighbor.
+          C: having no further excuse to call on a neighbor.
+          D: having to stay on the right side of a neighbor.
         answer: C
         explanation:
-          takeaway: An implied point is often spelled out by the example just before it.
+          takeaway: A modern example placed at the end of an essay usually repeats a mechanism that was explained earlier.
           reasoning: |
-            The observers see poor villagers paying for goods that they could have had free, and conclude that they are careless with money. The author says that they have counted "only one kind of cost," so the free goods must carry some other price.
+            The applications make it "impossible not to know" who owes what, and a running total destroys the fiction that it must be someone's turn. To see why that is a loss, go back to the village. There, if both parties knew the balance, "either could pay it and be gone."
 
-            ![](fig:map)
+            ![](fig:balance)
 
-            The widow shows what it is. Unable to return the plums, she "pays in other ways," laughing at her benefactor's jokes and backing him in disputes. Because the debt is unwritten, no amount of this ever clears it. A shop's price, by contrast, can be paid in full, which makes buying a sensible way to keep her independence.
+            What an open account provides is "a standing excuse to knock on the door." The friends' vague sense that one of them owes the next dinner does the same work, giving them a reason to meet again. When the bill is divided to the cent, that reason disappears, as it does for a villager whose account with the next house rests at zero.
           wrong:
-            A: The widow's cost is not publicity. She pays by laughing at jokes and taking sides.
-            B: That is how equals take turns. The widow has nothing to return.
-            D: That is a cost of paying cash. The observers have missed a cost of taking things for nothing.
-          skill: This is a local inference. Ask what the missing cost must be for the author's defense of the poor to work.
+            A: The applications reveal the balance between two friends, not anyone's poverty, and the passage never discusses such publicity.
+            B: Overshooting is how villagers keep an account open. It corresponds to what the friends had before the loss.
+            D: This is the widow's burden, which comes from an account that cannot be closed. An exact total would relieve it.
+          skill: Match a phrase in the closing example with its counterpart in the main one.
           evidence:
-            - She laughs at her benefactor's jokes, and takes his side in the dispute over the well.
-            - have counted only one kind of cost
+            - What circulates is a standing excuse to knock on the door.
+            - the pleasant fiction that it must be my turn cannot survive a running total
       - id: cars-small-debts-4
         topic: Social sciences
         skill: 3
-        stem: "A prosperous farmer regularly gives firewood to a poor neighbor and wants the two of them to remain close, as equals. The passage suggests that he would do best to:"
+        stem: 'A prosperous farmer regularly gives firewood to a poor neighbor and wants the two of them to remain close, as equals. The passage suggests that he would do best to:'
         choices:
           A: ask the neighbor now and then for a hand with the work in his barn.
           B: say that the wood is surplus that would otherwise go to rot.

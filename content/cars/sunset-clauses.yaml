@@ -3,10 +3,10 @@ section: CARS
 figures:
   map:
     caption: Sunset clauses have real effects, though seldom the advertised one.
-    alt: Argument map. Routine renewal undercuts the textbook account, but fierce bargaining shows that the clauses matter. They ease passage and keep industries dependent. Real review requires an influential opponent and a tolerable lapse.
+    alt: Argument map. Routine renewal undercuts the textbook account that a law must prove its merits, but fierce bargaining shows that the clauses matter. They ease passage and keep industries dependent. Real review requires an influential opponent and a tolerable lapse.
     dot: |
-      digraph { a [label="Renewal is routine, yet the\nclauses are fought over (¶2)", fillcolor="@grayWash"]; b [label="They win doubters'\nvotes; the law then\ntakes root (¶3)", fillcolor="@orangeWash"]; c [label="They keep industry\ncoming back to\nlegislators (¶4)", fillcolor="@orangeWash"]; d [label="Thesis: a deadline favors\nwhoever is organized (¶6)", fillcolor="@blueWash"]; e [label="Real review needs a strong opponent\nand a tolerable lapse (¶5)", fillcolor="@greenWash"];
-      a -> b [label="why?  "]; a -> c; b -> d; c -> d; d -> e [dir=back, label=" supports"]; }
+      digraph { t [label="Textbook: at expiry, a law\nmust prove its merits (¶1)", fillcolor="@grayWash"]; a [label="Renewal is routine, yet the\nclauses are fought over (¶2)", fillcolor="@grayWash"]; b [label="They win doubters'\nvotes; the law then\ntakes root (¶3)", fillcolor="@orangeWash"]; c [label="They keep industry\ncoming back to\nlegislators (¶4)", fillcolor="@orangeWash"]; d [label="Thesis: a deadline favors\nwhoever is organized (¶6)", fillcolor="@blueWash"]; e [label="Real review needs a strong opponent\nand a tolerable lapse (¶5)", fillcolor="@greenWash"];
+      t -> a [label=" but", style=dashed]; a -> b [label="why?  "]; a -> c; b -> d; c -> d; d -> e [dir=back, label=" supports"]; }
   burden:
     caption: By the renewal date, the law has created its own supporters.
     alt: Two balances. At the first vote, doubts outweigh an untried proposal. At renewal, staff, contractors and public habit outweigh the same doubts.
@@ -47,28 +47,28 @@ passages:
       - id: cars-sunset-clauses-1
         topic: Social sciences
         skill: 1
-        stem: 'The statement that the burden of proof "has crossed the aisle" (paragraph 3) means that:'
+        stem: "If the account of sunset clauses that both factions accept (paragraph 1) were accurate, the arrival of a law's expiry date would mean that:"
         choices:
-          A: those who doubt the law are now the ones who must make a case.
+          A: the law's backers must now show results where promises once sufficed.
           B: the law is now defended by the party that first opposed it.
           C: the law is now questioned by the party that first proposed it.
-          D: the law's backers must now show results where promises once sufficed.
+          D: those who doubt the law are now the ones who must make a case.
         answer: A
         explanation:
-          takeaway: A contrast between "on paper" and "in practice" signals that a formal rule and its real effect have parted.
+          takeaway: Keep the official account of how a device works apart from the author's account of what it really does.
           reasoning: |
-            Under a sunset clause a law dies unless its supporters win another vote, so formally they are the ones who must justify it. The author says that this remains true on paper. What has changed after three years is the setting in which the vote takes place.
+            Both factions believe that when the deadline arrives, "the evidence is reviewed, and the law is kept or dropped on its merits." A law is first passed as an untried proposal, on the strength of what it is expected to do. By the expiry date it has a record, and it dies unless its supporters can win another vote on that record.
 
-            ![](fig:burden)
+            ![](fig:map)
 
-            The law now has staff, contractors, and a public that regards it as normal. A legislator who votes no is seen as removing a protection and will be blamed for what follows. Renewal has become the expected course, and it is the doubters who must explain themselves. The burden has passed from one side of the debate to the other.
+            This is the situation that paragraph 3 says exists "on paper," where the burden of proof rests with the law's supporters. The author goes on to argue that staff, contractors, and public habit shift the burden in practice. The question, however, asks what would follow if the textbook account were true.
           wrong:
-            B: This takes "the aisle" to divide parties. Here it divides the law's supporters from its doubters.
-            C: Nobody is said to change opinions. What moves is the need to justify a vote.
-            D: That is where the burden rests on paper. The author's point is that in practice it has moved to the doubters.
-          skill: Resolve a metaphor by finding what moves, from whom, and to whom.
+            B: The account says that evidence decides the law's fate. It does not predict that opponents will become defenders.
+            C: A review might change some minds, but the account does not require the proposers to turn against their law.
+            D: This is what the author says happens in practice, and is a reason for rejecting the factions' account.
+          skill: Note whose view the question names, and answer from within that view.
           evidence:
-            - now she must remove a protection, and be blamed for whatever happens next
+            - the deadline arrives, the evidence is reviewed, and the law is kept or dropped on its merits
             - On paper, the burden of proof still rests with the law's supporters.
       - id: cars-sunset-clauses-2
         topic: Social sciences
@@ -98,32 +98,32 @@ passages:
       - id: cars-sunset-clauses-3
         topic: Social sciences
         skill: 3
-        stem: Based on the passage, which expiring law is most likely to receive a searching review?
+        stem: Suppose that the law behind each of the following is renewed without serious review. Which case would best show that the first condition named in paragraph 5 is not enough without the second?
         choices:
-          A: A costly air traffic system, whose failures a powerful faction has denounced
-          B: A modest tariff on imported sugar, which several large candy makers resent paying
+          A: A modest tariff on imported sugar, which several large candy makers resent paying
+          B: A costly air traffic system, whose failures a powerful faction has denounced
           C: A small grant to county archives, which three expert panels have found wasteful
           D: A licensing fee for street musicians, which a few scattered performers dislike
         answer: B
         explanation:
-          takeaway: When an author gives two conditions for an outcome, the right case meets both, and the wrong ones usually meet only one.
+          takeaway: To show that one condition is insufficient, find a case that meets it, lacks the other, and fails to produce the result.
           reasoning: |
-            Paragraph 5 says that the rare searching reviews share two features. Someone with influence stands to gain if the law lapses, and a lapse would be bearable enough for the threat to be believed. The first feature supplies an attacker, and the second forces the law's friends to mount a defense.
+            Paragraph 5 names two conditions for a searching review. First, someone with influence stands to gain if the law lapses. Second, the lapse would be tolerable enough for the threat to be believed. The case required must have an influential opponent and an intolerable lapse.
 
             ![](fig:conditions)
 
-            The sugar tariff has both. Large manufacturers are influential and would save money if it ended, and the end of a modest tariff would be no public emergency. Its supporters would therefore have to take the deadline seriously, and each side would have a use for evidence.
+            The air traffic system has both features. A powerful faction is against it, but letting it expire would close the airports, and everyone knows that this will not be permitted. Officials therefore need not prepare a defense, however loudly they are denounced. Its quiet renewal would show that an enemy with influence achieves little without a believable threat.
           wrong:
-            A: There is an influential opponent, but expiry would be intolerable, so the threat would not be believed.
-            C: Lapse would be tolerable, but nobody with influence gains from it, so the reports go unread.
-            D: Some people would gain from a lapse, but they have neither influence nor organization.
-          skill: Turn the author's generalization into a checklist and run each new case through all of it.
+            A: This meets both conditions, so renewal without review would count against the author's account.
+            C: This meets the second condition and lacks the first. Expert panels are not influential parties who gain from a lapse.
+            D: A lapse would be tolerable, and those who would gain have no influence. It is the first condition that is missing.
+          skill: Turn the author's generalization into a checklist, and find the case that isolates one item.
           evidence:
             - Someone with influence stands to gain if the law lapses, and the lapse would be tolerable enough for the threat to be believed.
       - id: cars-sunset-clauses-4
         topic: Social sciences
         skill: 2
-        stem: "The comparison to a landlord (paragraph 4) is used to support the idea that:"
+        stem: 'The comparison to a landlord (paragraph 4) is used to support the idea that:'
         choices:
           A: legislators gain something by keeping a benefit temporary.
           B: a temporary arrangement soon comes to be regarded as normal.
@@ -174,7 +174,7 @@ passages:
       - id: cars-sunset-clauses-6
         topic: Social sciences
         skill: 3
-        stem: "A legislature proposes that an independent evaluation be published six months before any law expires. The author would most likely predict that the evaluations will:"
+        stem: 'A legislature proposes that an independent evaluation be published six months before any law expires. The author would most likely predict that the evaluations will:'
         choices:
           A: carry weight mainly where the law's expiry would cause a crisis.
           B: carry weight mainly where a powerful group wants the law ended.

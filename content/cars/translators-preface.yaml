@@ -156,29 +156,29 @@ passages:
       - id: cars-translators-preface-5
         topic: Humanities
         skill: 3
-        stem: Which discovery would give the translator the strongest reason, on his own principles, to revise his version?
+        stem: Which discovery would do most to relieve the translator of the objection to which he has "no answer that wholly contents" him?
         choices:
-          A: The wording of the Queen's farewell was a routine formula of goodwill in the Poet's day.
-          B: The catalogue of the horses was thought tiresome by many of the Poet's own countrymen.
+          A: The catalogue of the horses was thought tiresome by many of the Poet's own countrymen.
+          B: The wording of the Queen's farewell was a routine formula of goodwill in the Poet's day.
           C: The cakes that the Poet mentions were sold on every street corner in his native city.
           D: The lines marked with stars have been given graceful renderings by earlier translators.
         answer: A
         explanation:
-          takeaway: A decision that rests on a classification must change if the case turns out to belong to another class.
+          takeaway: An objection that rests on a contrast fails if the two things contrasted turn out to be alike.
           reasoning: |
-            The translator keeps the farewell doubtful because he believes that the Poet chose a double meaning and that the first hearers disputed it. If the words were a routine expression of goodwill, those hearers would have understood a blessing without any trouble.
+            The objection comes from the persons of taste, who turn the translator's own rule against him. His reader is supposed to fare as the first audience did. That audience, they say, heard the catalogue with delight, so a version that wearies the modern reader misrepresents the Poet.
 
             ![](fig:audiences)
 
-            The doubt would then be the work of Time, arising only because the formula has been forgotten. His rule requires ease where the first audience had ease, so his carefully ambiguous version would make readers stumble in the wrong place. Each of the other discoveries leaves the reason for his present treatment untouched or makes it stronger.
+            Everything depends on the premise about ancient delight. If many of the Poet's countrymen were bored too, then a reader who is bored today has much the same experience as they had. Keeping all two hundred lines would satisfy the rule instead of straining it, and the translator would no longer need the reply with which he is only partly content.
           wrong:
-            B: This would remove the objection to keeping it, since modern readers would be bored where the ancients were. It is already kept.
-            C: This confirms that the word was familiar, and so supports the plain rendering already given.
-            D: He knows that something handsome could be invented, and refuses for that very reason.
-          skill: For each discovery, work out what the author's rule would prescribe and compare it with what he did.
+            B: This would create a new difficulty, since he has made doubtful what the first audience found plain.
+            C: This confirms his treatment of forgotten things, about which he has "no scruple."
+            D: He is confident about the stars, and already knows that something handsome could be put in their place.
+          skill: Locate the objection, identify its factual premise, and find the discovery that denies it.
           evidence:
-            - His first hearers disputed about it as we do.
-            - should stumble where they stumbled
+            - they press me with my own rule
+            - to weary an Englishman where they were delighted is to misrepresent him
       - id: cars-translators-preface-6
         topic: Humanities
         skill: 2

@@ -8,16 +8,17 @@ figures:
       digraph { a [label="Patches keep work going (¶1, ¶2)", fillcolor="@grayWash"]; b [label="Thesis: they also hide defects\nfrom those who can fix them (¶3)", fillcolor="@blueWash"]; c [label="Reports take time\nand vanish (¶4)", fillcolor="@orangeWash"]; d [label="Patching makes a\nworker matter (¶4)", fillcolor="@orangeWash"]; e [label="Respond the\nsame day (¶5)", fillcolor="@greenWash"]; f [label="Let her help design\nthe repair (¶5)", fillcolor="@greenWash"]; g [label="More problems recorded,\nfewer repeated (¶6)"];
       a -> b [label=" but"]; b -> c; b -> d; c -> e [label=" remedy"]; d -> f [label=" remedy"]; e -> g; f -> g; }
   signal:
-    caption: A successful patch removes the only signal that managers would have received.
-    alt: Two paths from a defect toward a manager. Without a patch, work stops and the signal arrives. With a patch, the signal is blocked and the manager sees nothing wrong.
+    caption: A successful patch blocks the true message and sends a false one from the ward next door.
+    alt: Two paths from a defect toward a manager. Without a patch, work stops and the signal arrives. With a patch, the signal is blocked and the manager sees nothing wrong there, while a new shortage appears in the next ward.
     svg: |
-      <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 200">
+      <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 256">
       <g font-size="12" text-anchor="middle">
       <g font-weight="600"><text x="170" y="16">Without a patch</text><text x="170" y="114">With a patch</text></g>
       <path d="M40 30l17 30H23zM40 128l17 30H23z" fill="@orangeWash" stroke="@orange" stroke-width="2"/><text x="40" y="56">!</text><text x="40" y="154">!</text>
       <path d="M66 47H262l-9 -6m9 6l-9 6M66 145H162" fill="none" stroke="@orange" stroke-width="2.5"/><path d="M180 145H262" stroke="@muted" stroke-dasharray="2 6"/><rect x="164" y="127" width="12" height="36" fill="@green"/>
       <g fill="@blue"><circle cx="288" cy="36" r="8"/><circle cx="288" cy="134" r="8"/><path d="M273 62a15 15 0 0 1 30 0zM273 160a15 15 0 0 1 30 0z"/></g>
-      <text x="40" y="79">Defect</text><text x="165" y="79">Work stops</text><text x="284" y="79">Manager learns</text><text x="44" y="180">Defect stays</text><text x="168" y="180">Work goes on</text><text x="284" y="180">All looks well</text>
+      <text x="40" y="79">Defect</text><text x="165" y="79">Work stops</text><text x="284" y="79">Manager learns</text><text x="44" y="180">Defect stays</text><text x="168" y="180">Work goes on</text><text x="284" y="180">Hears nothing</text>
+      <path d="M170 188V212l-6 -9m6 9l6 -9" fill="none" stroke="@orange" stroke-width="2.5"/><rect x="30" y="218" width="280" height="30" rx="6" fill="@orangeWash" stroke="@orange" stroke-width="2"/><text x="170" y="237" font-weight="600">False message: the next ward runs short</text>
       </g>
       </svg>
 passages:
@@ -38,7 +39,7 @@ passages:
       - id: cars-workarounds-1
         topic: Social sciences
         skill: 1
-        stem: "The author's hope that employees will be \"ingenious about something different each week\" (paragraph 6) is best understood as a hope that:"
+        stem: 'The author''s hope that employees will be "ingenious about something different each week" (paragraph 6) is best understood as a hope that:'
         choices:
           A: no one employee will become impossible to replace.
           B: clever fixes will not harden into official rules.
@@ -64,53 +65,54 @@ passages:
       - id: cars-workarounds-2
         topic: Social sciences
         skill: 2
-        stem: "The managers' astonishment at the collapse of a department (paragraph 3) is offered as support for the claim that:"
+        stem: "The author's charge that the nurse has sent a false message, in addition to intercepting a true one (paragraph 3), rests on the claim that:"
         choices:
-          A: a fix in one place can create a shortage in another.
+          A: able workers make a system look sounder than it really is.
           B: workers have reason to guard what makes them hard to replace.
-          C: able workers make a system look sounder than it really is.
+          C: a fix in one place can create a shortage in another.
           D: workers can halt an enterprise just by following its rules.
         answer: C
         explanation:
-          takeaway: Surprise is evidence of what someone did not know. Ask what kept the knowledge from them.
+          takeaway: Hiding a true signal and creating a misleading one are different harms, and need different support.
           reasoning: |
-            The sentence before the example states the claim: "The abler the staff, the better the system looks from above, and the longer its defects can mature." Managers learn of trouble when work stops, and a skillful employee sees to it that work never does.
+            Paragraph 3 treats an empty shelf as a message that something is wrong elsewhere in the hospital. The nurse does two things to it. By keeping work going, she stops the news from reaching anyone who could repair the cause. That is the interception, and it explains why the system looks well from above.
 
             ![](fig:signal)
 
-            A department that collapses when one clerk leaves must have been defective for a long time, with the clerk quietly making up the difference. The managers' sincere surprise shows that no sign of this had reached them. The retirement removes the patch and lets the message through at last, revealing how much one person's competence had concealed.
+            The false message is a further effect. She got her linen from another ward's cart, so "the shortage will now turn up in the ward next door." Anyone who notices it will look for a fault in a ward whose supply was adequate. This second charge depends on the fact that her patch moved the problem instead of removing it.
           wrong:
-            A: The paragraph says this of the borrowed linen. The clerk's retirement shows concealment, not a shortage passed along.
-            B: This comes in paragraph 4, as an obstacle to reporting. The clerk is not said to have hidden anything on purpose.
-            D: That is the later researchers' proof in paragraph 2. It would not explain why the managers are surprised.
-          skill: Link an example to the generalization that it follows, and attend to qualifiers such as "sincerely."
+            A: This follows from intercepting the true message. The false one signals trouble, but in the wrong ward.
+            B: This comes in paragraph 4, as an obstacle to reporting. The false message is sent "without intending it."
+            D: This is the proof in paragraph 2 that patches are necessary. It does not concern what they communicate.
+          skill: When a sentence makes two charges, use the word "since" to find the support for each.
           evidence:
-            - The abler the staff, the better the system looks from above, and the longer its defects can mature.
+            - sent a false one, since the shortage will now turn up in the ward next door
       - id: cars-workarounds-3
         topic: Social sciences
         skill: 3
-        stem: "A regulator plans to rank hospitals by the number of supply problems that their staff record, and to penalize those with the most. The author would most likely object that the plan:"
+        stem: 'A regulator plans to forbid nurses to borrow or substitute supplies, so that every shortage halts work until a manager has dealt with it. The author would most likely object that the plan:'
         choices:
           A: would punish hospitals for failures that begin with their suppliers.
-          B: would draw effort toward countable problems and away from patients.
-          C: would stamp out the informal fixes on which good care depends.
-          D: would favor the hospitals whose staff are best at making do.
+          B: would draw managers toward problems too small to deserve their time.
+          C: would favor the hospitals whose staff are best at making do.
+          D: would stamp out the informal fixes on which good care depends.
         answer: D
         explanation:
-          takeaway: A count of recorded problems measures willingness to record as well as the number of problems.
+          takeaway: An author who points out the hidden cost of a practice does not necessarily want it abolished.
           reasoning: |
-            The regulator assumes that more recorded problems mean a worse hospital. The passage gives a reason to doubt this. Where staff quietly patch every gap, nothing is recorded and the system looks excellent from above, although its defects remain and grow.
+            The plan may look like the author's own, since it would make every shortage visible. But it copies the "heroic course" of the factories that forbid the patch, and the author says why that cannot be carried over: "cars can be left waiting in a way that patients cannot."
 
-            ![](fig:signal)
+            ![](fig:map)
 
-            A hospital that gets its staff to speak up "should be prepared to look worse," because its count will climb and compare badly with that of a rival where everyone is coping. The plan would penalize the hospital that is learning and reward the one that is not. It would also give every hospital a reason to go back to intercepting its own messages.
+            The author accepts that enterprises run only because employees patch the gaps in procedure, and says that no institution will ever be finished with improvisation. What hospitals should borrow is "less the stopping than the running." The nurse should still fetch the linen, and someone with authority should then respond promptly. The regulator has borrowed the stopping.
           wrong:
-            A: 'The causes that the author lists are internal: the laundry, the purchasing office, the budget.'
-            B: A familiar objection to rankings, but the author wants more attention paid to supply problems, not less.
-            C: It would do the reverse. With reports penalized, quiet patching would flourish.
-          skill: Use the author's account of how a number is produced to predict the effect of a policy built on that number.
+            A: The plan assigns no penalty for shortages, and the causes that the author lists are internal.
+            B: The author wants managers to come running even for an empty shelf. The harm lies in making care wait for them.
+            C: That would be the objection to ranking hospitals by recorded problems. This plan forbids making do.
+          skill: Check a proposal against the author's qualifications as well as the thesis.
           evidence:
-            - Its count of recorded problems will climb, and will compare badly with that of a rival where everyone is coping beautifully.
+            - cars can be left waiting in a way that patients cannot
+            - What other institutions might borrow from it is less the stopping than the running.
       - id: cars-workarounds-4
         topic: Social sciences
         skill: 2
