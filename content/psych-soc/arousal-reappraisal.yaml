@@ -8,7 +8,7 @@ figures:
     dot: |
       digraph { p [label="Primary appraisal\nIs anything at stake?", fillcolor="@blueWash"]; n [label="No stress"]; s [label="Secondary appraisal\nCan I cope?", fillcolor="@orangeWash"]; c [label="Challenge", fillcolor="@greenWash"]; t [label="Threat", fillcolor="@redWash"]; p -> n [label="  no"]; p -> s [label="  yes"]; s -> c [label="  yes"]; s -> t [label="  no"]; }
   two-factor:
-    caption: In the two-factor theory, arousal sets the intensity of an emotion and its interpretation decides which emotion it is.
+    caption: One state of arousal can accompany two emotions. The two-factor theory predicts this, but the James–Lange theory does not allow it.
     alt: The same racing heart leads to anxiety when labeled as falling apart, and to excitement when labeled as getting ready.
     dot: |
       digraph { a [label="Same arousal\n(racing heart)", fillcolor="@blueWash"]; x [label="Label:\n“I am falling apart”"]; y [label="Label:\n“I am getting ready”"]; f [label="Anxiety", fillcolor="@redWash"]; e [label="Excitement", fillcolor="@greenWash"]; a -> {x y}; x -> f; y -> e; }
@@ -51,96 +51,102 @@ passages:
       - id: ps-arousal-reappraisal-1
         topic: 6C
         skill: 4
-        stem: In terms of the cognitive appraisal theory of stress, Table 1 indicates that the reappraisal instructions altered which judgment?
+        stem: A fourth group reads different instructions and gives mean ratings of 6.7 and 3.3, respectively, to the two statements presented before the speech. If differences greater than 0.5 are significant, these instructions altered which judgment in the cognitive appraisal theory of stress?
         choices:
-          A: Primary appraisal, by making the speech seem less important
-          B: Primary appraisal, by making the speech seem more important
-          C: Secondary appraisal, by making the speech seem less manageable
-          D: Secondary appraisal, by making the speech seem more manageable
+          A: Secondary appraisal, by making the speech seem less manageable
+          B: Secondary appraisal, by making the speech seem more manageable
+          C: Primary appraisal, by making the speech seem less important
+          D: Primary appraisal, by making the speech seem more important
         answer: D
         explanation:
-          takeaway: Primary appraisal asks what is at stake. **Secondary appraisal** asks whether one has the resources to cope.
+          takeaway: '**Primary appraisal** judges how much is at stake. Secondary appraisal judges whether one can cope, and either can change without the other.'
           reasoning: |
-            Appraisal theory holds that stress depends on two judgments about an event. In primary appraisal, a person decides whether the event matters to his or her well-being. In secondary appraisal, the person weighs the abilities and support available for dealing with it.
+            In the cognitive appraisal theory, stress depends on two judgments. Primary appraisal asks whether an event matters, which is what the stakes statement measures. Secondary appraisal asks whether one can handle it, which is what the resources statement measures.
 
             ![](fig:appraisal-tree)
 
-            The stakes item measures the first judgment, and the resources item measures the second. In Table 1, the reappraisal group rated the stakes about as high as the control group did (5.5 and 5.6), but rated their resources significantly higher (5.1 against 3.4). They still believed that the speech mattered. What changed was their belief that they could handle it, which is secondary appraisal.
+            The effect of any instructions is found by comparison with the control group. The fourth group’s stakes rating is 6.7 − 5.6 = 1.1 points higher, a significant difference. Its resources rating is only 3.4 − 3.3 = 0.1 point lower, which is not significant. The instructions therefore made the speech seem more important without detectably changing how manageable it seemed.
           wrong:
-            A: Importance is a primary appraisal, but the stakes rating did not differ significantly from control.
-            B: Greater excitement might suggest higher stakes, but the stakes rating was 5.5, against 5.6 in the control group.
-            C: This names the right judgment but reverses the scale. A higher resources rating means greater confidence in coping.
-          skill: Find the row with a significant difference, then translate that measure into the construct it represents.
-          evidence: [Table 1, I have what it takes to handle this speech]
+            A: A resources rating of 3.3 is low beside the reappraisal group’s 5.1, but the baseline is the control group’s 3.4.
+            B: This describes the reappraisal group, whose resources rating was 5.1. The fourth group’s did not rise.
+            C: This would require a stakes rating below the control group’s 5.6. The rating of 3.3 belongs to the resources statement.
+          skill: Match each rating to the construct that it measures, then compare it with the control column.
+          evidence:
+            - Table 1
+            - A great deal depends on how this speech goes
       - id: ps-arousal-reappraisal-2
         topic: 6C
         skill: 2
-        stem: Assume that heart rate reflects participants’ overall bodily state. The comparison between the reappraisal and control groups best supports which account of emotion?
+        stem: Assume that heart rate reflects participants’ entire pattern of autonomic activity. Which account of emotion has the most difficulty explaining the comparison between the reappraisal and control groups?
         choices:
-          A: The James–Lange theory, in which each emotion follows from its own bodily pattern
-          B: The Schachter–Singer theory, in which emotion follows from how arousal is labeled
-          C: The Cannon–Bard theory, in which emotion arises without any reading of bodily signals
-          D: The facial feedback hypothesis, in which emotion follows from expression
+          A: The Schachter–Singer theory, in which emotion follows from how arousal is labeled
+          B: The James–Lange theory, in which each emotion follows from its own bodily pattern
+          C: The facial feedback hypothesis, in which emotion follows from expression
+          D: The Cannon–Bard theory, in which emotion arises without any reading of bodily signals
         answer: B
         explanation:
-          takeaway: In the **Schachter–Singer two-factor theory**, the same arousal can become different emotions depending on how it is interpreted.
+          takeaway: The **James–Lange theory** requires different emotions to arise from different bodily states. Different feelings with the same arousal count against it.
           reasoning: |
-            The two-factor theory says that an emotion requires physiological arousal and a cognitive label for that arousal. Its distinctive prediction is that changing the label, while leaving the body alone, will change the emotion.
+            The James–Lange theory holds that an emotion is the perception of a particular pattern of bodily change. Two groups in the same bodily state should therefore feel the same thing.
+
+            In Table 1, heart rate rose by 24 beats/min in the control group and 25 in the reappraisal group, a difference that was not significant. Yet the reappraisal group felt less anxiety (3.5 versus 5.2) and more excitement (4.8 versus 2.6).
 
             ![](fig:two-factor)
 
-            The reappraisal and control groups provide that test. Their heart rates rose by nearly the same amount (25 and 24 beats/min), so arousal was constant. The reappraisal group, however, had been given a different explanation for a pounding heart. They reported significantly less anxiety (3.5 against 5.2) and more excitement (4.8 against 2.6). Equal arousal with a different interpretation produced a different feeling.
+            One state of arousal thus accompanied two emotions. Something other than the bodily pattern, such as the meaning given to it, must have decided which was felt.
           wrong:
-            A: If each emotion had its own bodily pattern, groups in the same bodily state should have felt the same emotion.
-            C: If feelings did not draw on bodily signals, changing the meaning of a pounding heart should not have changed them.
-            D: Facial expression was neither manipulated nor measured in these two groups.
-          skill: Work out what each theory predicts when arousal is held constant, and compare the predictions with the data.
-          evidence: [Table 1, a pounding heart is a sign that the body is preparing to perform well]
+            A: This theory predicts the result. The groups had equal arousal, different labels for it and different emotions.
+            C: Facial expressions were neither measured nor manipulated in these two groups, so the comparison does not test this account.
+            D: If emotion does not depend on reading the body, feelings are free to differ while arousal stays the same.
+          skill: Work out what each theory forbids, then look for that pattern in the data.
+          evidence: [ Table 1, a pounding heart is a sign that the body is preparing to perform well ]
       - id: ps-arousal-reappraisal-3
         topic: 7A
         skill: 1
-        stem: The hormone measured in saliva is released most directly in response to which signal?
+        stem: A hormone that reinforces the response that peaked in the first minute of the speech is released most directly in response to which signal?
         choices:
-          A: Acetylcholine acting on the adrenal medulla
-          B: LH acting on the gonads
-          C: CRH acting on the anterior pituitary
-          D: ACTH acting on the adrenal cortex
+          A: ACTH acting on the adrenal cortex
+          B: CRH acting on the anterior pituitary
+          C: LH acting on the gonads
+          D: Acetylcholine acting on the adrenal medulla
         answer: D
         explanation:
-          takeaway: In the **HPA axis**, hypothalamic CRH releases pituitary ACTH, which makes the adrenal cortex secrete cortisol.
+          takeaway: Sympathetic neurons release **acetylcholine onto the adrenal medulla**, which secretes epinephrine within seconds. Cortisol follows many minutes later.
           reasoning: |
-            A stressor activates two pathways. Sympathetic nerves act within seconds, speeding the heart and prompting the adrenal medulla to release stored epinephrine. The hypothalamic–pituitary–adrenal (HPA) axis is slower because each signal must travel in the blood and its final product is synthesized on demand.
+            The response that peaked in the first minute was the rise in heart rate. Only the neural arm of the stress response is that fast. Preganglionic sympathetic neurons run directly to the adrenal medulla and release acetylcholine there. The medulla then secretes epinephrine, which adds to the effect of sympathetic nerves on the heart.
 
             ![](fig:stress-axes)
 
-            The hormone in the passage is a steroid, peaks about 25 minutes after the stressor begins and is normally highest in the morning. All three clues identify cortisol. The hypothalamus secretes corticotropin-releasing hormone (CRH), the anterior pituitary responds with adrenocorticotropic hormone (ACTH), and ACTH stimulates the adrenal cortex. The last of these steps is the direct trigger.
+            The other arm is a relay of hormones: CRH, then ACTH, then cortisol. Each must travel in the blood, and cortisol must be synthesized on demand. That slower route accounts for the salivary steroid, which did not peak until about 25 minutes after the speech began.
           wrong:
-            A: This releases epinephrine, a fast-acting catecholamine, whereas the measured hormone is a slow steroid.
-            B: This releases sex steroids. Testosterone also peaks in the morning, but it is not the product of the stress axis.
-            C: This is one step too early. It releases ACTH, a peptide, which must then reach the adrenal gland.
-          skill: Identify the hormone from its chemistry and time course, then recall the pathway that controls it.
-          evidence: [a stress-related steroid hormone peaked about 25 minutes after the speech began]
+            A: This signal releases cortisol, the salivary steroid, which peaked long after heart rate did.
+            B: CRH releases ACTH, the middle step of the slow route. ACTH acts on the adrenal cortex, not the heart.
+            C: LH stimulates the secretion of sex steroids, which do not produce the immediate cardiac response to a stressor.
+          skill: Use the timing of a response to decide between a neural route and a hormonal relay.
+          evidence:
+            - heart rate peaked in the first minute of the speech
       - id: ps-arousal-reappraisal-4
         topic: 6C
         skill: 2
-        stem: Suppose that the control group’s arousal was optimal for the speech, and that each group was just as aroused during a simple, well-practiced task. According to the Yerkes–Dodson law, how would the suppression group most likely perform relative to the control group?
+        stem: Suppose that the control group’s level of arousal is optimal for a simple, well-practiced task. A fourth group is slightly less aroused, both during that task and during the speech. According to the Yerkes–Dodson law, how would the fourth group most likely perform relative to the control group?
         choices:
-          A: Worse on the speech, but as well or better on the simple task
-          B: Better on the speech, and as well or better on the simple task
-          C: Worse on the speech, and worse still on the simple task
-          D: Better on the speech, but worse on the simple task
+          A: Better on the speech, but worse on the simple task
+          B: Worse on the speech, and worse still on the simple task
+          C: Better on the speech, and as well or better on the simple task
+          D: Worse on the speech, but as well or better on the simple task
         answer: A
         explanation:
-          takeaway: By the **Yerkes–Dodson law**, performance peaks at an intermediate level of arousal, and that level is higher for simple tasks than for difficult ones.
+          takeaway: The best level of arousal is **lower for a difficult task** than for an easy one, so one change in arousal can help the first and hurt the second.
           reasoning: |
-            Performance plotted against arousal forms an inverted U. Too little arousal leaves a person inattentive, while too much narrows attention and disrupts working memory. Difficult or unfamiliar tasks depend heavily on working memory, so they peak at lower arousal than simple or well-practiced tasks do.
+            The Yerkes–Dodson law relates performance to arousal by an inverted U whose peak depends on the task. An unrehearsed speech on an unfamiliar topic is difficult, so its peak lies at lower arousal than the peak for a well-practiced task.
 
             ![](fig:inverted-u)
 
-            Table 1 shows that suppression raised arousal: heart rate rose by 32 beats/min, against 24 in the control group. If the control level was already optimal for an unrehearsed speech, the extra arousal pushes the suppression group down the far side of that curve. The peak for a simple task lies farther to the right, so the same increase should leave performance intact or improve it.
+            The control group sits at the peak of the easy curve, which places it on the falling side of the difficult curve. A slightly calmer group lies a little to the left on both. It moves toward the peak for the speech and performs better, but it moves away from the peak for the simple task and performs somewhat worse.
           wrong:
-            B: This assumes that more arousal always helps. Any departure from the optimum lowers performance on the speech.
-            C: This makes the simple task the more vulnerable one, but simple tasks tolerate higher arousal.
-            D: This assumes that hiding emotion lowered arousal and that calmer is better for the speech. Heart rate rose, and control was already optimal.
-          skill: Use the table to place each group on the arousal axis, then read off a prediction from each curve.
-          evidence: [Table 1, an unrehearsed speech on an unfamiliar topic]
+            B: This assumes that the two tasks share one optimum. The control group is above the optimum for the speech.
+            C: The control group is already at the optimum for the simple task, so less arousal lowers performance on it.
+            D: This reverses the curves. It would follow if difficult tasks needed more arousal than easy ones.
+          skill: Place the comparison group on both curves first, then move in the direction that the stem describes.
+          evidence:
+            - an unrehearsed speech on an unfamiliar topic

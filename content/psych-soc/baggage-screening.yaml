@@ -3,7 +3,7 @@ section: PsychSoc
 
 figures:
   criterion-shift:
-    caption: Moving the criterion to the right cuts hits and false alarms together. Sensitivity, the distance between the peaks, stays the same.
+    caption: Moving the criterion to the left raises hits and false alarms together. Sensitivity, the distance between the peaks, stays the same.
     alt: Two overlapping bell curves, for safe bags and knife bags. A neutral criterion lies where they cross and a strict criterion lies farther right.
     svg: |
       <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 205" font-size="12" text-anchor="middle">
@@ -17,7 +17,7 @@ figures:
     caption: The just-noticeable difference is a fixed fraction of the starting intensity, here 5%.
     alt: A straight line through the origin. The just-noticeable difference is 2 at a background of 40 and 6 at a background of 120.
     vegaLite:
-      data: { values: [{ x: 0, y: 0, t: '' }, { x: 40, y: 2, t: 40 vs. 42 }, { x: 120, y: 6, t: 120 vs. 126 }, { x: 160, y: 8, t: '' }] }
+      data: { values: [ { x: 0, y: 0, t: '' }, { x: 40, y: 2, t: 40 vs. 42 }, { x: 120, y: 6, t: 120 vs. 126 }, { x: 160, y: 8, t: '' } ] }
       encoding:
         x: { field: x, type: quantitative, title: Background luminance (cd/m²) }
         y: { field: y, type: quantitative, title: Noticeable increase (cd/m²) }
@@ -26,10 +26,10 @@ figures:
         - mark: { type: text, align: left, dx: 8, dy: 10 }
           encoding: { text: { field: t } }
   two-directions:
-    caption: A percept is built from two directions. If the image is fixed and the percept changes, the change came from above.
+    caption: A percept is built from two directions. Feature detection (highlighted) is a bottom-up step that follows the image.
     alt: Knowledge and expectation feed down to the percept, while edges and contrast from the retina feed up to it.
     dot: |
-      digraph { k [label="Knowledge and expectation\n“Look for a folding knife”", fillcolor="@orangeWash"]; p [label="Percept\nhandle and blade", fillcolor="@greenWash"]; f [label="Features\nedges, angles, contrast"]; r [label="Light on the retina"];
+      digraph { k [label="Knowledge and expectation\n“Look for a folding knife”"]; p [label="Percept\nhandle and blade"]; f [label="Features\nedges, angles, contrast", fillcolor="@greenWash"]; r [label="Light on the retina"];
       k -> p [label="  top-down"]; p -> f [dir=back, label="  bottom-up"]; f -> r [dir=back, label="  transduction"]; }
   counterbalancing:
     caption: Each condition is run first by half of the sample and second by the other half, so practice and fatigue fall on both equally.
@@ -74,27 +74,29 @@ passages:
       - id: ps-baggage-screening-1
         topic: 6A
         skill: 4
-        stem: 'Table 1 best supports the conclusion that, when knives were rare, participants:'
+        stem: 'In an added block, knives appear in 4% of the bags and participants are paid according to their responses. The hit rate is 84% and the false alarm rate is 16%. Based on Table 1, compared with their performance in the original block with the same frequency of knives, participants:'
         choices:
-          A: required more evidence before reporting a knife.
-          B: required less evidence before reporting a knife.
-          C: became worse at telling knives from other objects.
-          D: became better at telling knives from other objects.
+          A: required less evidence before reporting a knife.
+          B: required more evidence before reporting a knife.
+          C: became better at telling knives from other objects.
+          D: became worse at telling knives from other objects.
         answer: A
         explanation:
-          takeaway: When hits and false alarms fall together and d′ is unchanged, the observer has adopted a **stricter criterion**.
+          takeaway: When hits and false alarms rise together and d′ is unchanged, the observer has adopted a more **lenient criterion** and is no more sensitive.
           reasoning: |
-            Every bag produces some impression of a knife. Bags that hold one produce a stronger impression on average, but the two distributions overlap. Sensitivity (d′) is the distance between them. The criterion is the cutoff above which the observer says “knife.”
+            Knives appeared in 4% of the bags in the rare block, so that row is the comparison. With payment, hits rose from 50% to 84%, but false alarms also rose, from 2.3% to 16%.
+
+            These two rates determine d′. The new pair matches the common row of Table 1, so d′ must be 2.0, exactly as in the rare block.
 
             ![](fig:criterion-shift)
 
-            In Table 1, d′ is 2.0 in both blocks, so knives were equally distinguishable. Yet hits fell from 84% to 50% and false alarms fell from 16% to 2.3%. Participants said “knife” less often whether or not one was there. That is the result of moving the cutoff to the right: a more conservative criterion, which avoids false alarms at the price of more misses.
+            Participants were therefore no better at separating knives from other objects. They had moved their criterion to the left, from the strict position to the neutral one, and reported a knife on weaker evidence whether or not one was there.
           wrong:
-            B: A liberal criterion produces more “yes” responses, so hits and false alarms would both have risen.
-            C: This reads the hit rate alone. Poorer discrimination would lower d′, which stayed at 2.0.
-            D: This reads the false alarm rate alone. Better discrimination would raise d′.
-          skill: Read hits and false alarms as a pair. Either column alone suggests a change in ability that the full table rules out.
-          evidence: [Table 1, the amount of evidence an observer requires before reporting a target]
+            B: A stricter criterion lowers hits and false alarms. That is the change from the common block to the rare block.
+            C: The higher hit rate came with a higher false alarm rate, leaving d′ at 2.0.
+            D: False alarms rose, but so did hits. Table 1 shows that this pair of rates still gives a d′ of 2.0.
+          skill: Choose the matching row, and never interpret a hit rate without its false alarm rate.
+          evidence: [ Table 1, the amount of evidence an observer requires before reporting a target ]
       - id: ps-baggage-screening-2
         topic: 6A
         skill: 2
@@ -118,27 +120,27 @@ passages:
             B: This finds the 5% fraction but then adds 5 cd/m² instead of 5% of 120.
             D: This adds the whole calibration patch, 42 cd/m², as though it were the difference threshold.
           skill: Extract a constant from one measurement, then use it to predict another.
-          evidence: ['Against a background of 40 cd/m², the average participant could just detect the difference when the patch was 42 cd/m²']
+          evidence: [ 'Against a background of 40 cd/m², the average participant could just detect the difference when the patch was 42 cd/m²' ]
       - id: ps-baggage-screening-3
         topic: 6A
         skill: 1
-        stem: The change that participants reported in the follow-up session best illustrates which process?
-        choices: { A: Feature detection, B: Parallel processing, C: Perceptual constancy, D: Top-down processing }
+        stem: Suppose that, in the follow-up session, certain neurons in a participant’s visual cortex respond to the slanted line that she comes to see as a blade. They respond just as strongly before she hears about the collector, and they fall silent if the line is rotated. Their activity best illustrates which process?
+        choices: { A: Top-down processing, B: Perceptual constancy, C: Parallel processing, D: Feature detection }
         answer: D
         explanation:
-          takeaway: In **top-down processing**, knowledge and expectation shape how sensory input is organized and interpreted.
+          takeaway: In **feature detection**, neurons respond selectively to simple properties of a stimulus, such as the orientation of an edge.
           reasoning: |
-            Perception draws on two sources. Bottom-up processing starts with the stimulus and assembles its edges, angles and contrasts into objects. Top-down processing starts with what the observer already knows or expects and uses it to organize those features.
+            Perception draws on two sources. Bottom-up processing begins with the image, from which neurons in the visual cortex extract edges, angles and movement. Top-down processing uses knowledge and expectation to interpret those elements.
 
             ![](fig:two-directions)
 
-            To tell them apart, ask what changed. In the follow-up session the images were the same ones that had looked meaningless, so the information reaching the retina was the same. The only new ingredient was a piece of context: the owner collected folding knives. That expectation supplied a pattern into which the ambiguous lines could be fitted, and participants then saw a handle and a blade.
+            The stem varies each source in turn. Hearing about the collector changes the participant’s expectation, but the neurons’ response stays the same. Rotating the line changes the image, and the response disappears. The neurons are therefore tuned to a physical property, orientation, and are acting as feature detectors. Their output is raw material that later processing may or may not interpret as a knife.
           wrong:
-            A: Detecting edges and angles is a bottom-up process driven by the stimulus, which did not change between viewings.
-            B: Form, color and motion are analyzed simultaneously on every viewing, with or without a hint about the owner.
-            C: Constancy keeps a percept stable while the retinal image changes. Here the image was stable and the percept changed.
-          skill: Recognize a concept from an example by asking whether the stimulus or the observer changed.
-          evidence: [the same lines now plainly formed a handle and a blade]
+            A: Expectation explains why she comes to see a blade, but these neurons responded equally before she had that expectation.
+            B: Constancy is stable perception despite a changing image. These neurons stop responding when the image changes.
+            C: Parallel processing is the simultaneous analysis of several attributes, such as color, form and motion. Only one attribute is involved here.
+          skill: Ask whether a response follows the stimulus or follows what the observer knows.
+          evidence: [ the same lines now plainly formed a handle and a blade ]
       - id: ps-baggage-screening-4
         topic: 6A
         skill: 3
@@ -162,7 +164,7 @@ passages:
             B: This would be a confound if the rare block always came first. Coming second, it would benefit from practice.
             C: This is true in either order, so fixing the order would not introduce it.
           skill: To see what a design feature controls, remove it and ask what else now varies with the independent variable.
-          evidence: ['Half of the participants completed the common block first, and the others completed the rare block first']
+          evidence: [ 'Half of the participants completed the common block first, and the others completed the rare block first' ]
       - id: ps-baggage-screening-5
         topic: 6B
         skill: 2
@@ -186,4 +188,4 @@ passages:
             B: This is sensory adaptation to a constant stimulus. The skeleton was new, and was seen once the search task ended.
             C: This is the misinformation effect. The witness noticed the car, and her memory of it was altered later.
           skill: Locate the failure at sensation, attention or memory, then find the case that fails at the same stage.
-          evidence: [Eye tracking showed that 31 participants looked directly at it, all of them identified the skeleton when shown the image again with no search task]
+          evidence: [ Eye tracking showed that 31 participants looked directly at it, all of them identified the skeleton when shown the image again with no search task ]

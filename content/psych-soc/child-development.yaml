@@ -161,28 +161,28 @@ passages:
       - id: ps-child-development-3
         topic: 6B
         skill: 3
-        stem: Given the design of the study, which factor most threatens the researchers’ explanation of the pass rates on Tasks 1 and 2?
+        stem: Suppose that the researchers had instead given Tasks 1 and 2 to a random sample of the town’s 4-year-olds every six months until age 12, obtaining complete records for every child. Which factor would most threaten their explanation of a rise in pass rates?
         choices:
-          A: Practice gained from repeated testing
-          B: Selective dropout of the weaker performers
-          C: Regression of extreme scores toward the mean
-          D: Changes over the years in early schooling
+          A: Changes over the years in early schooling
+          B: Regression of extreme scores toward the mean
+          C: Selective dropout of the weaker performers
+          D: Practice gained from repeated testing
         answer: D
         explanation:
-          takeaway: A **cross-sectional** study confounds age with birth cohort, because people of different ages also grew up at different times.
+          takeaway: A longitudinal design removes differences between cohorts but introduces **practice effects**, because age and experience with the test increase together.
           reasoning: |
-            The researchers tested different children at each age, all in the same month. This is a cross-sectional design. Its 12-year-olds are more mature than its 4-year-olds, but they were also born eight years earlier and may have had different preschools, curricula or pastimes.
+            The researchers attribute rising pass rates to maturation. Their actual study was cross-sectional: each child was tested once, so the age groups differed in birth cohort but not in familiarity with the tasks.
 
             ![](fig:cohort-lines)
 
-            Any such difference between birth cohorts varies together with age, so the study cannot credit the higher pass rates to maturation alone. Following one cohort over time would remove that particular confound. It would also introduce the problems that come with repeated measurement, such as practice and dropout, which a single session avoids.
+            The proposed study is longitudinal. It follows one cohort, so the children compared at different ages share the same early history. However, a 12-year-old would have met the clay and the ramps many times before. Improvement could then reflect learning about these particular tasks and not general cognitive growth. Testing a fresh sample from the same cohort at each age would help to separate the two explanations.
           wrong:
-            A: Practice threatens longitudinal studies. These children attempted each task in a single session.
-            B: Attrition requires a follow-up from which participants can drop out, and this study had none.
-            C: This arises when people are chosen for extreme scores and then retested. Neither happened here.
-          skill: Name the design first, then separate its weaknesses from those of the alternative design.
+            A: This cohort effect threatens the original design. Children born in the same year pass through early schooling in the same period.
+            B: Regression matters when participants are chosen for extreme scores. These children were sampled at random.
+            C: Attrition often biases longitudinal studies, but this one has complete records for every child.
+          skill: Name the design, list its usual weaknesses, and remove those that the stated procedure rules out.
           evidence:
-            - Each child attended a single session, and all sessions took place in the same month.
+            - Pass rates on both tasks rose with age, which the researchers attributed to maturation.
       - id: ps-child-development-4
         topic: 8A
         skill: 1

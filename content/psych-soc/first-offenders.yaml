@@ -16,8 +16,8 @@ figures:
       <text x="180" y="190" text-anchor="start">Offended, not arrested</text>
       </svg>
   definitions-scale:
-    caption: In differential association, deviance follows when the messages that favor it outweigh those that oppose it.
-    alt: A balance tips toward three messages from close friends that favor stealing, against one from weaker contacts that opposes it.
+    caption: Social bond theory looks only at what restrains a person. Differential association also weighs the messages that favor deviance.
+    alt: A balance tips toward three messages from friends that favor stealing, against one from parents and school that opposes it.
     svg: |
       <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 175" font-size="12" text-anchor="middle">
       <path d="M20 128L320 92" fill="none" stroke="@ink" stroke-width="3"/>
@@ -27,8 +27,8 @@ figures:
       <rect x="14" y="84" width="118" height="26" rx="4" fill="@orangeWash" stroke="@orange"/><text x="73" y="101">“No one is hurt.”</text>
       <rect x="208" y="62" width="118" height="26" rx="4" fill="@blueWash" stroke="@blue"/>
       <text x="267" y="79">“It is wrong.”</text>
-      <text x="73" y="152">Close, frequent</text><text x="73" y="167">contacts</text>
-      <text x="267" y="130">Weaker</text><text x="267" y="145">contacts</text>
+      <text x="73" y="152">Friends seen</text><text x="73" y="167">every day</text>
+      <text x="267" y="130">Bonds to parents</text><text x="267" y="145">and school</text>
       </svg>
   norm-grid:
     caption: Classify the norm by its moral weight and the sanction by who applies it.
@@ -107,28 +107,30 @@ passages:
       - id: ps-first-offenders-2
         topic: 7B
         skill: 1
-        stem: Youth 1’s account is most consistent with which explanation of deviance?
+        stem: Youth 1’s closeness to her parents makes her first offense most surprising under which explanation of deviance?
         choices:
-          A: Labeling theory
-          B: Differential association theory
-          C: Structural strain theory
-          D: Social bond theory
+          A: Structural strain theory
+          B: Social bond theory
+          C: Labeling theory
+          D: Differential association theory
         answer: B
         explanation:
-          takeaway: '**Differential association** theory holds that people learn both the techniques of deviance and the attitudes that justify it from close contacts.'
+          takeaway: '**Social bond theory** holds that attachment to conventional people and a stake in conventional success restrain deviance.'
           reasoning: |
-            According to this theory, deviant behavior is learned in the same way as any other behavior, through interaction in intimate groups. Everyone hears some messages that favor obeying a rule and some that favor breaking it. A person becomes likely to offend when the second kind outweighs the first in frequency, duration and intensity.
+            Most theories of deviance ask why people break rules. Social bond theory asks why they obey them, and answers that attachment, commitment, involvement and belief give a person too much to lose. Deviance is expected when those ties are weak.
+
+            Youth 1 was close to her parents (attachment) and earned good grades (commitment), so this theory would place her at low risk.
 
             ![](fig:definitions-scale)
 
-            Youth 1 changed her view after she began spending every afternoon with a new group. They taught her a technique, removing tags, and supplied a justification, that no one is hurt. These are the two things that the theory says are transmitted.
+            Her own account points to something that the theory leaves out. Friends taught her both a technique and a justification for stealing, and their messages came to outweigh the opposing ones although her family ties were intact.
           wrong:
-            A: She describes what led to her first offense, before anyone had labeled her.
-            C: With money and good grades, she did not lack legitimate means of reaching her goals.
-            D: This attributes deviance to weak ties to family and school, but hers were strong.
-          skill: Match the cause named in a personal account to the theory that is built around that cause.
+            A: Strain theory turns on blocked access to goals such as money. Her allowance bears on it, but her closeness to her parents does not.
+            C: Labeling theory concerns how others’ reactions promote later deviance. It makes no prediction from family closeness about a first offense.
+            D: This theory readily explains her case. Daily contact with friends who favored stealing could outweigh her parents’ influence.
+          skill: Identify the variable that each theory treats as decisive, and match it to the fact named in the stem.
           evidence:
-            - showed me how to get the tags off
+            - good grades and a close relationship with her parents
       - id: ps-first-offenders-3
         topic: 7B
         skill: 1

@@ -91,7 +91,7 @@ figures:
       <text x="275" y="147">Presses</text><text x="275" y="162">lever</text>
       </svg>
   second-order:
-    caption: In second-order conditioning, an established signal passes its effect to a new one.
+    caption: First-order conditioning pairs a signal with the unconditioned stimulus itself. Second-order conditioning pairs a new signal with the first.
     alt: First the tone is paired with shock. Then the light is paired with the tone, with no shock. Finally the light alone produces fear.
     svg: |
       <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 160" font-size="12" text-anchor="middle">
@@ -217,28 +217,28 @@ passages:
       - id: ps-flavor-aversion-4
         topic: 7C
         skill: 2
-        stem: A patient whose chemotherapy has ended still feels nauseated whenever she sees her clinic. Which later development is most analogous to the rats’ response to the light in Experiment 2?
+        stem: A patient became nauseated after each of her chemotherapy infusions at a clinic. Which development is most analogous to the change in the rats’ behavior during the first phase of Experiment 2?
         choices:
-          A: She feels ill on seeing an unfamiliar building that looks like the clinic.
-          B: She feels ill at a new bus announcement made just before the clinic comes into view.
-          C: She feels ill on tasting a candy that she used to eat just before each infusion.
-          D: She feels ill on seeing the clinic again months after the reaction had faded.
+          A: She feels ill on seeing the clinic again months after the reaction had faded.
+          B: She feels ill on tasting a candy that she used to eat just before each infusion.
+          C: She feels ill at a new bus announcement made just before the clinic comes into view.
+          D: She feels ill on seeing an unfamiliar building that looks like the clinic.
         answer: B
         explanation:
-          takeaway: In **second-order conditioning**, a neutral stimulus acquires a response by being paired with a conditioned stimulus, without the unconditioned stimulus.
+          takeaway: In **acquisition**, a neutral stimulus comes to elicit a response because it has directly preceded an unconditioned stimulus.
           reasoning: |
-            In the first phase, the tone was paired with shock and became a conditioned stimulus. In the second, the light was paired only with the tone. The light came to cause freezing even though it had never been followed by a shock, because it predicted something that the rats already feared.
+            In the first phase of Experiment 2, a tone came just before each shock, and the rats began to freeze at the tone. This is first-order acquisition: a neutral stimulus is paired directly with an unconditioned stimulus and becomes a conditioned stimulus.
 
             ![](fig:second-order)
 
-            For the patient, the drug corresponds to the shock and the sight of the clinic to the tone. An announcement introduced after her treatment ended has never been paired with the drug. It acquires its effect by coming just before the clinic, exactly as the light came just before the tone.
+            For the patient, the unconditioned stimulus is the infused drug, which causes nausea without any learning. A candy eaten just before each infusion stands in the same relation to the drug as the tone does to the shock. The second phase was different, because the light was paired only with the tone and never with the shock itself.
           wrong:
-            A: This is generalization, which rests on resemblance. The light did not resemble the tone.
-            C: The candy was paired directly with the drug, like the tone with the shock. The light never was.
-            D: This is spontaneous recovery of an old response, not the conditioning of a new stimulus.
-          skill: Map each stimulus in the experiment onto the new case, and check which ones were actually paired.
+            A: This is spontaneous recovery, the return of a response that had faded. The rats were acquiring a response for the first time.
+            C: This parallels the light in the second phase. The announcement precedes another conditioned stimulus, the sight of the clinic.
+            D: This is generalization. The unfamiliar building was never paired with the drug and merely resembles something that was.
+          skill: Label the stimuli in the experiment, then find the case in which the same roles are paired in the same order.
           evidence:
-            - a light was repeatedly turned on just before the tone, and no shocks were given
+            - new rats heard a 4-kHz tone just before each of several shocks
       - id: ps-flavor-aversion-5
         topic: 7A
         skill: 2

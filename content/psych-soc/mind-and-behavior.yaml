@@ -36,7 +36,7 @@ figures:
       transform:
         - { calculate: '30+40*exp(-(datum.x-1)/2)', as: After counting }
         - { calculate: '30+40*exp(-(datum.x-1)/2)+55*exp((datum.x-20)/2)', as: Immediate }
-        - { fold: [Immediate, After counting] }
+        - { fold: [ Immediate, After counting ] }
       mark: line
       encoding:
         x: { field: x, type: quantitative, title: Position in list }
@@ -44,9 +44,9 @@ figures:
         color: { field: key, type: nominal, title: null }
   dopamine-paths:
     caption: A drug reaches every pathway that uses its receptor, so one action can produce both the benefit and the side effect.
-    alt: Blocking D2 receptors in the mesolimbic pathway reduces hallucinations and delusions. Blocking them in the nigrostriatal pathway causes rigidity, tremor and slow movement.
+    alt: Blocking dopamine receptors in the mesolimbic pathway reduces hallucinations and delusions. Blocking them in the nigrostriatal pathway leaves acetylcholine in excess, causing rigidity and tremor.
     dot: |
-      digraph { d [label="Dopamine receptors blocked"]; m [label="Mesolimbic\npathway"]; n [label="Nigrostriatal\npathway"]; a [label="Fewer delusions\nand hallucinations", fillcolor="@greenWash"]; b [label="Rigidity, tremor,\nslow movement", fillcolor="@redWash"]; d -> {m n}; m -> a; n -> b; }
+      digraph { d [label="First drug blocks\ndopamine receptors"]; m [label="Mesolimbic\npathway"]; n [label="Nigrostriatal\npathway"]; a [label="Fewer delusions\nand hallucinations", fillcolor="@greenWash"]; b [label="Excess acetylcholine:\nrigidity, tremor", fillcolor="@redWash"]; d -> {m n}; m -> a; n -> b; }
   display-rules:
     caption: Biology supplies the expression, and culture decides when it may be shown.
     alt: Disgust triggers an innate facial expression. Alone, the expression is shown. With an observer, a learned display rule may mask it.
@@ -108,26 +108,26 @@ questions:
   - id: ps-mind-and-behavior-3
     topic: 7A
     skill: 1
-    stem: A drug reduces a patient’s hallucinations and delusions but causes muscle rigidity, tremor and slowed movement. The drug most likely has which action?
+    stem: An antipsychotic drug causes rigidity and tremor by releasing certain neurons in the basal ganglia from inhibition. These overactive neurons use the same transmitter as the motor neurons that supply skeletal muscle. A second drug that directly opposes their effects most likely has which action?
     choices:
-      A: Blocking dopamine receptors
-      B: Blocking glutamate receptors
-      C: Blocking acetylcholine receptors
-      D: Blocking GABA receptors
+      A: Blocking acetylcholine receptors
+      B: Blocking GABA receptors
+      C: Blocking dopamine receptors
+      D: Blocking glutamate receptors
     answer: A
     explanation:
-      takeaway: Antipsychotic drugs **block dopamine receptors**. This reduces the positive symptoms of schizophrenia but can mimic Parkinson’s disease.
+      takeaway: Dopamine and **acetylcholine** have opposing effects in the basal ganglia. Blocking the first leaves the second overactive.
       reasoning: |
-        Hallucinations and delusions are positive symptoms of schizophrenia and are associated with excessive dopamine signaling, classically in the mesolimbic pathway. Rigidity, tremor and slowed movement are signs of Parkinson’s disease, in which dopamine neurons that project from the substantia nigra to the striatum are lost.
+        Antipsychotic drugs block dopamine receptors. In the mesolimbic pathway this reduces hallucinations and delusions, but in the nigrostriatal pathway it produces symptoms like those of Parkinson’s disease.
 
         ![](fig:dopamine-paths)
 
-        The drug relieves a condition of too much dopamine activity and imitates a condition of too little. Both observations point to reduced dopamine signaling. A receptor antagonist has this effect in every pathway that it reaches, so the dose that quiets psychosis can also interfere with the control of movement by the basal ganglia.
+        Dopamine normally restrains a set of interneurons in the striatum, part of the basal ganglia. The stem identifies their transmitter as the one used at the neuromuscular junction, which is acetylcholine. With dopamine’s restraint removed, these cells release too much of it. A drug that blocks muscarinic acetylcholine receptors restores the balance and eases the rigidity and tremor, while the dopamine blockade that controls the psychosis stays in place.
       wrong:
-        B: Blocking NMDA glutamate receptors, as ketamine does, tends to provoke psychotic symptoms.
-        C: Muscarinic blockers relieve drug-induced rigidity and tremor, and at high doses can cause hallucinations.
-        D: Removing GABA’s inhibition causes agitation and seizures. It does not relieve psychosis.
-      skill: Recall the transmitter that two disorders share and the direction in which each disturbs it.
+        B: GABA is the brain’s main inhibitory transmitter. Many basal ganglia neurons use it, but motor neurons do not.
+        C: This is the action of the first drug. More dopamine blockade would worsen the movement symptoms.
+        D: Glutamate is the brain’s main excitatory transmitter, but it is not the transmitter at the neuromuscular junction.
+      skill: Identify a transmitter from its best-known site of action, and keep the two drugs’ roles separate.
   - id: ps-mind-and-behavior-4
     topic: 6C
     skill: 1
@@ -154,23 +154,23 @@ questions:
   - id: ps-mind-and-behavior-5
     topic: 7C
     skill: 1
-    stem: According to the elaboration likelihood model, a celebrity’s endorsement is most likely to matter more than argument quality when a message about a health plan reaches which listener?
+    stem: A message about a health plan pairs a celebrity’s endorsement with weak arguments. According to the elaboration likelihood model, which listener is most likely to process it by the central route even though nothing depends on the listener’s verdict?
     choices:
-      A: One who admires the celebrity and is comparing plans to buy this week
-      B: One who is already insured and picks apart advertisements for fun
-      C: One who finds insurance dull and is studying it to advise a parent
-      D: One who has no current need of a plan and is working through a new recipe
+      A: One who finds insurance dull and is studying it to advise a parent
+      B: One who has no current need of a plan and is working through a new recipe
+      C: One who admires the celebrity and is comparing plans to buy this week
+      D: One who is already insured and picks apart advertisements for fun
     answer: D
     explanation:
-      takeaway: People who lack the motivation or ability to think about a message take the **peripheral route** and respond to surface cues.
+      takeaway: The **central route** requires motivation and ability. Motivation can come from a stake in the outcome or from a simple enjoyment of thinking.
       reasoning: |
-        The elaboration likelihood model describes two routes to persuasion. On the central route, a listener examines the arguments, and their quality determines the result. This takes both motivation and ability. If either is missing, the listener takes the peripheral route and relies on cues such as the speaker’s fame or attractiveness.
+        In the elaboration likelihood model, people who are both motivated and able to think about a message take the central route and respond to the quality of its arguments. Others take the peripheral route and respond to cues such as a famous face.
 
         ![](fig:persuasion-routes)
 
-        A listener who has no need of a health plan has little motivation, and one who is busy cooking has little attention to spare. Strong and weak arguments will sound much the same to this person, while a familiar, likable voice can still leave a favorable impression. Attitudes formed in this way tend to be weaker and shorter-lived.
+        Motivation usually comes from personal relevance or from responsibility for a decision. It can also come from need for cognition, a stable tendency to enjoy effortful thought. A listener who is already insured has nothing at stake, but one who analyzes advertisements for pleasure will examine the arguments anyway and will notice that they are weak.
       wrong:
-        A: Liking the source matters most when elaboration is low. An imminent personal decision favors the central route.
-        B: Enjoying analysis supplies motivation even without a personal stake, so arguments will dominate.
-        C: Responsibility for someone else’s choice motivates careful processing even of a dull subject.
-      skill: Recall the two conditions for central processing and find the case that lacks them.
+        A: This listener thinks carefully because a parent’s decision depends on the advice.
+        B: This listener has nothing at stake and is also distracted, which favors the peripheral route.
+        C: This listener is likely to take the central route, but because a purchase depends on the verdict.
+      skill: Decide which listeners will think carefully, then identify the source of each one’s motivation.

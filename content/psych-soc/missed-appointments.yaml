@@ -73,7 +73,7 @@ passages:
             C: The just-world belief holds that people deserve their outcomes. The ratings concern the causes of an act, and they reverse for the self.
             D: Assuming that others are like oneself would make the three rows similar.
           skill: Find the row for which the rival explanations make different predictions.
-          evidence: [Table 1]
+          evidence: [ Table 1 ]
       - id: ps-missed-appointments-2
         topic: 8B
         skill: 2
@@ -97,7 +97,7 @@ passages:
             C: This shows that the expectation affected the clinician, but not that the patient came to confirm it.
             D: Interrupting is unequal treatment, the middle step. It could occur with no change in the patient.
           skill: Identify the feature that separates two similar concepts, then find the observation that establishes it.
-          evidence: ['By the final minutes, they rated the patients whose charts held the note as markedly less engaged']
+          evidence: [ 'By the final minutes, they rated the patients whose charts held the note as markedly less engaged' ]
       - id: ps-missed-appointments-3
         topic: 8B
         skill: 1
@@ -121,28 +121,30 @@ passages:
             C: This is the reverse, unequal treatment without negative feeling.
             D: Resentment is prejudice, but cutting visits short adds discrimination.
           skill: Sort each example into thought, feeling and action before attaching a term to it.
-          evidence: [remarks and decisions concerning patients with substance use disorders]
+          evidence: [ remarks and decisions concerning patients with substance use disorders ]
       - id: ps-missed-appointments-4
         topic: 8C
         skill: 2
-        stem: From a dramaturgical perspective, which change would most reduce the behavior that the sociologist observed in the staff room?
+        stem: From a dramaturgical perspective, which change would enlarge the audience for the clinicians’ performance while leaving their back stage intact?
         choices:
-          A: Furnishing the staff room like an examination room
-          B: Letting relatives sit in on patients’ examinations
-          C: Letting patients use the staff room’s coffee machine
-          D: Having patients rate each clinician’s bedside manner
+          A: Having patients rate each clinician’s bedside manner
+          B: Letting patients use the staff room’s coffee machine
+          C: Letting relatives sit in on patients’ examinations
+          D: Furnishing the staff room like an examination room
         answer: C
         explanation:
-          takeaway: In the **dramaturgical approach**, back-stage behavior depends on the absence of the audience, not on the room itself.
+          takeaway: The **front stage** is wherever a role is performed for an audience. A back stage survives only as long as that audience is kept out.
           reasoning: |
-            The dramaturgical approach treats interaction as a performance. On the front stage, people manage the impression that they make on an audience by means of costume, manner and script. Back stage, among teammates, they drop the role, release tension and rehearse.
+            Goffman compared social life to a theater. On the front stage, people manage the impression that they give an audience. Back stage, among teammates, they drop the role and rehearse.
 
             ![](fig:stages)
 
-            Removing white coats, joking about visits and practicing bad news are all back-stage behaviors. They are possible because patients, the audience for the professional performance, cannot see or hear them. If patients could enter the staff room, it would become another front stage. Clinicians would have to keep up their composed manner there, and the joking and admissions of doubt would stop or move elsewhere.
+            In Phase 3, the examination room is the front stage, where clinicians are composed and formal. The staff room is the back stage, where they joke, admit doubt and practice their lines. Admitting relatives to examinations adds spectators to a region where the performance is already under way. It leaves the staff room closed to outsiders, so the clinicians still have a place to step out of character.
           wrong:
-            A: Furniture is part of a setting, but a region becomes a front stage only when an audience is present.
-            B: This enlarges the audience in a room that is already a front stage. The staff room stays private.
-            D: This raises the stakes of the front-stage performance but leaves the staff room free of an audience.
-          skill: Identify the condition that a theory says produces a behavior, then choose the change that removes it.
-          evidence: ['removed their white coats, joked about frustrating visits, admitted to uncertainty and tried out ways of phrasing bad news']
+            A: Ratings raise the stakes of the performance, but the patients who give them were already its audience.
+            B: This admits the audience to the staff room, turning the back stage into another front stage.
+            D: This alters the scenery of the back stage but brings in no new observers.
+          skill: Label each region by who can watch, then ask which region a change affects.
+          evidence:
+            - Clinicians were consistently composed and formal in examination rooms.
+            - removed their white coats, joked about frustrating visits

@@ -6,21 +6,21 @@ figures:
     caption: If only poverty harmed health, risk would be flat above the poverty line. Instead it falls at every step.
     alt: Observed hypertension falls from 40 to 35, 30, 25 and 20 percent across income fifths. A poverty-only prediction drops from 40 to 20 and then stays flat.
     vegaLite:
-      data: { values: [{ x: 1, Observed: 40, Poverty-only model: 40 }, { x: 2, Observed: 35, Poverty-only model: 20 }, { x: 3, Observed: 30, Poverty-only model: 20 }, { x: 4, Observed: 25, Poverty-only model: 20 }, { x: 5, Observed: 20, Poverty-only model: 20 }] }
-      transform: [{ fold: [Observed, Poverty-only model] }]
+      data: { values: [ { x: 1, Observed: 40, Poverty-only model: 40 }, { x: 2, Observed: 35, Poverty-only model: 20 }, { x: 3, Observed: 30, Poverty-only model: 20 }, { x: 4, Observed: 25, Poverty-only model: 20 }, { x: 5, Observed: 20, Poverty-only model: 20 } ] }
+      transform: [ { fold: [ Observed, Poverty-only model ] } ]
       mark: { type: line, point: true }
       encoding:
         x: { field: x, type: ordinal, title: Income fifth (1 = lowest), axis: { labelAngle: 0 } }
         y: { field: value, type: quantitative, title: Hypertension (%) }
         color: { field: key, type: nominal, title: null }
   network-bridge:
-    caption: Social capital is what a person can reach through relationships. An acquaintance often bridges to information that close friends lack.
+    caption: Social capital is what a person can reach through relationships. A tight cluster offers dependable help, and an acquaintance offers a bridge to news.
     alt: A tight cluster of family and friends is joined by a single dashed tie to a second cluster in which someone knows of a job.
     svg: |
       <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 175" font-size="12" text-anchor="middle">
-      <path d="M30 45L85 30 120 85 70 125 22 100 30 45 120 85 22 100 85 30 70 125 30 45M220 85L260 35 315 65 290 122 220 85 315 65M260 35L290 122" fill="none" stroke="@muted" stroke-width="1.5"/><path d="M120 85H220" stroke="@orange" stroke-width="2.5" stroke-dasharray="5 4"/>
+      <path d="M30 45L85 30 120 85 70 125 22 100 30 45 120 85 22 100 85 30 70 125 30 45" fill="none" stroke="@orange" stroke-width="2.5"/><path d="M220 85L260 35 315 65 290 122 220 85 315 65M260 35L290 122" fill="none" stroke="@muted" stroke-width="1.5"/><path d="M120 85H220" stroke="@muted" stroke-width="1.5" stroke-dasharray="5 4"/>
       <g fill="@blue"><circle cx="30" cy="45" r="8"/><circle cx="85" cy="30" r="8"/><circle cx="70" cy="125" r="8"/><circle cx="22" cy="100" r="8"/></g><g fill="@green"><circle cx="220" cy="85" r="8"/><circle cx="315" cy="65" r="8"/><circle cx="290" cy="122" r="8"/></g>
-      <circle cx="120" cy="85" r="17" fill="@blueWash" stroke="@blue"/><text x="120" y="89">Me</text><circle cx="260" cy="35" r="17" fill="@greenWash" stroke="@green"/><text x="260" y="39">Job</text><text x="175" y="74" fill="@orange">Weak tie</text><text x="72" y="160">Family, close friends</text><text x="262" y="160">Acquaintance’s circle</text></svg>
+      <circle cx="120" cy="85" r="17" fill="@blueWash" stroke="@blue"/><text x="120" y="89">Me</text><circle cx="260" cy="35" r="17" fill="@greenWash" stroke="@green"/><text x="260" y="39">Job</text><text x="175" y="74" fill="@muted">Weak tie</text><text x="62" y="14" fill="@orange">Strong ties</text><text x="72" y="160">Family, close friends</text><text x="262" y="160">Acquaintance’s circle</text></svg>
   mobility-kinds:
     caption: Intergenerational mobility compares a person with his or her parents. Intragenerational mobility compares points in one career.
     alt: On a vertical scale of social position, an arrow rises from the parents’ jobs to the child’s first job, then runs level to the child’s later job.
@@ -80,7 +80,7 @@ passages:
             C: Habits were not measured and could vary at every step of income, so the table leaves this claim open.
             D: A one-time survey cannot show which came first, so it neither establishes nor challenges reverse causation.
           skill: Distinguish a threshold from a graded relationship, and separate claims that the data contradict from those they merely leave open.
-          evidence: [Table 1, Only those in the lowest fifth had incomes too low to secure adequate food and housing]
+          evidence: [ Table 1, Only those in the lowest fifth had incomes too low to secure adequate food and housing ]
       - id: ps-neighborhood-mobility-2
         topic: 10A
         skill: 3
@@ -104,7 +104,7 @@ passages:
             C: Movers are a self-selected half of the winners, whereas the losers include families who would not have moved.
             D: Families who entered the lottery may differ in need and motivation from those who did not.
           skill: Find the exact step at which chance was used, and compare the groups which that step created.
-          evidence: [About half of the winning families used the voucher, they could not find an apartment before the offer expired]
+          evidence: [ About half of the winning families used the voucher, they could not find an apartment before the offer expired ]
       - id: ps-neighborhood-mobility-3
         topic: 10A
         skill: 1
@@ -128,28 +128,29 @@ passages:
             B: This overlooks the rise in income and prestige from her parents’ occupation to her own.
             C: This counts any job change as advancement. Her new position has similar pay and responsibility.
           skill: Make each comparison separately, parent with child and first job with later job.
-          evidence: [whose parents had both cleaned offices for the minimum wage, a position with similar pay and responsibility at another]
+          evidence: [ whose parents had both cleaned offices for the minimum wage, a position with similar pay and responsibility at another ]
       - id: ps-neighborhood-mobility-4
         topic: 8C
         skill: 2
-        stem: The respondent’s account of how her career began best supports which proposition about social networks?
+        stem: Another respondent says, “My godmother, who half raised me, knew nothing about college or how to act there. But my mother had once nursed her through an illness, so she housed me for all four years.” This account best supports which proposition about social networks?
         choices:
-          A: Strong ties supply social capital by creating lasting obligations to help.
-          B: Weak ties supply social capital by passing along news and favors.
-          C: Strong ties supply cultural capital by passing on tastes and manners.
-          D: Weak ties supply cultural capital by revealing another class’s unwritten rules of conduct.
+          A: Weak ties supply social capital by passing along news and favors.
+          B: Strong ties supply social capital by creating lasting obligations to help.
+          C: Weak ties supply cultural capital by revealing another class’s unwritten rules of conduct.
+          D: Strong ties supply cultural capital by passing on tastes and manners.
         answer: B
         explanation:
-          takeaway: '**Weak ties** connect a person to other social circles, and so provide information and opportunities that close ties often cannot.'
+          takeaway: '**Social capital** is what a person can obtain through relationships. Strong ties are the usual source of costly, sustained support.'
           reasoning: |
-            Strong ties join family members and close friends. They offer a great deal of support, but these people tend to know one another and to know the same things. Weak ties join acquaintances, who move in different circles and can carry news from one to another.
+            Two distinctions are needed. A tie is strong if it is close and long-lasting, and weak if it is a mere acquaintance. Social capital consists of resources reached through other people, whereas cultural capital consists of knowledge, tastes and manners that a person carries.
 
             ![](fig:network-bridge)
 
-            A neighbor whom the family “barely knew” is a weak tie. What she provided was word of an unadvertised scholarship and a connection to someone on its committee. Resources obtained through relationships are social capital. Cultural capital is different: it consists of the knowledge, manners and credentials that a person carries and that signal status.
+            A godmother who helped to raise the respondent belongs to the tight inner cluster of the network. She passed on no knowledge of college life, but she supplied years of housing out of a sense of reciprocity. That is social capital from a strong tie. The pharmacist’s neighbor illustrates the complementary value of weak ties, which bring news from outside the cluster.
           wrong:
-            A: The resource is social capital, but a barely known neighbor is not a strong tie.
-            C: The account involves neither a close relationship nor the teaching of tastes and manners.
-            D: The tie is weak, but the neighbor gave a tip and a referral. She did not teach a way of behaving.
-          skill: Classify both the relationship and the resource that passed through it before choosing a generalization.
-          evidence: [A neighbor we barely knew, she called a friend on the committee]
+            A: This fits the pharmacist’s barely known neighbor. A godmother who half raised someone is a strong tie.
+            C: The tie is not weak, and the godmother knew nothing of how to act at college.
+            D: The tie is strong, but the godmother provided housing, not tastes or manners.
+          skill: Classify the relationship and the resource separately before combining them.
+          evidence:
+            - the researchers interviewed some of those who had moved as children

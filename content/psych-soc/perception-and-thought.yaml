@@ -148,26 +148,26 @@ questions:
   - id: ps-perception-and-thought-4
     topic: 6C
     skill: 1
-    stem: 'The sympathetic arousal that accompanies fear produces each of the following responses EXCEPT:'
+    stem: 'A patient takes a drug that blocks the acetylcholine receptors on glands and smooth muscle but does not affect autonomic ganglia. When she is frightened, the part of the normal fear response most likely to be missing is:'
     choices:
-      A: constriction of blood vessels in the skin.
-      B: relaxation of smooth muscle in the airways.
-      C: secretion by sweat glands in the palms.
-      D: contraction of the circular muscle of the iris.
+      A: relaxation of smooth muscle in the airways.
+      B: constriction of blood vessels in the skin.
+      C: contraction of the circular muscle of the iris.
+      D: secretion by sweat glands in the palms.
     answer: D
     explanation:
-      takeaway: The physiological component of fear is **sympathetic** arousal, which widens the pupils and airways, increases sweating and diverts blood from the skin.
+      takeaway: Most sympathetic nerves release norepinephrine onto their targets. Those that supply **sweat glands** release acetylcholine.
       reasoning: |
-        The sympathetic division prepares the body for action. It contracts some muscles and relaxes others, so each response is best judged by its result. Narrower vessels in the skin leave more blood for skeletal muscle, wider airways admit more air, and sweat helps to shed heat.
+        Fear activates the sympathetic division, which constricts blood vessels in the skin, opens the airways, widens the pupils and makes the palms sweat. Most of these effects are produced by norepinephrine or epinephrine. Sweating is the exception, because the sympathetic fibers to sweat glands release acetylcholine onto muscarinic receptors. Blocking those receptors leaves a frightened person with dry palms and little change in skin conductance.
 
         ![](fig:iris-muscles)
 
-        The iris contains two muscles. Sympathetic nerves contract the radial muscle, which pulls the pupil open. Parasympathetic nerves contract the circular muscle, which closes the pupil like a drawstring. Contraction of the circular muscle is therefore a parasympathetic response and is the opposite of what occurs in fear.
+        The drug also blocks parasympathetic effects, including contraction of the circular muscle of the iris. That contraction narrows the pupil, however, and is no part of the response to fear.
       wrong:
-        A: This sympathetic response diverts blood toward muscle and makes a frightened person pale.
-        B: Although it is a relaxation, this sympathetic response widens the airways for exertion.
-        C: Sweating is sympathetic and is the basis of the skin conductance response.
-      skill: Convert each muscular or glandular action into its effect, and ask whether that effect prepares the body for action.
+        A: Epinephrine relaxes the airways through adrenergic receptors. Blocking acetylcholine would, if anything, widen them further.
+        B: This sympathetic response depends on norepinephrine acting at adrenergic receptors, which the drug spares.
+        C: The drug does block this contraction, but it is parasympathetic. Fear contracts the radial muscle.
+      skill: 'Apply both conditions: the response must belong to fear, and it must depend on the blocked transmitter.'
   - id: ps-perception-and-thought-5
     topic: 7A
     skill: 2

@@ -6,15 +6,15 @@ figures:
     caption: Figure 1 Crude birth and death rates in Country Q
     alt: Line graph for 1940, 1960, 1980, 2000 and 2020. Births per 1,000 are 44, 44, 40, 24 and 12. Deaths per 1,000 are 40, 24, 12, 8 and 8.
     vegaLite:
-      data: { values: [{ x: 1940, Births: 44, Deaths: 40 }, { x: 1960, Births: 44, Deaths: 24 }, { x: 1980, Births: 40, Deaths: 12 }, { x: 2000, Births: 24, Deaths: 8 }, { x: 2020, Births: 12, Deaths: 8 }] }
-      transform: [{ fold: [Births, Deaths] }]
+      data: { values: [ { x: 1940, Births: 44, Deaths: 40 }, { x: 1960, Births: 44, Deaths: 24 }, { x: 1980, Births: 40, Deaths: 12 }, { x: 2000, Births: 24, Deaths: 8 }, { x: 2020, Births: 12, Deaths: 8 } ] }
+      transform: [ { fold: [ Births, Deaths ] } ]
       encoding:
         x: { field: x, type: ordinal, title: Year, axis: { labelAngle: 0 } }
-        y: { field: value, type: quantitative, title: 'Per 1,000 people per year', scale: { domain: [0, 50] }, axis: { grid: false } }
+        y: { field: value, type: quantitative, title: 'Per 1,000 people per year', scale: { domain: [ 0, 50 ] }, axis: { grid: false } }
       layer:
         - { mark: { type: line, point: true }, encoding: { color: { field: key, type: nominal, title: null } } }
-        - { transform: [{ filter: { field: key, equal: Births } }], mark: { type: text, dx: 5, dy: -11 }, encoding: { text: { field: value } } }
-        - { transform: [{ filter: { field: key, equal: Deaths } }], mark: { type: text, dx: -6, dy: 12 }, encoding: { text: { field: value } } }
+        - { transform: [ { filter: { field: key, equal: Births } } ], mark: { type: text, dx: 5, dy: -11 }, encoding: { text: { field: value } } }
+        - { transform: [ { filter: { field: key, equal: Deaths } } ], mark: { type: text, dx: -6, dy: 12 }, encoding: { text: { field: value } } }
   transition-stages:
     caption: Deaths fall first and births fall later. The shaded gap between them is the rate of natural increase.
     alt: Across four stages, the death rate falls in stage 2 and the birth rate falls in stage 3. The gap is narrow in stages 1 and 4 and widest between stages 2 and 3.
@@ -25,7 +25,7 @@ figures:
       <text x="228" y="58" fill="@blue">Births</text><text x="128" y="130" fill="@orange">Deaths</text><text x="172" y="82">Growth</text><text transform="translate(16 92) rotate(-90)">Rate →</text>
       <g font-weight="600"><text x="66" y="188">Stage 1</text><text x="142" y="188">Stage 2</text><text x="218" y="188">Stage 3</text><text x="294" y="188">Stage 4</text></g><text x="66" y="204">Both high</text><text x="142" y="204">Deaths fall</text><text x="218" y="204">Births fall</text><text x="294" y="204">Both low</text></svg>
   momentum:
-    caption: A large generation of parents can produce many births at few births each, while a small elderly generation produces few deaths.
+    caption: Momentum in Country Q. Many parents and few elders keep births above deaths, which is not the case in Country R.
     alt: A schematic population pyramid with narrow bars at old ages, the widest bars at childbearing ages and narrower bars for children.
     svg: |
       <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 200" font-size="12">
@@ -82,76 +82,78 @@ passages:
             B: These lower the birth rate, which is the mark of stage 3 and came decades later.
             C: Chronic diseases dominate late in the transition. With a death rate of 40, relatively few people reach old age.
           skill: Determine which rate changed, place the period in the model, and then recall the model’s cause for that stage.
-          evidence: [Figure 1, International migration was negligible throughout the period]
+          evidence: [ Figure 1, International migration was negligible throughout the period ]
       - id: ps-population-change-2
         topic: 9B
         skill: 2
-        stem: Which feature of Country Q in 2020 best explains the census result that surprised officials?
+        stem: In 2020, Country R had the same total fertility rate as Country Q, and its population was also growing. Unlike Country Q, it had a crude death rate above its crude birth rate. Which feature of Country R best explains its growth?
         choices:
-          A: Workers arriving from abroad were offsetting the shortfall in births.
-          B: High fertility in its villages was offsetting low fertility in its cities.
-          C: A large share of its people were between 20 and 40 years old.
-          D: A large share of its women were postponing births until their thirties.
+          A: A large share of its people were between 20 and 40 years old.
+          B: A large share of its women were postponing births until their thirties.
+          C: Workers arriving from abroad were offsetting the shortfall in births.
+          D: High fertility in its villages was offsetting low fertility in its cities.
         answer: C
         explanation:
-          takeaway: A population with many young adults can keep growing after fertility falls below replacement. This is **population momentum**.
+          takeaway: Population change equals **natural increase plus net migration**. When deaths outnumber births, only migration can produce growth.
           reasoning: |
-            The total fertility rate counts births per woman. The number of births in a year also depends on how many women are of childbearing age, and the number of deaths depends heavily on how many people are old.
+            A population can grow with fertility below replacement in two ways. One is momentum: a large generation of young adults produces more births than a small elderly generation produces deaths. That explains Country Q, where migration was negligible.
 
             ![](fig:momentum)
 
-            Figure 1 shows high birth rates and low death rates around 1980 and for some years afterward. Those large cohorts were in their twenties and thirties in 2020. Even at 1.6 children per woman, so many potential parents produced 12 births per 1,000 people, while the much smaller elderly generation kept deaths at 8 per 1,000. The population therefore grew by 12 − 8 = 4 per 1,000. It will shrink only as the large cohorts age.
+            Momentum works by keeping the crude birth rate above the crude death rate. In Country R the order is reversed, so natural increase is negative. The crude rates already count every birth, whatever the age or residence of the mother. The only remaining source of people is net immigration, which must have been greater than the excess of deaths over births.
           wrong:
-            A: Immigration can offset low fertility, but the passage says that it was negligible.
-            B: The national rate of 1.6 already includes rural women, so their births cannot be added to it again.
-            D: Postponement lowers the number of births in the current year. It cannot explain why births still exceeded deaths.
-          skill: Resolve an apparent contradiction by noticing that two rates have different denominators.
-          evidence: [Figure 1, the 2020 census showed that it was still growing]
+            A: A young age structure produces growth by keeping births above deaths, as in Country Q. In Country R, deaths were higher.
+            B: Postponement can depress the fertility rate for a time, but births that have yet to occur add no one to the population.
+            D: Village births are already included in the national birth rate, which was below the death rate.
+          skill: Write out the components of population change and see which one can still be positive.
+          evidence:
+            - International migration was negligible throughout the period.
+            - the 2020 census showed that it was still growing
       - id: ps-population-change-3
         topic: 9B
         skill: 1
-        stem: 'Each of the following statements by people who left the countryside describes a pull factor EXCEPT:'
+        stem: Which statement by a person who left the countryside describes a pull factor that operated through social capital?
         choices:
-          A: “The factories were offering steady wages to anyone willing to learn.”
-          B: “The new harvesting machines had taken over the work that we did.”
-          C: “My cousins had a spare room and promised to show me around.”
-          D: “The technical college had begun to admit women like me.”
+          A: “The technical college had begun to admit women like me.”
+          B: “My cousins had a spare room and promised to show me around.”
+          C: “The new harvesting machines had taken over the work that we did.”
+          D: “The factories were offering steady wages to anyone willing to learn.”
         answer: B
         explanation:
-          takeaway: '**Push factors** drive people away from their place of origin. **Pull factors** draw them toward a destination.'
+          takeaway: Pull factors are attractions of a destination. Ties to people who already live there are a pull factor based on **social capital**.
           reasoning: |
-            Explanations of migration sort its causes by where they operate. A push factor is a condition at home that makes staying harder, such as unemployment, drought or violence. A pull factor is an attraction of the destination, such as jobs, education or relatives who can ease the move. Either kind can be economic or social.
+            Push factors are conditions that drive people from their place of origin, and pull factors are conditions that draw them to a destination. Wages, relatives and a college are all located in the city, so three of the statements describe pulls.
 
             ![](fig:push-pull)
 
-            Harvesting machines eliminated work in the countryside, the place that the speaker left. The statement mentions nothing that the city offered, so it describes a push. Mechanized farming and factory hiring often occur together during industrialization, and their combined push and pull produces rapid urbanization.
+            Social capital consists of the resources that a person can reach through relationships. Factory jobs and college places were offered to whole categories of people, with no personal connection required. The spare room and the local guidance were available only because the speaker had cousins in the city. Such ties lower the cost of moving, which is why migrants often follow one another to the same place.
           wrong:
-            A: Steady factory wages are an economic attraction of the destination, so this is a pull factor.
-            C: Relatives at the destination are a social pull factor, the basis of chain migration.
-            D: An educational opportunity at the destination is a pull factor.
-          skill: Classify each example by whether the condition lies at the origin or the destination, and pick the one that differs.
-          evidence: ['Some described conditions that had made village life untenable, while others emphasized what they had hoped to find in the city']
+            A: Education is a pull factor that builds human capital. Admission came from a change of policy, not from a personal tie.
+            C: The loss of farm work is a condition at the origin, which makes it a push factor.
+            D: Wages are a pull factor, but these were open to anyone and required no relationship.
+          skill: Sort the reasons by where each condition is located, then by the kind of resource involved.
+          evidence: [ 'Some described conditions that had made village life untenable, while others emphasized what they had hoped to find in the city' ]
       - id: ps-population-change-4
         topic: 9A
         skill: 2
-        stem: Which outcome would a functionalist classify as a latent function of the 1975 law?
+        stem: Which outcome would a functionalist classify as a manifest function of the 1975 law that served mainly to strengthen what Durkheim called the collective conscience?
         choices:
-          A: More parents were able to take paid jobs during the working day.
-          B: More young adults were able to read contracts for themselves.
-          C: Pupils acquired the punctual habits that factory work required.
-          D: Pupils from distant regions came to see themselves as one people.
+          A: Pupils from distant regions came to see themselves as one people.
+          B: Pupils acquired the punctual habits that factory work required.
+          C: More young adults were able to read contracts for themselves.
+          D: More parents were able to take paid jobs during the working day.
         answer: A
         explanation:
-          takeaway: '**Manifest functions** are the intended, recognized effects of an institution. **Latent functions** are its unintended ones.'
+          takeaway: A **manifest function** is an intended, recognized consequence. Building shared identity is manifest when an institution openly sets out to do it.
           reasoning: |
-            Functionalism examines how each institution contributes to the working of society. Some contributions are the stated purpose of the institution, and these are manifest. Others arise as by-products that no one planned, and these are latent.
+            Whether a function is manifest or latent depends on whether it was intended. The law had three stated aims: literacy, preparation for industrial work and a common national identity. Outcomes that fulfill these aims are manifest, and side benefits such as child care are latent.
 
             ![](fig:functions)
 
-            The classification depends on intent, so begin with the aims listed in the passage: literacy, preparation for industrial work and a common national identity. Any outcome that matches one of them is manifest. Supervising children during the working day is not on the list, yet it benefits families and the economy by freeing parents for employment. It is an unplanned but useful consequence, which makes it a latent function.
+            The collective conscience is the body of beliefs and sentiments that members of a society hold in common and that binds them together. Of the three intended outcomes, two equip individuals with useful skills or habits. The third, a sense among pupils from distant regions that they are one people, directly creates shared sentiment.
           wrong:
-            B: Literacy was the first stated aim of the law, so it is a manifest function.
-            C: Work discipline is often an unstated lesson of school, but preparing young people for industry was an explicit aim of this law.
-            D: Social cohesion is sometimes a by-product of schooling, but this law named national identity as a goal.
-          skill: Apply a definition to the facts given instead of relying on the usual textbook examples.
-          evidence: ['to achieve universal literacy, to prepare young people for industrial work and to build a common national identity']
+            B: Preparation for industry was a stated aim, but it served mainly the economy’s need for labor.
+            C: Literacy was a stated aim, but reading one’s own contracts is an individual skill and not a shared sentiment.
+            D: Freeing parents for paid work was not a stated aim, so it is a latent function.
+          skill: Check each outcome against the stated aims, then ask which social need it meets.
+          evidence: [ 'to achieve universal literacy, to prepare young people for industrial work and to build a common national identity' ]

@@ -3,15 +3,15 @@ section: PsychSoc
 
 figures:
   symptom-tree:
-    caption: Related disorders are separated by whether a symptom is feigned and by what the main complaint is.
+    caption: If nothing is feigned, lost function points to conversion disorder and fear of disease points to illness anxiety disorder.
     alt: Deliberately produced symptoms suggest factitious disorder. Otherwise, lost motor or sensory function suggests conversion disorder, and fear of disease suggests illness anxiety disorder.
     dot: |
       digraph {
         a [label="Deliberately produced?"];
         b [label="Factitious\ndisorder"];
         c [label="Main complaint?"];
-        d [label="Conversion\ndisorder", fillcolor="@orangeWash"];
-        e [label="Illness anxiety\ndisorder"];
+        d [label="Conversion\ndisorder"];
+        e [label="Illness anxiety\ndisorder", fillcolor="@orangeWash"];
         a -> b [label=" yes"];
         a -> c [label=" no"];
         c -> d [label=" lost\n function"];
@@ -84,26 +84,26 @@ questions:
   - id: ps-self-and-influence-1
     topic: 7A
     skill: 1
-    stem: A week after a car crash in which he was unhurt, a man cannot move his left leg. The leg pushes down normally when he is asked to lift the other one, and there is no evidence that he is feigning. He is not worried about having a disease. Which diagnosis is most likely?
+    stem: For a year, a man has noticed an occasional faint tingling in his left leg. It does not bother him in itself, and he walks normally. Despite repeated normal examinations, he tests his reflexes many times a day and spends his evenings reading about multiple sclerosis. Which diagnosis is most likely?
     choices:
-      A: Illness anxiety disorder
-      B: Acute stress disorder
-      C: Conversion disorder
-      D: Factitious disorder
+      A: Conversion disorder
+      B: Factitious disorder
+      C: Illness anxiety disorder
+      D: Acute stress disorder
     answer: C
     explanation:
-      takeaway: '**Conversion disorder** is an involuntary loss of motor or sensory function that is incompatible with neurological disease.'
+      takeaway: '**Illness anxiety disorder** is a lasting preoccupation with having a serious disease when bodily symptoms are mild or absent.'
       reasoning: |
-        Conversion disorder, also called functional neurological symptom disorder, produces symptoms such as weakness, blindness or seizures. It often begins after a stressful event. The diagnosis rests on findings that show the relevant pathways to be intact.
+        Several disorders involve health complaints that examinations do not explain. They are separated by asking whether the symptom is deliberately produced and, if it is not, what the main problem is.
 
         ![](fig:symptom-tree)
 
-        This man’s leg works during an automatic movement but not when he tries to move it, so the nerves and muscles are capable of functioning. The symptom is nevertheless real to him, since there is no sign of deception. His complaint is the loss of function itself and not a fear of what it might mean, which separates it from illness anxiety.
+        Nothing suggests that this man is deceiving anyone, and he has lost no function. The sensation itself is trivial. What disrupts his life is what he thinks it might mean, as his constant checking and reading show. A preoccupation with serious disease that lasts at least six months, survives medical reassurance and leads to excessive health-related behavior is the pattern of illness anxiety disorder.
       wrong:
-        A: This is preoccupation with having a serious disease, with few or no bodily symptoms.
-        B: This can follow a crash, but it involves intrusive memories, avoidance and arousal, not an isolated paralysis.
-        D: This requires deliberate deception. An inconsistent examination does not show that a symptom is faked.
-      skill: Check the case against the defining feature of each disorder instead of relying on the event that preceded it.
+        A: Conversion disorder centers on altered motor or sensory function that examination shows to be incompatible with neurological disease. His main problem is fear of a diagnosis.
+        B: Factitious disorder requires falsifying or inducing symptoms, and there is no sign of deception.
+        D: Acute stress disorder follows a traumatic event and lasts no more than a month.
+      skill: Look past the location of a symptom to what is actually impairing the person.
   - id: ps-self-and-influence-2
     topic: 7B
     skill: 2

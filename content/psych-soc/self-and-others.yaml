@@ -3,12 +3,12 @@ section: PsychSoc
 
 figures:
   strain-grid:
-    caption: Strain theory classifies people by whether they accept society’s goals and its approved means. Rebellion, a fifth response, replaces both.
+    caption: Conformity (highlighted) and ritualism both keep to the approved means. Only the conformist still pursues the goal.
     alt: Accepting goals and means is conformity. Accepting goals but rejecting means is innovation. Rejecting goals but accepting means is ritualism. Rejecting both is retreatism.
     svg: |
       <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 165" font-size="12" text-anchor="middle">
       <text x="132" y="18">Accepts means</text><text x="268" y="18">Rejects means</text><text x="32" y="56">Accepts</text><text x="32" y="71">goals</text><text x="32" y="124">Rejects</text><text x="32" y="139">goals</text>
-      <path d="M66 28h132v64H66zM202 28h132v64H202zM202 96h132v64H202z" fill="@grayWash"/><path d="M66 96h132v64H66z" fill="@greenWash" stroke="@green"/>
+      <path d="M66 96h132v64H66zM202 28h132v64H202zM202 96h132v64H202z" fill="@grayWash"/><path d="M66 28h132v64H66z" fill="@greenWash" stroke="@green"/>
       <g font-weight="600"><text x="132" y="56">Conformity</text><text x="268" y="56">Innovation</text><text x="132" y="124">Ritualism</text><text x="268" y="124">Retreatism</text></g><text x="132" y="74">works to get ahead</text><text x="268" y="74">cheats to get ahead</text><text x="132" y="142">just follows the rules</text><text x="268" y="142">drops out</text></svg>
   bystander-steps:
     caption: Other people can block helping at different steps. Seeing them stay calm affects interpretation; merely knowing that they exist affects responsibility.
@@ -41,45 +41,45 @@ questions:
   - id: ps-self-and-others-1
     topic: 7B
     skill: 1
-    stem: A clerk has given up on ever becoming prosperous and no longer cares about advancement, yet he arrives on time and follows every office procedure exactly. Strain theory would classify his response as which of the following?
-    choices: { A: Conformity, B: Ritualism, C: Retreatism, D: Innovation }
+    stem: A clerk has been passed over for promotion for ten years and complains that the system is unfair. He arrives on time, follows every office procedure exactly and applies for each opening, since he is determined to own a large house one day. Strain theory would classify his response as which of the following?
+    choices: { A: Ritualism, B: Conformity, C: Innovation, D: Retreatism }
     answer: B
     explanation:
-      takeaway: In strain theory, **ritualism** is abandoning a culture’s goals while continuing to follow its approved means.
+      takeaway: In strain theory, **conformity** means accepting both society’s goals and its approved means, whether or not the effort succeeds.
       reasoning: |
-        Strain theory holds that deviance arises when a society urges everyone toward a goal, such as financial success, but does not give everyone legitimate means of reaching it. People adapt to the gap by keeping or abandoning the goal, and by keeping or abandoning the approved means.
+        Merton’s strain theory classifies responses to blocked opportunity with two questions. Does the person still pursue the culturally approved goal of material success? Does the person keep to the legitimate means of reaching it?
 
         ![](fig:strain-grid)
 
-        The clerk no longer seeks prosperity or advancement, so he has let go of the goal. He still works diligently and obeys the rules, so he retains the means. The routine has become an end in itself, which is ritualism. His outward behavior looks like that of a conformist, and only his aims distinguish the two.
+        The clerk still seeks promotion and a large house, so he accepts the goal. He pursues it by working and applying for openings, so he accepts the means. That combination is conformity, which Merton considered the most common response even among people under strain. Frustration and lack of success do not change the category unless they lead him to abandon the goal or the means.
       wrong:
-        A: This looks only at his behavior. A conformist follows the rules while still pursuing success.
-        C: This looks only at his lost ambition. A retreatist abandons the approved means as well.
-        D: Innovation is the opposite pattern, keeping the goal and pursuing it by illegitimate means.
-      skill: Classify a case on both of a theory’s dimensions before naming it.
+        A: A ritualist also follows the rules exactly, but has given up on success. This clerk is still striving for it.
+        C: An innovator pursues success by illegitimate means, such as fraud. Complaining about the system is not such a means.
+        D: A retreatist abandons both the goal and the means. The clerk has abandoned neither.
+      skill: Classify by the theory’s two dimensions and not by resemblance to a textbook example.
   - id: ps-self-and-others-2
     topic: 7B
     skill: 3
-    stem: A researcher wants to show that diffusion of responsibility delays helping even when people cannot be misled by the calm reactions of other witnesses. Participants will overhear a staged emergency. Which manipulation best serves this purpose?
+    stem: A researcher wants to show that pluralistic ignorance delays helping even when each witness’s share of the responsibility is held constant. Participants will overhear a staged emergency. Which manipulation best serves this purpose?
     choices:
-      A: Seat participants with passive confederates, and vary how many confederates are present.
-      B: Seat participants with one confederate, and vary how alarmed the confederate looks.
-      C: Seat participants alone, and vary how many others they believe will later judge their conduct.
-      D: Seat participants alone, and vary how many others they believe can hear the victim.
+      A: Seat participants alone, and vary how many others they believe will later judge their conduct.
+      B: Seat participants alone, and vary how many others they believe can hear the victim.
+      C: Seat participants with passive confederates, and vary how many confederates are present.
+      D: Seat participants with one confederate, and vary how alarmed the confederate looks.
     answer: D
     explanation:
-      takeaway: '**Diffusion of responsibility** requires only the belief that others could help. Pluralistic ignorance requires seeing that others are not reacting.'
+      takeaway: '**Pluralistic ignorance** arises when people take others’ calm as evidence that nothing is wrong. To isolate it, vary the reactions and fix the number of witnesses.'
       reasoning: |
-        The bystander effect has more than one cause. Witnesses who see others remain calm may conclude that nothing is wrong, which is pluralistic ignorance. Witnesses who know that something is wrong may still feel less obliged to act when others could do so, which is diffusion of responsibility.
+        Bystanders can inhibit helping at two different steps. Their apparent calm can persuade a person that the event is no emergency, which is pluralistic ignorance. Their mere number can also reduce the person’s sense of obligation, which is diffusion of responsibility.
 
         ![](fig:bystander-steps)
 
-        To isolate the second cause, the study must vary the number of potential helpers while hiding their reactions. Participants seated alone have no faces to read. If they respond more slowly when they believe that several people in other rooms can also hear the victim, the delay cannot result from seeing calm behavior, and shared responsibility remains as the explanation.
+        A test of the first process must change what other witnesses appear to think without changing how many could help. With one confederate in every condition, responsibility is always shared between two people. If participants help more slowly when that confederate looks unconcerned than when the confederate looks alarmed, the delay can be attributed to how they interpreted the event.
       wrong:
-        A: Each added confederate is both another potential helper and another calm face, so the two causes are confounded.
-        B: This manipulates social cues while holding the number of helpers constant, which tests pluralistic ignorance.
-        C: This varies concern about being evaluated. People who judge afterward cannot share the responsibility to help.
-      skill: Choose a manipulation that varies the proposed cause while making the rival cause impossible.
+        A: This varies concern about being evaluated and gives participants no reactions to interpret.
+        B: This isolates diffusion of responsibility, the very factor that the researcher wants to hold constant.
+        C: Adding passive confederates increases both the number of calm faces and the number of possible helpers, confounding the two processes.
+      skill: A clean manipulation changes the proposed cause while leaving the rival cause the same in every condition.
   - id: ps-self-and-others-3
     topic: 8A
     skill: 1

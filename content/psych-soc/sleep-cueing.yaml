@@ -6,11 +6,11 @@ figures:
     caption: Figure 1 Mean recall of cued and uncued pairs, as a percentage of recall before the break
     alt: Bar graph. Awake group, cued 71 and uncued 70. Stage X group, cued 94 and uncued 82. REM group, cued 83 and uncued 82.
     vegaLite:
-      data: { values: [{ g: Awake, p: Cued, v: 71 }, { g: Awake, p: Uncued, v: 70 }, { g: Stage X, p: Cued, v: 94 }, { g: Stage X, p: Uncued, v: 82 }, { g: REM, p: Cued, v: 83 }, { g: REM, p: Uncued, v: 82 }] }
+      data: { values: [ { g: Awake, p: Cued, v: 71 }, { g: Awake, p: Uncued, v: 70 }, { g: Stage X, p: Cued, v: 94 }, { g: Stage X, p: Uncued, v: 82 }, { g: REM, p: Cued, v: 83 }, { g: REM, p: Uncued, v: 82 } ] }
       encoding:
         x: { field: g, type: nominal, sort: null, title: Group, axis: { labelAngle: 0 } }
         xOffset: { field: p }
-        y: { field: v, type: quantitative, title: Pairs retained (%), scale: { domain: [0, 100] } }
+        y: { field: v, type: quantitative, title: Pairs retained (%), scale: { domain: [ 0, 100 ] } }
       layer:
         - { mark: bar, encoding: { color: { field: p, type: nominal, title: null } } }
         - { mark: { type: text, dy: -7 }, encoding: { text: { field: v } } }
@@ -19,7 +19,7 @@ figures:
     alt: Five schematic EEG traces showing alpha waves in relaxed waking, theta in N1, a spindle and K-complex in N2, tall slow delta in N3, and low fast activity in REM.
     svg: |
       <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 270" font-size="12">
-      <rect x="2" y="156" width="336" height="66" rx="8" fill="@blueWash"/>
+      <rect x="2" y="48" width="336" height="41" rx="8" fill="@blueWash"/>
       <g font-weight="600"><text x="8" y="20">Relaxed, awake</text><text x="8" y="66">N1</text><text x="8" y="116">N2</text><text x="8" y="186">N3</text><text x="8" y="244">REM</text></g>
       <text x="8" y="35">alpha</text><text x="8" y="81">theta</text><text x="8" y="131">spindle, K-complex</text><text x="8" y="201">delta</text><text x="8" y="259">low, mixed</text>
       <g fill="none" stroke="@blue" stroke-width="1.5"><path d="M130 26q2.5-14 5 0t5 0 5 0 5 0 5 0 5 0 5 0 5 0 5 0 5 0 5 0 5 0 5 0 5 0 5 0 5 0 5 0 5 0 5 0 5 0 5 0 5 0 5 0 5 0 5 0 5 0 5 0 5 0 5 0 5 0 5 0 5 0 5 0 5 0 5 0 5 0 5 0 5 0 5 0 5 0"/>
@@ -31,13 +31,13 @@ figures:
     caption: Two comparisons isolate two effects. Uncued pairs show what the nap added; cued minus uncued shows what the sounds added.
     alt: Stacked bars for cued pairs. All groups share a base of 70. Both nap groups gain 12 from sleep. Cues add 12 in Stage X but only 1 in the other groups.
     vegaLite:
-      data: { values: [{ g: Awake, p: Waking level, v: 70, o: 1 }, { g: Awake, p: From cues, v: 1, o: 3 }, { g: Stage X, p: Waking level, v: 70, o: 1 }, { g: Stage X, p: From nap, v: 12, o: 2 }, { g: Stage X, p: From cues, v: 12, o: 3 }, { g: REM, p: Waking level, v: 70, o: 1 }, { g: REM, p: From nap, v: 12, o: 2 }, { g: REM, p: From cues, v: 1, o: 3 }] }
+      data: { values: [ { g: Awake, p: Waking level, v: 70, o: 1 }, { g: Awake, p: From cues, v: 1, o: 3 }, { g: Stage X, p: Waking level, v: 70, o: 1 }, { g: Stage X, p: From nap, v: 12, o: 2 }, { g: Stage X, p: From cues, v: 12, o: 3 }, { g: REM, p: Waking level, v: 70, o: 1 }, { g: REM, p: From nap, v: 12, o: 2 }, { g: REM, p: From cues, v: 1, o: 3 } ] }
       mark: bar
       encoding:
         y: { field: g, type: nominal, sort: null, title: null }
         x: { field: v, type: quantitative, title: Cued pairs retained (%) }
         order: { field: o }
-        color: { field: p, type: nominal, title: null, scale: { domain: [Waking level, From nap, From cues], range: ['@muted', '@blue', '@orange'] } }
+        color: { field: p, type: nominal, title: null, scale: { domain: [ Waking level, From nap, From cues ], range: [ '@muted', '@blue', '@orange' ] } }
   memory-systems:
     caption: Long-term memory divides by whether retrieval is conscious, and the two branches rely on different structures.
     alt: Explicit memory for events and facts depends on the hippocampus. Implicit memory for skills and habits depends on the basal ganglia and cerebellum.
@@ -56,10 +56,10 @@ figures:
     caption: Methods that record brain activity trade precision in time against precision in space. Positions are approximate.
     alt: EEG resolves milliseconds but only centimeters. Functional MRI resolves seconds and a few millimeters. PET resolves about a minute and several millimeters.
     vegaLite:
-      data: { values: [{ m: Scalp EEG, t: 0.005, s: 25 }, { m: fMRI, t: 2, s: 2 }, { m: PET, t: 60, s: 6 }] }
+      data: { values: [ { m: Scalp EEG, t: 0.005, s: 25 }, { m: fMRI, t: 2, s: 2 }, { m: PET, t: 60, s: 6 } ] }
       encoding:
-        x: { field: t, type: quantitative, title: Shortest event resolved (s), scale: { type: log, domain: [0.001, 1000] }, axis: { values: [0.001, 0.1, 10, 1000], format: '~g' } }
-        y: { field: s, type: quantitative, title: Smallest region resolved (mm), scale: { domain: [0, 30] }, axis: { grid: false } }
+        x: { field: t, type: quantitative, title: Shortest event resolved (s), scale: { type: log, domain: [ 0.001, 1000 ] }, axis: { values: [ 0.001, 0.1, 10, 1000 ], format: '~g' } }
+        y: { field: s, type: quantitative, title: Smallest region resolved (mm), scale: { domain: [ 0, 30 ] }, axis: { grid: false } }
       layer:
         - mark: { type: circle, size: 160, opacity: 1 }
         - { mark: { type: text, align: left, dx: 11 }, encoding: { text: { field: m } } }
@@ -82,27 +82,28 @@ passages:
       - id: ps-sleep-cueing-1
         topic: 6B
         skill: 1
-        stem: Which event is most characteristic of the sleep stage that the researchers called Stage X?
+        stem: Well before reaching Stage X, a napping participant shows an EEG in which alpha waves have just given way to low-amplitude waves of 4–7 Hz. Her eyes are rolling slowly. Which event is most characteristic of this stage?
         choices:
-          A: A sudden jerk with a sense of falling
-          B: A near-total loss of muscle tone
-          C: An episode of sleepwalking
-          D: A long, vivid, story-like dream
+          A: An episode of sleepwalking
+          B: A long, vivid, story-like dream
+          C: A sudden jerk with a sense of falling
+          D: A near-total loss of muscle tone
         answer: C
         explanation:
-          takeaway: Tall, slow **delta waves** mark stage N3 (slow-wave sleep), the stage from which sleepwalking and sleep terrors usually arise.
+          takeaway: '**Stage N1** is the transition from waking to sleep. It is marked by theta waves, slow eye movements and occasional hypnic jerks.'
           reasoning: |
-            Sleep stages are identified by their EEG patterns. Stage N1 shows theta waves, N2 adds sleep spindles and K-complexes, and N3 is dominated by delta waves, which are the slowest and tallest because many cortical neurons fire in synchrony. REM sleep returns to low-amplitude activity that resembles waking.
+            Relaxed wakefulness produces alpha waves of about 8–13 Hz. As a person drifts off, these give way to theta waves of 4–7 Hz, and the eyes roll slowly. This is stage N1, the lightest stage of sleep.
 
             ![](fig:eeg-stages)
 
-            Stage X had high-amplitude waves at 0.5–2 Hz, so it is N3. People are hardest to wake in this stage, but their muscles are not paralyzed. A partial arousal can therefore produce complex movement with little awareness and usually no later memory. This is why sleepwalking clusters early in the night, when N3 is most plentiful.
+            People in N1 often have fleeting images or a sudden muscle contraction with a feeling of falling, called a hypnic jerk. Sleep then deepens through N2, with its spindles and K-complexes, to N3, whose tall delta waves identify it as the passage’s Stage X. REM sleep also has a low-amplitude EEG, but it normally comes later and is accompanied by quick, darting eye movements.
           wrong:
-            A: Hypnic jerks occur at sleep onset, in N1, when the EEG shows low-amplitude theta waves.
-            B: Muscle atonia belongs to REM sleep. The deepest sleep is not the stage with paralysis.
-            D: Vivid narrative dreams are most typical of REM sleep, which has a fast, low-amplitude EEG.
-          skill: Identify the stage from its EEG description, then recall what else happens in that stage.
-          evidence: [high-amplitude waves with a frequency of 0.5–2 Hz]
+            A: Sleepwalking arises from slow-wave sleep, the Stage X that she has not yet reached.
+            B: Long narrative dreams are most typical of REM sleep. Imagery at sleep onset is brief and fragmentary.
+            D: Muscle atonia belongs to REM sleep, in which the eyes move rapidly.
+          skill: Identify the stage from the wave frequency and eye movements, then recall the behavior that goes with it.
+          evidence:
+            - their brain activity was recorded by electroencephalography (EEG)
       - id: ps-sleep-cueing-2
         topic: 6B
         skill: 4
@@ -131,31 +132,31 @@ passages:
             B: This overlooks the uncued bars, which are 12 points higher after a nap than after waking.
             D: This treats the nonsignificant 1-point REM difference as an effect, and overlooks the benefit to uncued pairs.
           skill: Match each statement to a specific pair of bars, and check the difference against the stated significance threshold.
-          evidence: [Figure 1, Every difference of more than 5 percentage points between two means was statistically significant]
+          evidence: [ Figure 1, Every difference of more than 5 percentage points between two means was statistically significant ]
       - id: ps-sleep-cueing-3
         topic: 6B
         skill: 2
-        stem: A patient with severe damage confined to both hippocampi practices the study’s two tasks daily for a week. When tested a day later, the patient will most likely show which pattern?
+        stem: A patient has severe degeneration of the basal ganglia and cerebellum but can still guide a pencil, and her temporal lobes are intact. She practices the study’s two tasks daily for a week. When tested a day later, she will most likely show which pattern?
         choices:
-          A: Good recall of the pairs and improved mirror tracing
-          B: Good recall of the pairs and unimproved mirror tracing
-          C: Poor recall of the pairs and improved mirror tracing
-          D: Poor recall of the pairs and unimproved mirror tracing
+          A: Poor recall of the pairs and unimproved mirror tracing
+          B: Poor recall of the pairs and improved mirror tracing
+          C: Good recall of the pairs and unimproved mirror tracing
+          D: Good recall of the pairs and improved mirror tracing
         answer: C
         explanation:
-          takeaway: The hippocampus is needed to form new **explicit** memories, but not to learn **procedural** skills.
+          takeaway: '**Procedural learning** relies on the basal ganglia and cerebellum. It can fail while explicit memory, which relies on the hippocampus, is preserved.'
           reasoning: |
-            Long-term memory consists of separable systems. Explicit (declarative) memory holds facts and events that are consciously recalled, and forming it depends on the hippocampus. Procedural memory, a kind of implicit memory, is expressed as better performance and depends mainly on the basal ganglia and cerebellum.
+            The two tasks draw on different memory systems. Supplying the second word of a pair requires conscious recall, a form of explicit memory. Forming such memories depends on the hippocampus, within the temporal lobe. Mirror tracing is a motor skill, a form of implicit memory that is built up through the basal ganglia and cerebellum.
 
             ![](fig:memory-systems)
 
-            Supplying the partner of an unrelated word requires conscious recall of a new association, so the patient will do poorly. Mirror tracing is a motor skill acquired through repetition, and the structures that support it are undamaged. The patient should make fewer errors each day, even while having no recollection of ever having practiced.
+            This patient’s damage lies on the implicit branch. She should be able to learn the word pairs, and even to describe her practice sessions, yet her tracing errors should decline little. A patient with hippocampal damage shows the opposite pattern, and together the two cases form a double dissociation.
           wrong:
-            A: This assumes that the hippocampus only stores old memories. Its loss chiefly prevents new explicit ones.
-            B: This reverses the systems, assigning skills to the hippocampus and word pairs to other structures.
-            D: This treats memory as a single system. Skill learning survives hippocampal damage.
-          skill: Classify each task by memory system, then predict the effect of removing one system.
-          evidence: [shown the first word of each pair and asked to supply the second, tracing a star that they could see only in a mirror]
+            A: This treats memory as a single system. The structures that form explicit memories are spared.
+            B: This pattern follows damage to both hippocampi, which lie in her intact temporal lobes.
+            D: This is the healthy pattern. Being able to move a pencil does not mean that she can acquire a new motor skill.
+          skill: Assign each task to a memory system, then check which system the lesion affects.
+          evidence: [ shown the first word of each pair and asked to supply the second, tracing a star that they could see only in a mirror ]
       - id: ps-sleep-cueing-4
         topic: 6B
         skill: 2
@@ -175,7 +176,7 @@ passages:
             C: Decay depends on elapsed time, which was equal in the two groups.
             D: Both groups were awake at learning and at testing, so neither had a mismatch of internal state.
           skill: Eliminate explanations that apply equally to both groups, then work out the direction of the one that remains.
-          evidence: [One group stayed awake and performed a simple visual monitoring task]
+          evidence: [ One group stayed awake and performed a simple visual monitoring task ]
       - id: ps-sleep-cueing-5
         topic: 7A
         skill: 3
@@ -199,4 +200,4 @@ passages:
             B: CT shows anatomy. Contrast makes vessels and lesions visible, but does not track responses to single sounds.
             D: EEG has excellent timing, but even many scalp electrodes cannot reliably isolate a source as deep as the hippocampus.
           skill: List what the hypothesis requires of a measurement before choosing the instrument.
-          evidence: ['the hippocampus itself, which lies deep within the temporal lobe']
+          evidence: [ 'the hippocampus itself, which lies deep within the temporal lobe' ]

@@ -3,14 +3,14 @@ section: PsychSoc
 
 figures:
   operant-grid:
-    caption: Two questions classify any consequence. Was something added or removed, and did the behavior become more or less frequent?
-    alt: A two-by-two grid of positive and negative reinforcement and punishment. Negative reinforcement, in which a stimulus is removed and behavior increases, is highlighted.
+    caption: Removing discomfort strengthens smoking. Removing something valued weakens it, which is negative punishment (highlighted).
+    alt: A two-by-two grid of positive and negative reinforcement and punishment. Negative punishment, in which a stimulus is removed and behavior decreases, is highlighted.
     svg: |
       <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 190" font-size="12" text-anchor="middle">
       <text x="136" y="18">Behavior increases</text><text x="270" y="18">Behavior decreases</text><text x="35" y="62">Stimulus</text><text x="35" y="77">added</text><text x="35" y="142">Stimulus</text><text x="35" y="157">removed</text>
-      <path d="M71 28h130v76H71zM205 28h130v76H205zM205 108h130v76H205z" fill="@grayWash"/><path d="M71 108h130v76H71z" fill="@greenWash" stroke="@green"/>
+      <path d="M71 28h130v76H71zM205 28h130v76H205zM71 108h130v76H71z" fill="@grayWash"/><path d="M205 108h130v76H205z" fill="@greenWash" stroke="@green"/>
       <g font-weight="600"><text x="136" y="51">Positive</text><text x="136" y="66">reinforcement</text><text x="270" y="51">Positive</text><text x="270" y="66">punishment</text><text x="136" y="131">Negative</text><text x="136" y="146">reinforcement</text><text x="270" y="131">Negative</text><text x="270" y="146">punishment</text></g>
-      <text x="136" y="89">voucher earned</text><text x="270" y="89">scolding given</text><text x="136" y="169">irritability ends</text><text x="270" y="169">deposit lost</text></svg>
+      <text x="136" y="89">voucher earned</text><text x="270" y="89">scolding given</text><text x="136" y="169">irritability ends</text><text x="270" y="169">voucher lost</text></svg>
   schedules:
     caption: Continuous reinforcement makes the end of rewards obvious. After a variable-ratio schedule, the same dry spell looks like ordinary bad luck.
     alt: Two rows of responses. Every response is rewarded in the continuous row and an unpredictable few in the variable-ratio row. After a dashed line, neither row is rewarded.
@@ -37,7 +37,7 @@ figures:
     caption: An attitude shifts to match a behavior when nothing else explains why one behaved that way.
     alt: Arguing against one’s own view with a large payment gives an external justification and little change. With a small payment, dissonance remains and the attitude shifts.
     dot: |
-      digraph { a [label="I freely argued for\nsomething I doubt"]; b [label="“I did it for\nthe money”"]; c [label="No good excuse:\ndissonance", fillcolor="@orangeWash"]; d [label="Attitude stays"]; e [label="Attitude moves\ntoward the message", fillcolor="@greenWash"]; a -> b [label=" large payment   "]; a -> c [label="  small payment"]; b -> d; c -> e; }
+      digraph { a [label="I freely argued for\nsomething I doubt"]; b [label="“I did it for\nthe money”", fillcolor="@orangeWash"]; c [label="No good excuse:\ndissonance"]; d [label="Attitude stays", fillcolor="@greenWash"]; e [label="Attitude moves\ntoward the message"]; a -> b [label=" large payment   "]; a -> c [label="  small payment"]; b -> d; c -> e; }
 
 passages:
   - id: ps-smoking-incentives
@@ -61,23 +61,24 @@ passages:
       - id: ps-smoking-incentives-1
         topic: 7C
         skill: 1
-        stem: According to their own reports, the smoking of long-term smokers is maintained mainly by which process?
-        choices: { A: Negative reinforcement, B: Positive reinforcement, C: Negative punishment, D: Positive punishment }
+        stem: A long-term smoker joins a program that gives her a stock of vouchers at the outset and takes one back whenever a breath sample shows that she has smoked. After several such occasions, she lights up less often. Her smoking has been changed by which process?
+        choices: { A: Negative punishment, B: Positive punishment, C: Negative reinforcement, D: Positive reinforcement }
         answer: A
         explanation:
-          takeaway: '**Negative reinforcement** strengthens a behavior by removing something unpleasant.'
+          takeaway: In **negative punishment**, a behavior becomes less frequent because it is followed by the loss of something valued.
           reasoning: |
-            Operant consequences are classified by two features. Reinforcement makes a behavior more likely and punishment makes it less likely. Positive means that a stimulus is added, and negative means that one is taken away. Neither word says whether the behavior is good for the person.
+            Two questions classify an operant consequence. If the behavior becomes more frequent, it has been reinforced, and if it becomes less frequent, it has been punished. The consequence is positive if a stimulus is added and negative if one is removed.
 
             ![](fig:operant-grid)
 
-            Long-term smokers say that they smoke to end irritability and restlessness, which are symptoms of nicotine withdrawal. The behavior is being maintained, so its consequence is a reinforcer. That consequence is the removal of an aversive state, so the reinforcement is negative. More specifically, this is escape learning, because the behavior ends discomfort that has already begun.
+            Here the behavior is smoking, and it declines, so the process is punishment. The consequence is the removal of a voucher that she already held, so the punishment is negative. It works against the negative reinforcement described in the passage, in which smoking removes irritability and therefore increases. Both involve a removal, but of opposite kinds of stimulus.
           wrong:
-            B: Smoking for added pleasure is positive reinforcement, but the passage attributes that to new smokers.
-            C: Negative punishment removes something desirable and makes the behavior less frequent.
-            D: Withdrawal is unpleasant, but it comes before the cigarette. A punisher follows a behavior and makes it less frequent.
-          skill: Classify a consequence by whether something is added or removed and by what happens to the behavior.
-          evidence: [they light a cigarette to end the irritability and restlessness]
+            B: Positive punishment adds something unpleasant, such as a reprimand. This program takes something away.
+            C: Negative reinforcement increases a behavior by removing something unpleasant. It explains why she smoked, not why she now smokes less.
+            D: Nothing is delivered after the behavior. She received the vouchers at the outset, regardless of what she did.
+          skill: Name the behavior first, then ask which way it changed and whether something was added or removed.
+          evidence:
+            - they light a cigarette to end the irritability and restlessness
       - id: ps-smoking-incentives-2
         topic: 7C
         skill: 4
@@ -103,7 +104,7 @@ passages:
             B: The trends are right, but the reward depended on the number of smoke-free samples, not on time elapsed.
             C: The schedule is right, but the quick start and steep drop belong to Group 1.
           skill: Decide which columns reflect acquisition and which reflect extinction before comparing the groups.
-          evidence: [Table 1, 'after an unpredictable number of smoke-free samples, averaging four']
+          evidence: [ Table 1, 'after an unpredictable number of smoke-free samples, averaging four' ]
       - id: ps-smoking-incentives-3
         topic: 7C
         skill: 1
@@ -127,7 +128,7 @@ passages:
             C: These are operant terms for the cue and consequence of a voluntary act. Salivation here is an elicited reflex.
             D: Reinforcers follow a response and strengthen it. Both of these stimuli come before salivation and elicit it.
           skill: Assign the terms of classical conditioning by asking which link had to be learned.
-          evidence: ['smoke in the mouth reflexively increases salivation, and many smokers begin to salivate on seeing their usual pack']
+          evidence: [ 'smoke in the mouth reflexively increases salivation, and many smokers begin to salivate on seeing their usual pack' ]
       - id: ps-smoking-incentives-4
         topic: 7C
         skill: 2
@@ -151,28 +152,30 @@ passages:
             B: Extinction can be tied to its setting, but the response returned in the same room, and no other room was tested.
             D: Extinction can be specific to one stimulus, but the response returned to that same pack, and no other was tested.
           skill: Infer an unseen mechanism by asking what must be true for the observed response to return.
-          evidence: [who had remained abstinent, 'The pack again elicited salivation, at about half of its original level']
+          evidence: [ who had remained abstinent, 'The pack again elicited salivation, at about half of its original level' ]
       - id: ps-smoking-incentives-5
         topic: 7C
         skill: 2
-        stem: Cognitive dissonance theory predicts that belief in the dangers of smoking will increase more in which group in Study 3, and for what reason?
+        stem: A week after recording the video in Study 3, a participant confides to a friend, “The risks of smoking are overblown.” Cognitive dissonance theory predicts that such remarks will be more common in which group, and for what reason?
         choices:
-          A: The \$2 group, because they feel less conflict about what they said
-          B: The \$2 group, because they have less justification for what they said
-          C: The \$100 group, because they feel more conflict about what they said
-          D: The \$100 group, because they have more justification for what they said
+          A: The \$100 group, because they feel more conflict about what they said
+          B: The \$100 group, because they have more justification for what they said
+          C: The \$2 group, because they feel less conflict about what they said
+          D: The \$2 group, because they have less justification for what they said
         answer: B
         explanation:
-          takeaway: When people freely act against a belief with **insufficient justification**, they tend to change the belief to match the act.
+          takeaway: A large reward gives **sufficient external justification** for acting against a belief, so little dissonance arises and the belief survives.
           reasoning: |
-            Cognitive dissonance is the discomfort of recognizing that one’s behavior and beliefs conflict. Every participant in Study 3 chose to warn teenagers about dangers that he or she privately doubted. The recording cannot be taken back, so the conflict has to be resolved in another way.
+            All of the participants began by believing that the dangers of smoking were exaggerated. The remark therefore comes from someone whose private attitude has not moved, despite having freely recorded a message that contradicts it.
 
             ![](fig:dissonance-routes)
 
-            Those paid \$100 have a ready explanation: almost anyone would make a video for that much. They feel little dissonance and have no need to revise their beliefs. Those paid \$2 cannot credit the money. Their dissonance is greater, and the easiest way to reduce it is to decide that smoking really is dangerous. The smaller reward therefore produces the larger change.
+            Dissonance theory predicts attitude change when people cannot otherwise explain their own behavior. Those promised \$2 have a poor excuse, feel the inconsistency and reduce it by coming to believe the warning. Those promised \$100 can tell themselves that they spoke for the money. They feel little dissonance, have no need to revise their view and are more likely to go on voicing it.
           wrong:
-            A: The group is right but the mechanism is reversed. A small payment leaves more conflict, which drives the change.
-            C: A large payment explains the behavior and so reduces conflict.
-            D: This assumes that bigger rewards produce more belief. Ample justification removes the need to change one’s mind.
-          skill: Derive both the direction of an effect and its mechanism from a theory, even when it opposes intuition about rewards.
-          evidence: ['They were reminded that they could refuse, but all agreed']
+            A: A large payment reduces conflict. Greater conflict would move beliefs toward the message of the video.
+            C: A small payment leaves more conflict, not less, because it provides little excuse for the video.
+            D: This group does have less justification, but that pushes its members to accept the warning and abandon their original view.
+          skill: Establish the starting attitude before deciding whether a statement shows change or stability.
+          evidence:
+            - smokers who believed that the dangers of smoking were exaggerated
+            - They were reminded that they could refuse, but all agreed

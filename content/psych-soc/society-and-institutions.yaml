@@ -3,11 +3,11 @@ section: PsychSoc
 
 figures:
   paradigms:
-    caption: Sociological perspectives differ first in scale and then in what they think drives social life.
+    caption: Conflict theory and functionalism study whole institutions. Symbolic interactionism (highlighted) studies meaning in face-to-face encounters.
     alt: At the macro level, functionalism stresses stability and conflict theory stresses power. At the micro level, symbolic interactionism stresses meaning and exchange theory stresses costs and rewards.
     svg: |
       <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 205" font-size="12" text-anchor="middle">
-      <text x="170" y="16" fill="@muted">Macro: whole institutions</text><text x="170" y="118" fill="@muted">Micro: face-to-face encounters</text><path d="M4 24h164v70H4zM4 126h164v70H4zM172 126h164v70H172z" fill="@grayWash"/><path d="M172 24h164v70H172z" fill="@greenWash" stroke="@green"/>
+      <text x="170" y="16" fill="@muted">Macro: whole institutions</text><text x="170" y="118" fill="@muted">Micro: face-to-face encounters</text><path d="M4 24h164v70H4zM172 24h164v70H172zM172 126h164v70H172z" fill="@grayWash"/><path d="M4 126h164v70H4z" fill="@greenWash" stroke="@green"/>
       <g font-weight="600"><text x="86" y="45">Functionalism</text><text x="254" y="45">Conflict theory</text><text x="86" y="147">Symbolic interactionism</text><text x="254" y="147">Exchange theory</text></g><text x="86" y="65">How does it keep</text><text x="86" y="81">society stable?</text><text x="254" y="65">Who gains, and at</text><text x="254" y="81">whose expense?</text><text x="86" y="167">What does it mean</text><text x="86" y="183">to those involved?</text><text x="254" y="167">Do the rewards</text><text x="254" y="183">outweigh the costs?</text></svg>
   sick-role:
     caption: The sick role is a bargain. Its two rights are granted on condition that its two obligations are met.
@@ -24,45 +24,45 @@ figures:
       <path d="M28 12V165H332" fill="none" stroke="@muted"/><text transform="translate(16 90) rotate(-90)">Change →</text><text x="180" y="186">Time →</text><path d="M32 155C110 155 80 40 160 40H328" fill="none" stroke="@blue" stroke-width="2.5"/><path d="M32 159H150C240 159 220 46 328 46" fill="none" stroke="@orange" stroke-width="2.5"/>
       <path d="M102 98H228m-7-4l7 4-7 4M109 94l-7 4 7 4" fill="none" stroke="@ink" stroke-width="1.5"/><text x="165" y="90">Lag</text><text x="170" y="28" fill="@blue">Material: tools, technology</text><text x="280" y="132" fill="@orange">Nonmaterial:</text><text x="280" y="148" fill="@orange">norms, laws</text></svg>
   religiosity:
-    caption: A construct with several dimensions needs an indicator for the particular dimension that the hypothesis names.
+    caption: Each dimension has its own indicators. Institutional authority can hold steady while practice in the home (highlighted) declines.
     alt: Secularization can mean less personal belief, measured by prayer and faith; less participation, measured by attendance; or less institutional authority, measured by who runs schools, courts and hospitals.
     dot: |
-      digraph { rankdir=LR; a [label="Personal\nbelief"]; b [label="Religious\nparticipation"]; c [label="Institutional\nauthority", fillcolor="@greenWash"]; x [label="Reported faith,\nprivate prayer"]; y [label="Attendance,\nmembership"]; z [label="Who runs schools,\ncourts, hospitals", fillcolor="@greenWash"]; c -> z [label="seen in"]; b -> y [label="seen in"]; a -> x [label="seen in"]; }
+      digraph { rankdir=LR; a [label="Private belief\nand practice", fillcolor="@greenWash"]; b [label="Religious\nparticipation"]; c [label="Institutional\nauthority"]; x [label="Reported faith,\nprayer at home", fillcolor="@greenWash"]; y [label="Attendance,\nmembership"]; z [label="Who runs schools,\ncourts, hospitals"]; c -> z [label="seen in"]; b -> y [label="seen in"]; a -> x [label="seen in"]; }
   deprivation-gap:
     caption: In this illustration both groups gain, but the gap between them widens. Grievance follows the gap.
     alt: Over ten years, one group’s income index rises from 100 to 115 while its reference group’s rises from 100 to 160.
     vegaLite:
-      data: { values: [{ x: 0, y: 100, g: Own group }, { x: 10, y: 115, g: Own group }, { x: 0, y: 100, g: Reference group }, { x: 10, y: 160, g: Reference group }] }
+      data: { values: [ { x: 0, y: 100, g: Own group }, { x: 10, y: 115, g: Own group }, { x: 0, y: 100, g: Reference group }, { x: 10, y: 160, g: Reference group } ] }
       mark: { type: line, point: true }
       encoding:
         x: { field: x, type: quantitative, title: Years }
-        y: { field: y, type: quantitative, title: Real income (start = 100), scale: { domain: [80, 170] } }
+        y: { field: y, type: quantitative, title: Real income (start = 100), scale: { domain: [ 80, 170 ] } }
         color: { field: g, type: nominal, title: null }
 
 questions:
   - id: ps-society-and-institutions-1
     topic: 9A
     skill: 1
-    stem: Which claim about medical licensing is most consistent with conflict theory?
+    stem: Which claim about medical licensing is most consistent with the sociological perspective that grew out of the work of Mead and Cooley?
     choices:
-      A: It lets strangers entrust their bodies to people whose skill they have no way to judge.
-      B: It gives the title of doctor a meaning that is acted out in each consultation.
-      C: It limits the number of practitioners, so that those admitted can charge more.
-      D: It attracts students who expect its rewards to exceed its costs.
+      A: It attracts students who expect its rewards to exceed its costs.
+      B: It limits the number of practitioners, so that those admitted can charge more.
+      C: It gives the title of doctor a meaning that is acted out in each consultation.
+      D: It lets strangers entrust their bodies to people whose skill they have no way to judge.
     answer: C
     explanation:
-      takeaway: '**Conflict theory** explains institutions as the means by which powerful groups gain and keep scarce resources.'
+      takeaway: '**Symbolic interactionism** studies how people create and sustain shared meanings in face-to-face encounters.'
       reasoning: |
-        Conflict theory views society as an arena in which groups compete for wealth, power and prestige. Rules that appear neutral are examined for whom they benefit, since the groups that already hold power usually write them.
+        Mead and Cooley argued that the self and the social world are built through communication. Their work gave rise to symbolic interactionism, a micro-level perspective in which people act toward things according to the meanings that those things have acquired in interaction.
 
         ![](fig:paradigms)
 
-        Applied to licensing, this perspective notes that a profession which controls entry to its own field can limit the supply of practitioners and exclude competing kinds of healers. The result is higher income and greater authority for those already inside. The claim names a dominant group, a scarce resource and a mechanism of exclusion, which together are the signature of a conflict analysis.
+        An interactionist would treat a license as a symbol. It matters because patients and physicians share an understanding of what the title of doctor signifies, and because they renew that understanding whenever one gives advice and the other defers. The other claims concern the needs of society, the interests of a powerful group or an individual’s calculation of gain.
       wrong:
-        A: Explaining an institution by its contribution to society as a whole is functionalism.
-        B: Attention to meanings created in face-to-face encounters is symbolic interactionism.
-        D: Individuals weighing rewards against costs is the rational choice, or exchange, perspective.
-      skill: Recognize a theory from the kind of explanation that it gives, without its usual keywords.
+        A: This is also a micro-level claim, but weighing rewards against costs belongs to exchange and rational choice theories.
+        B: This is a conflict theorist’s claim about how a group protects its advantages, in the tradition of Marx and Weber.
+        D: This is a functionalist claim about how an institution supports trust and stability in society as a whole.
+      skill: Identify the perspective, then match both its scale and its central idea.
   - id: ps-society-and-institutions-2
     topic: 9A
     skill: 1
@@ -108,26 +108,26 @@ questions:
   - id: ps-society-and-institutions-4
     topic: 9A
     skill: 3
-    stem: A sociologist hypothesizes that religion in a certain country has lost authority over other social institutions, even though individual religiosity has remained stable. Which measure, tracked over time, best operationalizes the part of the hypothesis that predicts a decline?
+    stem: A sociologist hypothesizes that religious organizations in a certain country have kept their public authority, even though religion is playing a smaller part in primary socialization. Which measure, tracked over time, best operationalizes the part of the hypothesis that predicts a decline?
     choices:
-      A: The share of schools whose curriculum is approved by clergy
-      B: The share of adults who profess belief but attend no services
-      C: The share of parents who say that they pray with their children
-      D: The share of congregations that belong to a national denomination
+      A: The share of parents who say that they pray with their children
+      B: The share of congregations that belong to a national denomination
+      C: The share of schools whose curriculum is approved by clergy
+      D: The share of adults who profess belief but attend no services
     answer: A
     explanation:
-      takeaway: '**Secularization** at the institutional level is a loss of religious authority over areas such as education and law. It can occur without a fall in personal religiosity.'
+      takeaway: An operational definition must match the **specific dimension** named in a hypothesis. Religion’s part in primary socialization is measured in the home.
       reasoning: |
-        To operationalize a concept is to choose an observable measure for it. The measure is valid only if it captures the concept that the hypothesis names, at the right level of analysis.
+        Religion has several dimensions that can change independently, including private belief and practice, participation in organizations and authority over other institutions. Each needs its own indicator.
 
         ![](fig:religiosity)
 
-        This hypothesis has two parts. Religiosity, the strength of individuals’ belief and practice, is predicted to stay the same. The authority of religion over other institutions is predicted to fall. Education is one of those institutions, and the power to approve a curriculum is a direct form of authority over it. A shrinking share of schools under such control would show the predicted decline, however devout the population remained.
+        This hypothesis predicts stability in institutional authority and a decline in religion’s part in primary socialization. Primary socialization is the early learning of norms and values, which takes place chiefly within the family. The measure must therefore capture whether parents are passing religious practice on to their children. The share who pray with their children does so directly, and a fall in that share over time would support the prediction.
       wrong:
-        B: Belief and attendance are aspects of individual religiosity, which the hypothesis expects to remain stable.
-        C: Family prayer is voluntary personal practice. It does not show that religious bodies control another institution.
-        D: This measures how religion is organized internally, not its authority over other institutions.
-      skill: Match the measure to the construct and to its level of analysis, institutional or individual.
+        B: This describes how congregations are organized, not how families raise children.
+        C: Control of the curriculum measures institutional authority, which is predicted to be stable. Schools are also agents of secondary socialization.
+        D: This measures a gap between adults’ belief and attendance. It does not show what children are taught at home.
+      skill: Isolate the clause that makes the prediction, define its construct, and choose the indicator closest to it.
   - id: ps-society-and-institutions-5
     topic: 9B
     skill: 2

@@ -3,17 +3,17 @@ section: PsychSoc
 
 figures:
   two-influences:
-    caption: Errors that survive privacy reflect a changed belief. Errors that appear only in public reflect a wish to fit in.
+    caption: The original sample, from Table 1. Errors that survive privacy reflect a changed belief, and errors that appear only in public reflect a wish to fit in.
     alt: Stacked bars for public answers. Clear images have 2 points of baseline error, 3 of informational influence and 25 of normative influence. Degraded images have 20, 35 and 3.
     vegaLite:
       height: 120
-      data: { values: [{ g: Clear, p: Baseline, v: 2 }, { g: Clear, p: Informational, v: 3 }, { g: Clear, p: Normative, v: 25 }, { g: Degraded, p: Baseline, v: 20 }, { g: Degraded, p: Informational, v: 35 }, { g: Degraded, p: Normative, v: 3 }] }
+      data: { values: [ { g: Clear, p: Baseline, v: 2 }, { g: Clear, p: Informational, v: 3 }, { g: Clear, p: Normative, v: 25 }, { g: Degraded, p: Baseline, v: 20 }, { g: Degraded, p: Informational, v: 35 }, { g: Degraded, p: Normative, v: 3 } ] }
       mark: bar
       encoding:
         y: { field: g, type: nominal, title: null }
         x: { field: v, type: quantitative, title: Wrong answers in public (%) }
         order: { field: p }
-        color: { field: p, type: nominal, title: null, scale: { range: ['@muted', '@blue', '@orange'] } }
+        color: { field: p, type: nominal, title: null, scale: { range: [ '@muted', '@blue', '@orange' ] } }
   dissent-design:
     caption: An ally changes two things at once. A dissenter who is also wrong breaks unanimity without pointing to the right answer.
     alt: Three panels of four confederates when the correct answer is 1. Unanimous, 2 2 2 2. Ally, 2 2 2 1. Wrong dissenter, 2 2 2 3.
@@ -28,14 +28,14 @@ figures:
     alt: An illustration in which a team starting at 7 moves to 8 and a team starting at 4 moves to about 3, both away from the neutral rating of 5.
     vegaLite:
       layer:
-        - data: { values: [{ t: Before, v: 7, g: Leaned to surgery }, { t: After, v: 8, g: Leaned to surgery }, { t: Before, v: 3.8, g: Leaned to rest }, { t: After, v: 2.7, g: Leaned to rest }] }
+        - data: { values: [ { t: Before, v: 7, g: Leaned to surgery }, { t: After, v: 8, g: Leaned to surgery }, { t: Before, v: 3.8, g: Leaned to rest }, { t: After, v: 2.7, g: Leaned to rest } ] }
           mark: { type: line, point: true }
           encoding:
             x: { field: t, type: ordinal, sort: null, title: Discussion, axis: { labelAngle: 0 } }
-            y: { field: v, type: quantitative, title: Rating (5 = neutral), scale: { domain: [1, 9] } }
+            y: { field: v, type: quantitative, title: Rating (5 = neutral), scale: { domain: [ 1, 9 ] } }
             color: { field: g, type: nominal, title: null }
-        - data: { values: [{ v: 5 }] }
-          mark: { type: rule, strokeDash: [4, 3], color: '@muted' }
+        - data: { values: [ { v: 5 } ] }
+          mark: { type: rule, strokeDash: [ 4, 3 ], color: '@muted' }
           encoding: { y: { field: v, type: quantitative } }
   loafing:
     caption: Effort in a group depends on whether each person’s contribution can be seen and evaluated.
@@ -80,27 +80,27 @@ passages:
       - id: ps-team-decisions-1
         topic: 7B
         skill: 2
-        stem: Table 1 suggests that the confederates’ influence was mainly of which type?
+        stem: Study 1 is repeated with students who have never seen a radiograph. For the three conditions in the order listed in Table 1, error rates are 15%, 46% and 48% on clear images and 35%, 68% and 71% on degraded images. In this sample, the confederates’ influence was mainly of which type?
         choices:
-          A: Normative for both the clear images and the degraded images
-          B: Informational for both the clear images and the degraded images
-          C: Normative for clear images and informational for degraded ones
-          D: Informational for clear images and normative for degraded ones
+          A: Informational for clear images and normative for degraded ones
+          B: Normative for clear images and informational for degraded ones
+          C: Informational for both the clear images and the degraded images
+          D: Normative for both the clear images and the degraded images
         answer: C
         explanation:
-          takeaway: '**Normative influence** changes what people say in public. **Informational influence** changes what they believe, so it persists in private.'
+          takeaway: Conformity that persists when answers are anonymous is **informational**. Conformity that appears only in public is normative.
           reasoning: |
-            People conform for two reasons: to be accepted, which is normative influence, and to be correct, which is informational influence. An anonymous response removes the risk of disapproval, so any conformity that remains in private is informational.
+            An anonymous answer cannot win or lose approval. The rise in errors from working alone to answering privately therefore estimates informational influence, and the further rise from private to public answers estimates normative influence. The figure applies this method to the original sample.
 
             ![](fig:two-influences)
 
-            With clear images, private errors (5%) were close to the rate for students working alone (2%), but public errors reached 30%. Students knew the answer and went along only when they could be heard. With degraded images, errors rose from 20% to 55% even in private, and answering aloud added just 3 points. Unsure of their own perception, these students treated the group’s answer as evidence.
+            For the novices, clear images give 46 − 15 = 31 points of informational influence and 48 − 46 = 2 of normative influence. Degraded images give 68 − 35 = 33 and 71 − 68 = 3. Nearly all of the effect survives privacy in both cases. To an untrained viewer, even a clear radiograph is uncertain enough that others’ answers serve as evidence.
           wrong:
-            A: Normative pressure cannot explain the 35-point rise in anonymous errors on degraded images.
-            B: If students had believed the group about clear images, they would have erred in private as well.
-            D: This swaps the terms. The influence that disappears under anonymity is the normative one.
-          skill: Use the contrast between public and private responses to separate two mechanisms that produce the same outward behavior.
-          evidence: [Table 1, those in the private condition entered an anonymous answer on a keypad]
+            A: For degraded images, answering aloud added only 3 points to the 33 that appeared in private.
+            B: This describes the original sample. The novices followed the group on clear images even in private.
+            D: Normative influence would appear as a large gap between private and public answers. The gaps are only 2 and 3 points.
+          skill: Split a total effect into steps, using pairs of conditions that differ in one respect.
+          evidence: [ Table 1, those in the private condition entered an anonymous answer on a keypad ]
       - id: ps-team-decisions-2
         topic: 7B
         skill: 3
@@ -124,7 +124,7 @@ passages:
             C: This tests the size of the majority. The lone dissenter still supplies the correct answer.
             D: This tests the effect of status. It neither breaks unanimity nor supplies the correct answer.
           skill: Choose the condition for which the competing hypotheses predict different results.
-          evidence: [which of three marked sites showed a fracture, one of the four confederates gave the correct answer]
+          evidence: [ which of three marked sites showed a fracture, one of the four confederates gave the correct answer ]
       - id: ps-team-decisions-3
         topic: 7B
         skill: 2
@@ -144,7 +144,7 @@ passages:
             C: This assumes that discussion moderates opinion, drawing both teams toward the midpoint.
             D: This assumes that groups always shift toward risk. A cautious team becomes more cautious.
           skill: Locate each group relative to the scale’s neutral point, then apply the principle to predict its movement.
-          evidence: [with 5 indicating no preference, Students with similar ratings were then placed in leaderless teams of four]
+          evidence: [ with 5 indicating no preference, Students with similar ratings were then placed in leaderless teams of four ]
       - id: ps-team-decisions-4
         topic: 7B
         skill: 1
@@ -170,4 +170,4 @@ passages:
             C: Facilitation would raise output on an easy task, and Study 3 had no peers to conform to.
             D: Facilitation improves simple tasks when individuals can be evaluated. Here scores were pooled and output fell.
           skill: Distinguish related concepts by their defining conditions, here who can be evaluated and who applies the pressure.
-          evidence: [only the team’s total would be recorded, I am responsible for this patient. Enter it now.]
+          evidence: [ only the team’s total would be recorded, I am responsible for this patient. Enter it now. ]

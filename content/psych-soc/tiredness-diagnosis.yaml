@@ -15,16 +15,16 @@ figures:
       <text x="208" y="180" text-anchor="start">New cases</text>
       </svg>
   redefinition:
-    caption: A condition can move between institutions. Medicalization is any move into medicine’s domain.
-    alt: An ordinary trait or a moral fault becomes an illness through medicalization. An illness becomes an ordinary trait through demedicalization.
+    caption: One matter can be defined as ordinary, criminal or medical. Criminalization hands it to the law, and medicalization hands it to medicine.
+    alt: An ordinary part of life becomes a crime through criminalization or an illness through medicalization. An illness becomes a normal variation through demedicalization.
     dot: |
       digraph {
         a [label="Ordinary part\nof life"];
-        b [label="Moral fault\nor crime"];
-        c [label="Illness to diagnose\nand treat", fillcolor="@orangeWash"];
+        b [label="Crime to police\nand punish", fillcolor="@orangeWash"];
+        c [label="Illness to diagnose\nand treat"];
         d [label="Normal variation"];
-        a -> c;
-        b -> c [label="  medicalization"];
+        a -> b [label="  criminalization"];
+        a -> c [label="  medicalization"];
         c -> d [label="  demedicalization", style=dashed];
       }
   two-readings:
@@ -105,26 +105,26 @@ passages:
       - id: ps-tiredness-diagnosis-2
         topic: 9A
         skill: 2
-        stem: Which development illustrates the same social process as the history of Condition T?
+        stem: The history of Condition T shows something once accepted as ordinary being redefined as a problem. Which development shows a similar redefinition that hands the problem to a different institution of social control?
         choices:
-          A: A fever long treated by physicians is traced to a newly identified virus.
-          B: Grief once left to relatives and clergy comes to be managed in clinics.
-          C: A stimulant once sold freely comes to be prohibited by criminal law.
-          D: Healers who once trained informally come to need a degree and a license.
+          A: Healers who once trained informally come to need a degree and a license.
+          B: A stimulant once sold freely comes to be prohibited by criminal law.
+          C: Grief once left to relatives and clergy comes to be managed in clinics.
+          D: A fever long treated by physicians is traced to a newly identified virus.
         answer: B
         explanation:
-          takeaway: '**Medicalization** is the process by which a nonmedical problem comes to be defined and treated as a medical one.'
+          takeaway: Deviance is socially defined. **Criminalization** places a matter under the legal system, just as medicalization places it under medicine.
           reasoning: |
-            Tiredness existed before Condition T, and nothing new was learned about its biology. What changed was its social definition. A manufacturer, physicians, patients and insurers together turned an expected part of working life into something to be diagnosed and treated. This is medicalization.
+            Tiredness was once regarded as a normal result of hard work. Without any new biological discovery, it became a disorder for physicians to diagnose and treat. This is medicalization, and the institution that gained control was medicine.
 
             ![](fig:redefinition)
 
-            The parallel case must also involve an experience that passes into medicine’s domain from outside it. Grief that was handled by families and religious leaders, and is now handled by clinicians, fits that description. Such a change can bring relief and legitimacy to sufferers, but it also extends medical authority over everyday life.
+            The same matter can be regarded as ordinary, as an offense or as an illness, depending on who has the authority to define it. The question asks for a case that also begins with something ordinary but ends outside medicine. When a freely sold stimulant is banned, accepted conduct becomes deviant, and responsibility for it passes to the police and the courts.
           wrong:
-            A: The fever was already a medical matter. New biological knowledge did not change which institution handles it.
-            C: This is criminalization, which places a behavior under legal instead of medical authority.
-            D: This is professionalization. It changes who may practice, not which problems count as illnesses.
-          skill: State the process in general terms, then find the case with the same starting point and end point.
+            A: This is professionalization. It changes who is qualified to treat illness, and healing remains the business of medicine.
+            C: This redefines something ordinary, but it hands the problem to medicine, the same institution as in the passage.
+            D: The fever was already regarded as a medical problem. Finding its cause changes neither its status nor the institution in charge.
+          skill: Break an analogy into its starting point and its end point, and check which must match and which must differ.
           evidence:
             - had long been regarded there as a normal consequence of hard work
             - No new biological cause had been discovered.

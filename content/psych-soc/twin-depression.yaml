@@ -6,7 +6,7 @@ figures:
     caption: Figure 1 One-year onset of depression by number of severe life events and genetic risk
     alt: Line graph. With 0, 1, 2 and 3 events, onset is 2, 4, 6 and 8 percent in the low-risk group, and 3, 11, 19 and 27 percent in the high-risk group.
     vegaLite:
-      data: { values: [{ x: 0, y: 2, g: Low risk }, { x: 1, y: 4, g: Low risk }, { x: 2, y: 6, g: Low risk }, { x: 3, y: 8, g: Low risk }, { x: 0, y: 3, g: High risk }, { x: 1, y: 11, g: High risk }, { x: 2, y: 19, g: High risk }, { x: 3, y: 27, g: High risk }] }
+      data: { values: [ { x: 0, y: 2, g: Low risk }, { x: 1, y: 4, g: Low risk }, { x: 2, y: 6, g: Low risk }, { x: 3, y: 8, g: Low risk }, { x: 0, y: 3, g: High risk }, { x: 1, y: 11, g: High risk }, { x: 2, y: 19, g: High risk }, { x: 3, y: 27, g: High risk } ] }
       mark: { type: line, point: true }
       encoding:
         x: { field: x, type: ordinal, title: Severe life events, axis: { labelAngle: 0 } }
@@ -17,7 +17,7 @@ figures:
     alt: Stacked bars. The DZ correlation of 0.26 is 0.06 shared environment plus 0.20 genes. The MZ correlation of 0.46 is 0.06 shared environment plus 0.40 genes.
     vegaLite:
       height: 110
-      data: { values: [{ t: DZ, p: Shared environment, v: 0.06, o: 1 }, { t: DZ, p: Shared genes, v: 0.2, o: 2 }, { t: MZ, p: Shared environment, v: 0.06, o: 1 }, { t: MZ, p: Shared genes, v: 0.4, o: 2 }] }
+      data: { values: [ { t: DZ, p: Shared environment, v: 0.06, o: 1 }, { t: DZ, p: Shared genes, v: 0.2, o: 2 }, { t: MZ, p: Shared environment, v: 0.06, o: 1 }, { t: MZ, p: Shared genes, v: 0.4, o: 2 } ] }
       mark: bar
       encoding:
         y: { field: t, type: nominal, title: null }
@@ -38,7 +38,7 @@ figures:
       <path d="M10 62H330" stroke="@red" stroke-width="2" stroke-dasharray="5 4"/><text x="85" y="53" fill="@red">Threshold for disorder</text>
       <text x="123" y="124">Stress</text><text x="289" y="48">Stress</text><text x="51" y="167">Diathesis</text><text x="123" y="167">Diathesis</text><text x="217" y="135">Diathesis</text><text x="289" y="135">Diathesis</text><text x="87" y="196">Low vulnerability</text><text x="253" y="196">High vulnerability</text></svg>
   mood-courses:
-    caption: The depressive episodes can look identical. One manic episode is what makes the diagnosis bipolar I.
+    caption: Mood disorders come in sustained episodes that depart from a person’s usual mood. Swings lasting only hours fit neither course.
     alt: Two mood timelines. Major depressive disorder dips below the usual mood twice. Bipolar I disorder has the same dips and one high peak of mania.
     svg: |
       <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 225" font-size="12">
@@ -97,7 +97,7 @@ passages:
             C: This omits the doubling and also applies a population statistic to an individual.
             D: The number is right, but heritability describes differences among people, not the makeup of one person.
           skill: Calculate the statistic, then state exactly what it is a proportion of.
-          evidence: [twice the difference between the MZ and DZ correlations, 0.46 in MZ pairs and 0.26 in DZ pairs]
+          evidence: [ twice the difference between the MZ and DZ correlations, 0.46 in MZ pairs and 0.26 in DZ pairs ]
       - id: ps-twin-depression-2
         topic: 7A
         skill: 3
@@ -121,7 +121,7 @@ passages:
             B: Similar parents make DZ twins share more than half of the relevant variants. That narrows the gap and lowers the estimate.
             D: Hidden MZ pairs raise the DZ correlation. That narrows the gap and lowers the estimate.
           skill: Identify the assumption behind a design, and work out the direction of the bias when it fails.
-          evidence: [relatives share environments as well as genes, twins who had been raised together]
+          evidence: [ relatives share environments as well as genes, twins who had been raised together ]
       - id: ps-twin-depression-3
         topic: 7A
         skill: 2
@@ -149,27 +149,27 @@ passages:
       - id: ps-twin-depression-4
         topic: 7A
         skill: 2
-        stem: Four participants each had a major depressive episode during Study 2. Which additional report would most likely have led to a participant’s exclusion?
+        stem: Four participants each had a major depressive episode during Study 2. Which additional report most suggests a coexisting personality disorder that a screener might mistake for grounds for exclusion?
         choices:
-          A: Three weeks of waking before dawn, feeling exhausted and pacing restlessly
-          B: Years of mood swings that last hours and follow fears of being abandoned
-          C: Ten days of needing little sleep, talking rapidly and spending recklessly
-          D: Two winters of sleeping late, craving sweets and avoiding friends
+          A: Two winters of sleeping late, craving sweets and avoiding friends
+          B: Ten days of needing little sleep, talking rapidly and spending recklessly
+          C: Years of mood swings that last hours and follow fears of being abandoned
+          D: Three weeks of waking before dawn, feeling exhausted and pacing restlessly
         answer: C
         explanation:
-          takeaway: A single **manic episode** establishes bipolar I disorder and rules out major depressive disorder.
+          takeaway: Bipolar disorders involve **distinct episodes** lasting days to weeks. Borderline personality disorder involves an enduring pattern of brief, reactive shifts in mood.
           reasoning: |
-            The researchers excluded people with a bipolar disorder. Depressive episodes occur in both bipolar and depressive disorders, so the distinction rests on whether the person has ever had mania or hypomania.
+            Participants were excluded if their histories indicated a bipolar disorder. Bipolar I and II disorders require a manic or hypomanic episode, a distinct period of elevated or irritable mood and increased energy that lasts for days or longer and departs from the person’s usual state.
 
             ![](fig:mood-courses)
 
-            Mania is a period of elevated or irritable mood and increased energy that lasts at least a week and markedly impairs functioning. Its signs include a decreased need for sleep, pressured speech, racing thoughts, grandiosity and risky behavior. Ten days of little need for sleep, rapid talk and reckless spending fit this picture. Note the difference between not needing sleep, which suggests mania, and being unable to sleep while exhausted, which is common in depression.
+            A personality disorder, in contrast, is a long-standing pattern that is the person’s usual state. Mood swings may sound bipolar, but swings that last only hours, recur for years and are set off by fears of abandonment point to borderline personality disorder. Their duration and their interpersonal trigger distinguish them from the episodes of a mood disorder.
           wrong:
-            A: Early waking, fatigue and psychomotor agitation are symptoms of depression itself. Restlessness alone is not mania.
-            B: Brief, reactive mood shifts suggest borderline personality disorder. Manic episodes are sustained for days.
-            D: This suggests a seasonal pattern of low mood. Recurring in cycles does not make a disorder bipolar.
-          skill: Find the exclusion rule in the passage, then match symptoms to the feature that defines that diagnosis.
-          evidence: [Participants whose histories indicated a bipolar disorder were excluded]
+            A: This suggests depression with a seasonal pattern, which comes in episodes and is not a personality disorder.
+            B: This describes a manic episode, which would be true grounds for exclusion.
+            D: Early waking, fatigue and agitation over three weeks are symptoms of a depressive episode, not an enduring pattern of personality.
+          skill: Use time course and triggers to separate disorders that share a symptom.
+          evidence: [ Participants whose histories indicated a bipolar disorder were excluded ]
       - id: ps-twin-depression-5
         topic: 7A
         skill: 1
@@ -189,4 +189,4 @@ passages:
             B: This is high conscientiousness, which concerns control of tasks and impulses instead of emotional reactivity.
             C: This is high agreeableness, which concerns how a person treats others.
           skill: Identify a trait from the items used to measure it, then recall its opposite pole.
-          evidence: [Small setbacks upset me for hours]
+          evidence: [ Small setbacks upset me for hours ]
