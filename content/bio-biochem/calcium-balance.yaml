@@ -12,7 +12,7 @@ figures:
           type: quantitative
           title: Plasma calcium (mM)
           scale:
-            domain: [1.5, 2.6]
+            domain: [ 1.5, 2.6 ]
             nice: false
             zero: false
         y:
@@ -20,42 +20,42 @@ figures:
           type: quantitative
           title: PTH (pM)
           scale:
-            domain: [0, 35]
+            domain: [ 0, 35 ]
             nice: false
             zero: false
       layer:
       - data:
           values:
-          - {x: 2.4, y: 4}
-        mark: {type: point, filled: true, size: 70, opacity: 1, color: '@green'}
+          - { x: 2.4, y: 4 }
+        mark: { type: point, filled: true, size: 70, opacity: 1, color: '@green' }
       - data:
           values:
-          - {x: 2.4, y: 8}
-        mark: {type: text, text: Typical, color: '@green', fontSize: 12}
+          - { x: 2.4, y: 8 }
+        mark: { type: text, text: Typical, color: '@green', fontSize: 12 }
       - data:
           values:
-          - {x: 1.7, y: 0.5}
-        mark: {type: point, filled: true, size: 70, opacity: 1, color: '@red'}
+          - { x: 1.7, y: 0.5 }
+        mark: { type: point, filled: true, size: 70, opacity: 1, color: '@red' }
       - data:
           values:
-          - {x: 1.72, y: 4.5}
-        mark: {type: text, text: '1: gland fails', color: '@red', fontSize: 12}
+          - { x: 1.72, y: 4.5 }
+        mark: { type: text, text: '1: gland fails', color: '@red', fontSize: 12 }
       - data:
           values:
-          - {x: 1.7, y: 30}
-        mark: {type: point, filled: true, size: 70, opacity: 1, color: '@blue'}
+          - { x: 1.7, y: 30 }
+        mark: { type: point, filled: true, size: 70, opacity: 1, color: '@blue' }
       - data:
           values:
-          - {x: 1.92, y: 30}
-        mark: {type: text, text: '2: target fails', color: '@blue', fontSize: 12}
+          - { x: 1.92, y: 30 }
+        mark: { type: text, text: '2: target fails', color: '@blue', fontSize: 12 }
       - data:
           values:
-          - {x: 1.9, y: 22}
-        mark: {type: point, filled: true, size: 70, opacity: 1, color: '@blue'}
+          - { x: 1.9, y: 22 }
+        mark: { type: point, filled: true, size: 70, opacity: 1, color: '@blue' }
       - data:
           values:
-          - {x: 2.22, y: 22}
-        mark: {type: text, text: '3: gland compensates', color: '@blue', fontSize: 12}
+          - { x: 2.22, y: 22 }
+        mark: { type: text, text: '3: gland compensates', color: '@blue', fontSize: 12 }
   minerals:
     caption: Calcitriol raises both minerals, whereas PTH acting on the kidney trades phosphate for calcium.
     alt: Low calcitriol reduces absorption of calcium and phosphate. Low calcium raises PTH, which lowers phosphate further through the urine.
@@ -94,8 +94,8 @@ figures:
     caption: Ultraviolet light opens one ring of a sterol to form vitamin D₃ (stereocenters not shown).
     alt: Structures of 7-dehydrocholesterol, with four fused rings, and vitamin D3, in which the second ring is open.
     smiles:
-    - {smiles: CC(C)CCCC(C)C1CCC2C1(CCC3C2=CC=C4C3(CCC(C4)O)C)C, label: 7-Dehydrocholesterol}
-    - {smiles: CC(C)CCCC(C)C1CCC\2C1(CCC/C2=C\C=C/3\CC(CCC3=C)O)C, label: Vitamin D₃}
+    - { smiles: CC(C)CCCC(C)C1CCC2C1(CCC3C2=CC=C4C3(CCC(C4)O)C)C, label: 7-Dehydrocholesterol }
+    - { smiles: CC(C)CCCC(C)C1CCC\2C1(CCC/C2=C\C=C/3\CC(CCC3=C)O)C, label: Vitamin D₃ }
   bone:
     caption: Bone mineral contains both ions, so they are deposited together and released together.
     alt: Osteoblasts on a bone surface move calcium and phosphate into bone. An osteoclast in a pit moves both into the plasma.
@@ -240,25 +240,25 @@ passages:
   - id: bb-calcium-balance-5
     topic: 3B
     skill: 1
-    stem: 'The effect of sustained PTH secretion on bone mineral is carried out by:'
+    stem: 'After a long-standing excess of PTH is corrected, the mineral content of the skeleton returns toward normal. This recovery is carried out by:'
     choices:
-      A: osteoblasts, and it moves phosphate out of the plasma.
-      B: osteoblasts, and it moves phosphate into the plasma.
-      C: osteoclasts, and it moves phosphate out of the plasma.
-      D: osteoclasts, and it moves phosphate into the plasma.
+      A: osteoclasts, and it moves phosphate into the plasma.
+      B: osteoclasts, and it moves phosphate out of the plasma.
+      C: osteoblasts, and it moves phosphate into the plasma.
+      D: osteoblasts, and it moves phosphate out of the plasma.
     answer: D
     explanation:
-      takeaway: Osteoclasts dissolve hydroxyapatite, releasing both calcium and phosphate.
+      takeaway: Osteoblasts build bone mineral from calcium and phosphate, drawing both ions out of the plasma.
       reasoning: |
-        Bone mineral is hydroxyapatite, a crystal of calcium and phosphate. Osteoblasts deposit it. Osteoclasts, large cells related to macrophages, seal themselves to the bone surface and secrete acid that dissolves it. Sustained PTH causes osteoblasts to release signals that increase the number and activity of osteoclasts.
+        Sustained PTH promotes the breakdown of bone mineral, so a long excess leaves the skeleton depleted. Returning to normal means laying down new mineral. That is the work of osteoblasts, which secrete a collagen matrix and then mineralize it.
 
         ![](fig:bone)
 
-        Dissolving the crystal necessarily frees both ions. If both accumulated in plasma, they would tend to precipitate again. PTH avoids this by making the kidney excrete the extra phosphate, so that the concentration of free calcium can rise.
+        The mineral, hydroxyapatite, is a calcium phosphate salt, so neither ion can be deposited without the other. Both come from the plasma. When a depleted skeleton rebuilds quickly, it can take up enough to push plasma calcium and phosphate below their usual ranges.
       wrong:
-        A: This describes bone formation, which would also lower plasma calcium.
-        B: Osteoblasts detect PTH and relay the signal, but they do not dissolve mineral.
-        C: PTH lowers plasma phosphate through the kidney. Its effect on bone releases phosphate.
-      skill: Separate a hormone’s action on one organ from its net effect on the body.
+        A: This describes the loss of mineral during the PTH excess, not the recovery afterward.
+        B: Phosphate does leave the plasma, but osteoclasts dissolve mineral and cannot restore it.
+        C: Osteoblasts do rebuild bone, but making mineral consumes phosphate instead of releasing it.
+      skill: Decide which way bone mass must change, then name the cell responsible and follow the ions.
       evidence:
       - Sustained secretion of PTH promotes the breakdown of bone mineral

@@ -49,11 +49,11 @@ figures:
         <text x="215.5" y="117" text-anchor="middle" font-size="12">4: 230</text>
       </svg>
   frame:
-    caption: 'An example of a frameshift: losing 3n + 1 bases regroups every codon downstream.'
-    alt: Downstream bases read as GCU, GAU, AAG, CUA after the normal exon. Shifted by one base they read CUG, AUA, AGC, UAA, ending in a stop.
+    caption: Adding 45 bases leaves the downstream codons as they were. A frameshift would regroup them.
+    alt: After 45 added bases, downstream bases still read as GCU, GAU, AAG, CUA. Shifted by one base they would read CUG, AUA, AGC, UAA, ending in a stop.
     svg: |
       <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 160">
-        <text x="10" y="16" font-weight="600" font-size="12">Normal frame</text>
+        <text x="10" y="16" font-weight="600" font-size="12">Frame kept (45 = 3 × 15)</text>
         <rect x="10" y="24" width="76" height="26" rx="4" fill="@blueWash" stroke="@blue"/>
         <text x="48" y="41" text-anchor="middle" font-size="12">GCU</text>
         <text x="48" y="66" text-anchor="middle" font-size="12">Ala</text>
@@ -66,7 +66,7 @@ figures:
         <rect x="253" y="24" width="76" height="26" rx="4" fill="@blueWash" stroke="@blue"/>
         <text x="291" y="41" text-anchor="middle" font-size="12">CUA</text>
         <text x="291" y="66" text-anchor="middle" font-size="12">Leu</text>
-        <text x="10" y="98" font-weight="600" font-size="12">Shifted by one (100 = 3 × 33 + 1)</text>
+        <text x="10" y="98" font-weight="600" font-size="12">For contrast: shifted by one</text>
         <rect x="10" y="106" width="76" height="26" rx="4" fill="@orangeWash" stroke="@orange"/>
         <text x="48" y="123" text-anchor="middle" font-size="12">CUG</text>
         <text x="48" y="148" text-anchor="middle" font-size="12">Leu</text>
@@ -85,19 +85,19 @@ figures:
     alt: After transcription is blocked, a stable message halves in four hours and an unstable one in one hour. Values are illustrative.
     vegaLite:
       encoding:
-        x: {field: x, type: quantitative, title: Hours after transcription stops, scale: {domain: [0, 8], nice: false, zero: false}}
-        y: {field: v, type: quantitative, title: mRNA remaining (%), scale: {domain: [0, 100], nice: false, zero: false}}
+        x: { field: x, type: quantitative, title: Hours after transcription stops, scale: { domain: [ 0, 8 ], nice: false, zero: false } }
+        y: { field: v, type: quantitative, title: mRNA remaining (%), scale: { domain: [ 0, 100 ], nice: false, zero: false } }
       layer:
-      - data: {sequence: {start: 0, stop: 8.04, step: 0.08, as: x}}
+      - data: { sequence: { start: 0, stop: 8.04, step: 0.08, as: x } }
         transform:
-        - {calculate: '100*pow(2,-datum.x/4)', as: v}
-        mark: {type: line, color: '@blue', clip: true}
-      - data: {sequence: {start: 0, stop: 8.04, step: 0.08, as: x}}
+        - { calculate: '100*pow(2,-datum.x/4)', as: v }
+        mark: { type: line, color: '@blue', clip: true }
+      - data: { sequence: { start: 0, stop: 8.04, step: 0.08, as: x } }
         transform:
-        - {calculate: '100*pow(2,-datum.x)', as: v}
-        mark: {type: line, color: '@orange', clip: true}
-      - {data: {values: [{x: 5, v: 56}]}, mark: {type: text, text: Stable, color: '@blue', fontSize: 12}}
-      - {data: {values: [{x: 3.6, v: 21}]}, mark: {type: text, text: Unstable, color: '@orange', fontSize: 12}}
+        - { calculate: '100*pow(2,-datum.x)', as: v }
+        mark: { type: line, color: '@orange', clip: true }
+      - { data: { values: [ { x: 5, v: 56 } ] }, mark: { type: text, text: Stable, color: '@blue', fontSize: 12 } }
+      - { data: { values: [ { x: 3.6, v: 21 } ] }, mark: { type: text, text: Unstable, color: '@orange', fontSize: 12 } }
   lariat:
     caption: Small nuclear RNAs base-pair with the intron, which is then released as a lariat.
     alt: U1 binds the GU at the start of an intron and U2 binds the branch point. The two exons are joined and the intron leaves as a loop.
@@ -189,28 +189,31 @@ passages:
   - id: bb-exon-skipping-2
     topic: 1B
     skill: 2
-    stem: 'Compared with normal MZP, a protein translated from the shorter mRNA would most likely have:'
+    stem: 'Cells with a different MZP variant yield a single 645 bp product in the procedure of Experiment 1. The product contains all four exons and part of the second intron, which contributes no stop codon. Compared with normal MZP, the protein from these cells would most likely have:'
     choices:
-      A: a different N-terminal sequence and the same C-terminal sequence.
-      B: the same N-terminal sequence and a different C-terminal sequence.
-      C: the same terminal sequences and a deletion of internal residues.
-      D: the same terminal sequences and an insertion of internal residues.
+      A: the same terminal sequences and a deletion of internal residues.
+      B: the same terminal sequences and an insertion of internal residues.
+      C: a different N-terminal sequence and the same C-terminal sequence.
+      D: the same N-terminal sequence and a different C-terminal sequence.
     answer: B
     explanation:
-      takeaway: Removing a number of coding nucleotides that is not a multiple of three shifts the reading frame for everything downstream.
+      takeaway: Adding a multiple of three nucleotides to a coding region adds amino acids without shifting the reading frame.
       reasoning: |
-        A ribosome sets its reading frame at the start codon and then moves three nucleotides at a time, building the protein from the N terminus toward the C terminus. It has no way to recognize where one exon ends and the next begins.
+        The four exons total 600 nucleotides, so the retained piece of intron is 645 − 600 = 45 nucleotides long. It lies between exons 2 and 3, after the start codon and before the stop codon, and is therefore translated.
+
+        Because 45 ÷ 3 = 15 exactly, the ribosome adds 15 residues and enters exon 3 in its usual frame. Both ends of the protein are normal.
 
         ![](fig:frame)
 
-        Exons 1 and 2 are unchanged, so the N-terminal sequence is normal. Skipping exon 3 removes 100 nucleotides, which is 33 codons plus one extra base. Exon 4 is consequently read in another frame, producing unrelated amino acids until a stop codon appears in that frame.
+        The downstream codons are read as in the upper row of the figure. Only a change in length that is not a multiple of three regroups them, as in the lower row.
       wrong:
-        A: Translation runs from the N terminus to the C terminus. Codons before the skipped exon are read normally.
-        C: That requires the missing length to be a multiple of three, and 100 is not.
-        D: An in-frame retained intron could add residues, but this message is shorter than normal, not longer.
-      skill: Divide the missing length by three, then use the direction of translation to locate the damage.
+        A: The frame is preserved, but the product is longer than the normal 600 bp and no exon is missing.
+        C: The start codon and the rest of exon 1 lie upstream of the added sequence, so the N-terminus is unchanged.
+        D: A new C-terminus would follow a frameshift, but 45 nucleotides is a whole number of codons.
+      skill: Find the change in length, locate it relative to the start and stop codons, and divide by three.
       evidence:
       - Figure 1
+      - a single product of 600 base pairs
   - id: bb-exon-skipping-3
     topic: 1B
     skill: 3

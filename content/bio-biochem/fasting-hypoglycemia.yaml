@@ -6,19 +6,19 @@ figures:
     alt: Reference glucose falls from 5.0 to 4.0 millimolar over 18 hours. The patient matches it for 8 hours, then falls to 2.3 at 18 hours.
     vegaLite:
       encoding:
-        x: {field: x, type: quantitative, title: Hours since last meal, scale: {domain: [0, 18], nice: false, zero: false}}
-        y: {field: v, type: quantitative, title: Plasma glucose (mM), scale: {domain: [0, 6], nice: false, zero: false}}
+        x: { field: x, type: quantitative, title: Hours since last meal, scale: { domain: [ 0, 18 ], nice: false, zero: false } }
+        y: { field: v, type: quantitative, title: Plasma glucose (mM), scale: { domain: [ 0, 6 ], nice: false, zero: false } }
       layer:
-      - data: {values: [{x: [0, 4, 8, 12, 18], v: [5, 4.8, 4.6, 4.3, 4]}]}
+      - data: { values: [ { x: [ 0, 4, 8, 12, 18 ], v: [ 5, 4.8, 4.6, 4.3, 4 ] } ] }
         transform:
-        - {flatten: [x, v]}
-        mark: {type: line, color: '@blue', clip: true, strokeDash: [5, 4], interpolate: linear}
-      - data: {values: [{x: [0, 4, 8, 12, 15, 18], v: [5.1, 4.8, 4.5, 3.7, 3, 2.3]}]}
+        - { flatten: [ x, v ] }
+        mark: { type: line, color: '@blue', clip: true, strokeDash: [ 5, 4 ], interpolate: linear }
+      - data: { values: [ { x: [ 0, 4, 8, 12, 15, 18 ], v: [ 5.1, 4.8, 4.5, 3.7, 3, 2.3 ] } ] }
         transform:
-        - {flatten: [x, v]}
-        mark: {type: line, color: '@orange', clip: true, interpolate: linear}
-      - {data: {values: [{x: 15, v: 4.7}]}, mark: {type: text, text: Reference, color: '@blue', fontSize: 12}}
-      - {data: {values: [{x: 13, v: 2.6}]}, mark: {type: text, text: Patient, color: '@orange', fontSize: 12}}
+        - { flatten: [ x, v ] }
+        mark: { type: line, color: '@orange', clip: true, interpolate: linear }
+      - { data: { values: [ { x: 15, v: 4.7 } ] }, mark: { type: text, text: Reference, color: '@blue', fontSize: 12 } }
+      - { data: { values: [ { x: 13, v: 2.6 } ] }, mark: { type: text, text: Patient, color: '@orange', fontSize: 12 } }
   fat:
     caption: Material builds up before a block and runs short after it.
     alt: Triacylglycerol yields fatty acids, which are high. Beta oxidation is blocked, so acetyl-CoA and ketone bodies are low.
@@ -38,40 +38,51 @@ figures:
         Pyruvate -> c -> Oxaloacetate -> Glucose; Pyruvate -> d -> Oxidation [style=dashed]
       }
   cuts:
-    caption: Four two-carbon pieces need only three cuts.
-    alt: An eight-carbon chain is cut in three places to give four acetyl-CoA. Each cut produces one NADH and one FADH₂.
+    caption: Shortening a chain from 16 carbons to eight takes four cuts.
+    alt: A 16-carbon chain is cut in four places to give four acetyl-CoA and an eight-carbon acyl-CoA. Each cut produces one NADH and one FADH₂.
     svg: |
       <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 135">
-        <path d="M30 70H310" fill="none" stroke="@ink" stroke-width="1.5"/>
-        <circle cx="30" cy="70" r="13" fill="@greenWash" stroke="@green"/>
-        <text x="30" y="74" text-anchor="middle" font-size="12">C</text>
-        <circle cx="70" cy="70" r="13" fill="@greenWash" stroke="@green"/>
-        <text x="70" y="74" text-anchor="middle" font-size="12">C</text>
-        <circle cx="110" cy="70" r="13" fill="@blueWash" stroke="@blue"/>
-        <text x="110" y="74" text-anchor="middle" font-size="12">C</text>
-        <circle cx="150" cy="70" r="13" fill="@blueWash" stroke="@blue"/>
-        <text x="150" y="74" text-anchor="middle" font-size="12">C</text>
-        <circle cx="190" cy="70" r="13" fill="@greenWash" stroke="@green"/>
-        <text x="190" y="74" text-anchor="middle" font-size="12">C</text>
-        <circle cx="230" cy="70" r="13" fill="@greenWash" stroke="@green"/>
-        <text x="230" y="74" text-anchor="middle" font-size="12">C</text>
-        <circle cx="270" cy="70" r="13" fill="@blueWash" stroke="@blue"/>
-        <text x="270" y="74" text-anchor="middle" font-size="12">C</text>
-        <circle cx="310" cy="70" r="13" fill="@blueWash" stroke="@blue"/>
-        <text x="310" y="74" text-anchor="middle" font-size="12">C</text>
-        <path d="M90 44V96" fill="none" stroke="@red" stroke-width="2" stroke-dasharray="4 3"/>
-        <text x="90" y="18" text-anchor="middle" font-size="12">NADH</text>
-        <text x="90" y="34" text-anchor="middle" font-size="12">FADH₂</text>
-        <path d="M170 44V96" fill="none" stroke="@red" stroke-width="2" stroke-dasharray="4 3"/>
-        <text x="170" y="18" text-anchor="middle" font-size="12">NADH</text>
-        <text x="170" y="34" text-anchor="middle" font-size="12">FADH₂</text>
-        <path d="M250 44V96" fill="none" stroke="@red" stroke-width="2" stroke-dasharray="4 3"/>
-        <text x="250" y="18" text-anchor="middle" font-size="12">NADH</text>
-        <text x="250" y="34" text-anchor="middle" font-size="12">FADH₂</text>
-        <text x="50" y="116" text-anchor="middle" font-size="12">Acetyl-CoA</text>
-        <text x="130" y="116" text-anchor="middle" font-size="12">Acetyl-CoA</text>
-        <text x="210" y="116" text-anchor="middle" font-size="12">Acetyl-CoA</text>
-        <text x="290" y="116" text-anchor="middle" font-size="12">Acetyl-CoA</text>
+        <path d="M20 70H290" fill="none" stroke="@ink" stroke-width="1.5"/>
+        <circle cx="20" cy="70" r="12" fill="@greenWash" stroke="@green"/>
+        <text x="20" y="74" text-anchor="middle" font-size="12">C</text>
+        <circle cx="50" cy="70" r="12" fill="@greenWash" stroke="@green"/>
+        <text x="50" y="74" text-anchor="middle" font-size="12">C</text>
+        <path d="M69 44V96" fill="none" stroke="@red" stroke-width="2" stroke-dasharray="4 3"/>
+        <text x="69" y="18" text-anchor="middle" font-size="12">NADH</text>
+        <text x="69" y="34" text-anchor="middle" font-size="12">FADH₂</text>
+        <text x="35" y="110" text-anchor="middle" font-size="12">Acetyl-</text>
+        <text x="35" y="126" text-anchor="middle" font-size="12">CoA</text>
+        <circle cx="88" cy="70" r="12" fill="@blueWash" stroke="@blue"/>
+        <text x="88" y="74" text-anchor="middle" font-size="12">C</text>
+        <circle cx="118" cy="70" r="12" fill="@blueWash" stroke="@blue"/>
+        <text x="118" y="74" text-anchor="middle" font-size="12">C</text>
+        <path d="M137 44V96" fill="none" stroke="@red" stroke-width="2" stroke-dasharray="4 3"/>
+        <text x="137" y="18" text-anchor="middle" font-size="12">NADH</text>
+        <text x="137" y="34" text-anchor="middle" font-size="12">FADH₂</text>
+        <text x="103" y="110" text-anchor="middle" font-size="12">Acetyl-</text>
+        <text x="103" y="126" text-anchor="middle" font-size="12">CoA</text>
+        <circle cx="156" cy="70" r="12" fill="@greenWash" stroke="@green"/>
+        <text x="156" y="74" text-anchor="middle" font-size="12">C</text>
+        <circle cx="186" cy="70" r="12" fill="@greenWash" stroke="@green"/>
+        <text x="186" y="74" text-anchor="middle" font-size="12">C</text>
+        <path d="M205 44V96" fill="none" stroke="@red" stroke-width="2" stroke-dasharray="4 3"/>
+        <text x="205" y="18" text-anchor="middle" font-size="12">NADH</text>
+        <text x="205" y="34" text-anchor="middle" font-size="12">FADH₂</text>
+        <text x="171" y="110" text-anchor="middle" font-size="12">Acetyl-</text>
+        <text x="171" y="126" text-anchor="middle" font-size="12">CoA</text>
+        <circle cx="224" cy="70" r="12" fill="@blueWash" stroke="@blue"/>
+        <text x="224" y="74" text-anchor="middle" font-size="12">C</text>
+        <circle cx="254" cy="70" r="12" fill="@blueWash" stroke="@blue"/>
+        <text x="254" y="74" text-anchor="middle" font-size="12">C</text>
+        <path d="M273 44V96" fill="none" stroke="@red" stroke-width="2" stroke-dasharray="4 3"/>
+        <text x="273" y="18" text-anchor="middle" font-size="12">NADH</text>
+        <text x="273" y="34" text-anchor="middle" font-size="12">FADH₂</text>
+        <text x="239" y="110" text-anchor="middle" font-size="12">Acetyl-</text>
+        <text x="239" y="126" text-anchor="middle" font-size="12">CoA</text>
+        <rect x="281" y="57" width="54" height="26" rx="13" fill="@grayWash" stroke="@muted"/>
+        <text x="308" y="74" text-anchor="middle" font-size="12">8 C</text>
+        <text x="308" y="110" text-anchor="middle" font-size="12">Acyl-</text>
+        <text x="308" y="126" text-anchor="middle" font-size="12">CoA</text>
       </svg>
   cascade:
     caption: One kinase signal turns glycogen breakdown on and glycogen synthesis off.
@@ -158,27 +169,28 @@ passages:
   - id: bb-fasting-hypoglycemia-3
     topic: 1D
     skill: 1
-    stem: 'In a healthy liver, complete β-oxidation of one saturated eight-carbon acyl-CoA directly produces:'
+    stem: 'In a healthy liver, shortening one saturated 16-carbon acyl-CoA to the length of the acyl group measured as an acylcarnitine in Table 1 directly produces:'
     choices:
-      A: 3 acetyl-CoA, 3 NADH, and 3 FADH₂.
-      B: 4 acetyl-CoA, 4 NADH, and 4 FADH₂.
-      C: 3 acetyl-CoA, 4 NADH, and 4 FADH₂.
-      D: 4 acetyl-CoA, 3 NADH, and 3 FADH₂.
+      A: 3 acetyl-CoA, 4 NADH, and 4 FADH₂.
+      B: 4 acetyl-CoA, 3 NADH, and 3 FADH₂.
+      C: 3 acetyl-CoA, 3 NADH, and 3 FADH₂.
+      D: 4 acetyl-CoA, 4 NADH, and 4 FADH₂.
     answer: D
     explanation:
-      takeaway: A saturated acyl-CoA with n carbons (n even) yields n/2 acetyl-CoA in n/2 − 1 cycles, each making one NADH and one FADH₂.
+      takeaway: Each round of β-oxidation yields one acetyl-CoA, one NADH, and one FADH₂. Only the last round of a chain yields a second acetyl-CoA.
       reasoning: |
-        Each cycle of β-oxidation has four steps: oxidation by FAD, hydration, oxidation by NAD⁺, and cleavage by coenzyme A. One cycle therefore yields one FADH₂, one NADH, one acetyl-CoA, and an acyl-CoA that is two carbons shorter.
+        The acyl group in Table 1 has eight carbons. Each round of β-oxidation removes two, so the number of rounds is (16 − 8) ÷ 2 = 4. Every round reduces one FAD and one NAD⁺ and releases one acetyl-CoA, giving four of each product.
 
         ![](fig:cuts)
 
-        An eight-carbon chain goes from eight to six, from six to four, and finally from four to two molecules of acetyl-CoA. The number of cycles is 8 ÷ 2 − 1 = 3. The products are four acetyl-CoA, three NADH, and three FADH₂, before any contribution from the citric acid cycle.
+        If the eight-carbon chain is oxidized further, its final cut splits a four-carbon unit into two acetyl-CoA, which is why complete oxidation gives one more acetyl-CoA than NADH. A chain that is only shortened never reaches that cut, so the three products are equal.
       wrong:
-        A: This counts one acetyl-CoA per cycle, but the last cycle yields two.
-        B: This assumes four cycles. The final two carbons are already acetyl-CoA and need no further cycle.
-        C: This swaps the counts. Three cuts give four pieces, and it is each cut that yields NADH and FADH₂.
-      skill: Recall the products of one cycle, and count cuts rather than pieces.
+        A: Four rounds are needed, and each of them releases an acetyl-CoA.
+        B: This is the yield from completely oxidizing an eight-carbon chain. Removing eight carbons from a longer chain takes four cuts.
+        C: Three rounds remove only six carbons and leave a ten-carbon chain.
+      skill: Count the cuts, and check whether the piece left at the end is itself an acetyl-CoA.
       evidence:
+      - Table 1
       - are shortened by β-oxidation
   - id: bb-fasting-hypoglycemia-4
     topic: 3A

@@ -26,41 +26,39 @@ figures:
         <rect x="248" y="179" width="54" height="7" rx="2" fill="@ink"/>
       </svg>
   subunits:
-    caption: SDS breaks noncovalent contacts; DTT then cuts the disulfides (red).
-    alt: A four-chain 120 kDa protein separates in SDS into two 60 kDa pairs, and with DTT into two 40 and two 20 kDa chains.
+    caption: In the second protease, disulfides (red) join like chains. SDS parts the two pairs, and DTT then frees each chain.
+    alt: A four-chain 120 kDa protein separates in SDS into an 80 kDa pair and a 40 kDa pair, and with DTT into two 40 and two 20 kDa chains.
     svg: |
       <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 160">
         <text x="48" y="16" text-anchor="middle" font-weight="600" font-size="12">Native</text>
         <text x="48" y="150" text-anchor="middle" font-size="12">120 kDa</text>
-        <circle cx="28" cy="55" r="20" fill="@blueWash" stroke="@blue"/>
-        <text x="28" y="59" text-anchor="middle" font-size="12">40</text>
-        <circle cx="28" cy="102" r="14" fill="@orangeWash" stroke="@orange"/>
-        <text x="28" y="106" text-anchor="middle" font-size="12">20</text>
-        <path d="M28 75V88" fill="none" stroke="@red" stroke-width="3"/>
-        <circle cx="68" cy="55" r="20" fill="@blueWash" stroke="@blue"/>
-        <text x="68" y="59" text-anchor="middle" font-size="12">40</text>
-        <circle cx="68" cy="102" r="14" fill="@orangeWash" stroke="@orange"/>
-        <text x="68" y="106" text-anchor="middle" font-size="12">20</text>
-        <path d="M68 75V88" fill="none" stroke="@red" stroke-width="3"/>
+        <circle cx="25" cy="55" r="19" fill="@blueWash" stroke="@blue"/>
+        <text x="25" y="59" text-anchor="middle" font-size="12">40</text>
+        <circle cx="25" cy="88" r="14" fill="@orangeWash" stroke="@orange"/>
+        <text x="25" y="92" text-anchor="middle" font-size="12">20</text>
+        <circle cx="71" cy="55" r="19" fill="@blueWash" stroke="@blue"/>
+        <text x="71" y="59" text-anchor="middle" font-size="12">40</text>
+        <circle cx="71" cy="88" r="14" fill="@orangeWash" stroke="@orange"/>
+        <text x="71" y="92" text-anchor="middle" font-size="12">20</text>
+        <path d="M44 55h8M39 88h18" fill="none" stroke="@red" stroke-width="3"/>
         <text x="166" y="16" text-anchor="middle" font-weight="600" font-size="12">SDS</text>
-        <text x="166" y="150" text-anchor="middle" font-size="12">60 kDa</text>
-        <circle cx="140" cy="55" r="20" fill="@blueWash" stroke="@blue"/>
-        <text x="140" y="59" text-anchor="middle" font-size="12">40</text>
-        <circle cx="140" cy="102" r="14" fill="@orangeWash" stroke="@orange"/>
-        <text x="140" y="106" text-anchor="middle" font-size="12">20</text>
-        <path d="M140 75V88" fill="none" stroke="@red" stroke-width="3"/>
-        <circle cx="192" cy="55" r="20" fill="@blueWash" stroke="@blue"/>
-        <text x="192" y="59" text-anchor="middle" font-size="12">40</text>
-        <circle cx="192" cy="102" r="14" fill="@orangeWash" stroke="@orange"/>
-        <text x="192" y="106" text-anchor="middle" font-size="12">20</text>
-        <path d="M192 75V88" fill="none" stroke="@red" stroke-width="3"/>
+        <text x="166" y="150" text-anchor="middle" font-size="12">80 and 40 kDa</text>
+        <circle cx="143" cy="55" r="19" fill="@blueWash" stroke="@blue"/>
+        <text x="143" y="59" text-anchor="middle" font-size="12">40</text>
+        <circle cx="143" cy="114" r="14" fill="@orangeWash" stroke="@orange"/>
+        <text x="143" y="118" text-anchor="middle" font-size="12">20</text>
+        <circle cx="189" cy="55" r="19" fill="@blueWash" stroke="@blue"/>
+        <text x="189" y="59" text-anchor="middle" font-size="12">40</text>
+        <circle cx="189" cy="114" r="14" fill="@orangeWash" stroke="@orange"/>
+        <text x="189" y="118" text-anchor="middle" font-size="12">20</text>
+        <path d="M162 55h8M157 114h18" fill="none" stroke="@red" stroke-width="3"/>
         <text x="288" y="16" text-anchor="middle" font-weight="600" font-size="12">SDS + DTT</text>
         <text x="288" y="150" text-anchor="middle" font-size="12">40 and 20 kDa</text>
-        <circle cx="262" cy="55" r="20" fill="@blueWash" stroke="@blue"/>
+        <circle cx="262" cy="55" r="19" fill="@blueWash" stroke="@blue"/>
         <text x="262" y="59" text-anchor="middle" font-size="12">40</text>
         <circle cx="262" cy="114" r="14" fill="@orangeWash" stroke="@orange"/>
         <text x="262" y="118" text-anchor="middle" font-size="12">20</text>
-        <circle cx="314" cy="55" r="20" fill="@blueWash" stroke="@blue"/>
+        <circle cx="314" cy="55" r="19" fill="@blueWash" stroke="@blue"/>
         <text x="314" y="59" text-anchor="middle" font-size="12">40</text>
         <circle cx="314" cy="114" r="14" fill="@orangeWash" stroke="@orange"/>
         <text x="314" y="118" text-anchor="middle" font-size="12">20</text>
@@ -72,70 +70,70 @@ figures:
     alt: A bell-shaped activity curve, half maximal at pH 4 where cysteine ionizes and at pH 8 where histidine loses its proton.
     vegaLite:
       encoding:
-        x: {field: x, type: quantitative, title: pH, scale: {domain: [1, 11], nice: false, zero: false}}
-        y: {field: v, type: quantitative, title: Activity (% of maximum), scale: {domain: [0, 120], nice: false, zero: false}}
+        x: { field: x, type: quantitative, title: pH, scale: { domain: [ 1, 11 ], nice: false, zero: false } }
+        y: { field: v, type: quantitative, title: Activity (% of maximum), scale: { domain: [ 0, 120 ], nice: false, zero: false } }
       layer:
-      - data: {sequence: {start: 1, stop: 11.05, step: 0.1, as: x}}
+      - data: { sequence: { start: 1, stop: 11.05, step: 0.1, as: x } }
         transform:
-        - {calculate: '100/(1+pow(10,4-datum.x)+pow(10,datum.x-8))', as: v}
-        mark: {type: line, color: '@blue', clip: true}
-      - {data: {values: [{x: 2.3, v: 55}]}, mark: {type: text, text: [Cys–SH, His–H⁺], color: '@red', fontSize: 12}}
-      - {data: {values: [{x: 6, v: 109}]}, mark: {type: text, text: 'Cys–S⁻, His–H⁺', color: '@blue', fontSize: 12}}
-      - {data: {values: [{x: 9.7, v: 55}]}, mark: {type: text, text: [Cys–S⁻, neutral His], color: '@red', fontSize: 12}}
+        - { calculate: '100/(1+pow(10,4-datum.x)+pow(10,datum.x-8))', as: v }
+        mark: { type: line, color: '@blue', clip: true }
+      - { data: { values: [ { x: 2.3, v: 55 } ] }, mark: { type: text, text: [ Cys–SH, His–H⁺ ], color: '@red', fontSize: 12 } }
+      - { data: { values: [ { x: 6, v: 109 } ] }, mark: { type: text, text: 'Cys–S⁻, His–H⁺', color: '@blue', fontSize: 12 } }
+      - { data: { values: [ { x: 9.7, v: 55 } ] }, mark: { type: text, text: [ Cys–S⁻, neutral His ], color: '@red', fontSize: 12 } }
   rates:
     caption: D190N reaches the same ceiling but needs 20 times as much substrate. The initial slope is kcat/Kₘ.
     alt: Turnover against substrate. Wild type rises steeply toward 40 per second; D190N rises slowly, passing 20 per second at 400 micromolar.
     vegaLite:
       encoding:
-        x: {field: x, type: quantitative, title: Substrate (µM), scale: {domain: [0, 1000], nice: false, zero: false}}
-        y: {field: v, type: quantitative, title: Rate per active site (s⁻¹), scale: {domain: [0, 48], nice: false, zero: false}}
+        x: { field: x, type: quantitative, title: Substrate (µM), scale: { domain: [ 0, 1000 ], nice: false, zero: false } }
+        y: { field: v, type: quantitative, title: Rate per active site (s⁻¹), scale: { domain: [ 0, 48 ], nice: false, zero: false } }
       layer:
-      - data: {sequence: {start: 0, stop: 1005.0, step: 10.0, as: x}}
+      - data: { sequence: { start: 0, stop: 1005.0, step: 10.0, as: x } }
         transform:
-        - {calculate: 40*datum.x/(20+datum.x), as: v}
-        mark: {type: line, color: '@blue', clip: true}
-      - data: {sequence: {start: 0, stop: 1005.0, step: 10.0, as: x}}
+        - { calculate: 40*datum.x/(20+datum.x), as: v }
+        mark: { type: line, color: '@blue', clip: true }
+      - data: { sequence: { start: 0, stop: 1005.0, step: 10.0, as: x } }
         transform:
-        - {calculate: 40*datum.x/(400+datum.x), as: v}
-        mark: {type: line, color: '@orange', clip: true}
-      - data: {sequence: {start: 0, stop: 1005.0, step: 10.0, as: x}}
+        - { calculate: 40*datum.x/(400+datum.x), as: v }
+        mark: { type: line, color: '@orange', clip: true }
+      - data: { sequence: { start: 0, stop: 1005.0, step: 10.0, as: x } }
         transform:
-        - {calculate: '40', as: v}
-        mark: {type: line, color: '@muted', clip: true, strokeDash: [5, 4]}
-      - {data: {values: [{x: 300, v: 33}]}, mark: {type: text, text: Wild type, color: '@blue', fontSize: 12}}
-      - {data: {values: [{x: 650, v: 20}]}, mark: {type: text, text: D190N, color: '@orange', fontSize: 12}}
-      - {data: {values: [{x: 500, v: 43.5}]}, mark: {type: text, text: 'Shared ceiling: 40 s⁻¹', color: '@muted', fontSize: 12}}
+        - { calculate: '40', as: v }
+        mark: { type: line, color: '@muted', clip: true, strokeDash: [ 5, 4 ] }
+      - { data: { values: [ { x: 300, v: 33 } ] }, mark: { type: text, text: Wild type, color: '@blue', fontSize: 12 } }
+      - { data: { values: [ { x: 650, v: 20 } ] }, mark: { type: text, text: D190N, color: '@orange', fontSize: 12 } }
+      - { data: { values: [ { x: 500, v: 43.5 } ] }, mark: { type: text, text: 'Shared ceiling: 40 s⁻¹', color: '@muted', fontSize: 12 } }
   residues:
     caption: Aspartate can form a salt bridge with arginine or lysine. Asparagine has its shape but no charge.
     alt: Structures of anionic aspartate, neutral asparagine, and cationic arginine and lysine.
     smiles:
-    - {smiles: '[NH3+][C@@H](CC(=O)[O-])C(=O)[O-]', label: Asp (side chain −1)}
-    - {smiles: '[NH3+][C@@H](CC(N)=O)C(=O)[O-]', label: Asn (side chain 0)}
-    - {smiles: '[NH3+][C@@H](CCCNC(N)=[NH2+])C(=O)[O-]', label: Arg (side chain +1)}
-    - {smiles: '[NH3+][C@@H](CCCC[NH3+])C(=O)[O-]', label: Lys (side chain +1)}
+    - { smiles: '[NH3+][C@@H](CC(=O)[O-])C(=O)[O-]', label: Asp (side chain −1) }
+    - { smiles: '[NH3+][C@@H](CC(N)=O)C(=O)[O-]', label: Asn (side chain 0) }
+    - { smiles: '[NH3+][C@@H](CCCNC(N)=[NH2+])C(=O)[O-]', label: Arg (side chain +1) }
+    - { smiles: '[NH3+][C@@H](CCCC[NH3+])C(=O)[O-]', label: Lys (side chain +1) }
   folding:
     caption: A variant that unfolds along the wild-type curve has kept its fold. A misfolded one would not.
     alt: Fraction folded against temperature. Wild type and a well-folded variant melt near 60 degrees; an unstable variant is mostly unfolded by 37 degrees.
     vegaLite:
       encoding:
-        x: {field: x, type: quantitative, title: Temperature (°C), scale: {domain: [20, 80], nice: false, zero: false}}
-        y: {field: v, type: quantitative, title: Fraction folded, scale: {domain: [0, 1.15], nice: false, zero: false}}
+        x: { field: x, type: quantitative, title: Temperature (°C), scale: { domain: [ 20, 80 ], nice: false, zero: false } }
+        y: { field: v, type: quantitative, title: Fraction folded, scale: { domain: [ 0, 1.15 ], nice: false, zero: false } }
       layer:
-      - data: {sequence: {start: 20, stop: 80.3, step: 0.6, as: x}}
+      - data: { sequence: { start: 20, stop: 80.3, step: 0.6, as: x } }
         transform:
-        - {calculate: 1/(1+exp((datum.x-60)/3)), as: v}
-        mark: {type: line, color: '@blue', clip: true}
-      - data: {sequence: {start: 20, stop: 80.3, step: 0.6, as: x}}
+        - { calculate: 1/(1+exp((datum.x-60)/3)), as: v }
+        mark: { type: line, color: '@blue', clip: true }
+      - data: { sequence: { start: 20, stop: 80.3, step: 0.6, as: x } }
         transform:
-        - {calculate: 1/(1+exp((datum.x-58.5)/3)), as: v}
-        mark: {type: line, color: '@green', clip: true, strokeDash: [5, 4]}
-      - data: {sequence: {start: 20, stop: 80.3, step: 0.6, as: x}}
+        - { calculate: 1/(1+exp((datum.x-58.5)/3)), as: v }
+        mark: { type: line, color: '@green', clip: true, strokeDash: [ 5, 4 ] }
+      - data: { sequence: { start: 20, stop: 80.3, step: 0.6, as: x } }
         transform:
-        - {calculate: 1/(1+exp((datum.x-25)/4)), as: v}
-        mark: {type: line, color: '@red', clip: true}
-      - {data: {values: [{x: 70, v: 0.7}]}, mark: {type: text, text: Wild type, color: '@blue', fontSize: 12}}
-      - {data: {values: [{x: 46, v: 0.65}]}, mark: {type: text, text: Folded variant, color: '@green', fontSize: 12}}
-      - {data: {values: [{x: 44, v: 0.2}]}, mark: {type: text, text: Unstable variant, color: '@red', fontSize: 12}}
+        - { calculate: 1/(1+exp((datum.x-25)/4)), as: v }
+        mark: { type: line, color: '@red', clip: true }
+      - { data: { values: [ { x: 70, v: 0.7 } ] }, mark: { type: text, text: Wild type, color: '@blue', fontSize: 12 } }
+      - { data: { values: [ { x: 46, v: 0.65 } ] }, mark: { type: text, text: Folded variant, color: '@green', fontSize: 12 } }
+      - { data: { values: [ { x: 44, v: 0.2 } ] }, mark: { type: text, text: Unstable variant, color: '@red', fontSize: 12 } }
 passages:
 - id: bb-fluke-protease
   body: |
@@ -161,26 +159,26 @@ passages:
   - id: bb-fluke-protease-1
     topic: 1A
     skill: 4
-    stem: 'Based on the chromatography result and Figure 1, native FP most likely consists of:'
+    stem: 'A protease from a second fluke matches FP both on the size-exclusion column and in the DTT lane of Figure 1. Without DTT, it gives two bands, one 20 kDa heavier and one 20 kDa lighter than the band from FP. This protease most likely consists of:'
     choices:
-      A: two disulfide-linked heterodimers that associate noncovalently.
-      B: two different disulfide-linked homodimers that associate noncovalently.
-      C: two identical 60 kDa chains joined by a disulfide bond.
-      D: one 40 kDa chain and one 20 kDa chain joined by a disulfide bond.
+      A: two different disulfide-linked homodimers that associate noncovalently.
+      B: two disulfide-linked heterodimers that associate noncovalently.
+      C: one 40 kDa chain and one 20 kDa chain joined by a disulfide bond.
+      D: two identical 60 kDa chains joined by a disulfide bond.
     answer: A
     explanation:
-      takeaway: 'Compare three masses: native gives the whole complex, nonreducing SDS gives covalently linked units, and reducing SDS gives single chains.'
+      takeaway: A nonreducing gel shows which chains are joined by disulfides, and a reducing gel shows the chains themselves.
       reasoning: |
-        Each treatment removes one kind of connection. Size-exclusion chromatography under native conditions leaves the complex intact, so the complete enzyme is 120 kDa. SDS disrupts noncovalent interactions but spares disulfide bonds. It yields only 60 kDa units, so two such units must be held together noncovalently.
+        Like FP, the second protease has a native mass of 120 kDa and is built from 40 and 20 kDa chains. FP gives one 60 kDa band without DTT, because each of its large chains is disulfide-linked to a small one.
+
+        The second protease instead gives bands at 60 + 20 = 80 kDa and 60 − 20 = 40 kDa. These fit a linked pair of large chains (40 + 40) and a linked pair of small chains (20 + 20). One of each pair totals 120 kDa. Since SDS alone separates the pairs, they are held to each other noncovalently.
 
         ![](fig:subunits)
-
-        DTT reduces disulfides, and it splits each 60 kDa unit into one 40 kDa and one 20 kDa chain. Each unit is therefore a disulfide-linked heterodimer. The masses confirm the model: 2 × (40 + 20) = 120 kDa.
       wrong:
-        B: Homodimers of the 40 and 20 kDa chains would give bands at 80 and 40 kDa without DTT, not one band at 60 kDa.
-        C: This would give a 120 kDa band without DTT and a 60 kDa band with it.
-        D: This explains the gel but totals only 60 kDa, half the native mass.
-      skill: Read each lane as the result of one treatment, then make sure the pieces add up to the native mass.
+        B: This describes FP. Two 40 + 20 heterodimers give a single 60 kDa band without DTT.
+        C: One such pair has a native mass of only 60 kDa and gives one band without DTT.
+        D: This would give a 120 kDa band without DTT and a 60 kDa band with it.
+      skill: Read the band sizes from the gel, then find the arrangement that fits all three conditions.
       evidence:
       - Figure 1
       - eluted as a single peak with a mass of 120 kDa

@@ -2,17 +2,15 @@ format: 1
 section: BioBiochem
 figures:
   okazaki:
-    caption: After the primers are replaced, only ligase can close the nicks between fragments.
-    alt: Without ligase the new lagging strand is three separate DNA pieces paired with the template. With ligase it is continuous.
+    caption: Fragments stay separate until DNA polymerase I replaces their RNA primers with DNA.
+    alt: Without polymerase I the new lagging strand is three separate pieces, each with RNA at its 5′ end. With polymerase I and then ligase it is continuous DNA.
     svg: |
       <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 150">
-        <text x="8" y="16" font-weight="600" font-size="12">Without ligase</text>
+        <text x="8" y="16" font-weight="600" font-size="12">Without polymerase I</text>
         <path d="M28 44L116 44M110 41L116 44L110 47" fill="none" stroke="@orange" stroke-width="1.5"/>
         <path d="M124 44L212 44M206 41L212 44L206 47" fill="none" stroke="@orange" stroke-width="1.5"/>
         <path d="M220 44L308 44M302 41L308 44L302 47" fill="none" stroke="@orange" stroke-width="1.5"/>
-        <text x="120" y="34" text-anchor="middle" fill="@red" font-size="12">nick</text>
-        <text x="216" y="34" text-anchor="middle" fill="@red" font-size="12">nick</text>
-        <text x="8" y="96" font-weight="600" font-size="12">With ligase</text>
+        <text x="8" y="96" font-weight="600" font-size="12">With polymerase I, then ligase</text>
         <path d="M28 114L308 114M302 111L308 114L302 117" fill="none" stroke="@green" stroke-width="1.5"/>
         <path d="M28 60H308" fill="none" stroke="@blue" stroke-width="3"/>
         <text x="16" y="47" text-anchor="middle" font-size="12">5′</text>
@@ -26,6 +24,10 @@ figures:
         <text x="16" y="135" text-anchor="middle" font-size="12">3′</text>
         <text x="324" y="135" text-anchor="middle" font-size="12">5′</text>
         <text x="170" y="146" text-anchor="middle" fill="@blue" font-size="12">Template</text>
+        <path d="M28 44h24M124 44h24M220 44h24" fill="none" stroke="@red" stroke-width="4"/>
+        <text x="40" y="36" text-anchor="middle" fill="@red" font-size="12">RNA</text>
+        <text x="136" y="36" text-anchor="middle" fill="@red" font-size="12">RNA</text>
+        <text x="232" y="36" text-anchor="middle" fill="@red" font-size="12">RNA</text>
       </svg>
   anticodon:
     caption: 'The strands are antiparallel, so the anticodon is read from the other end: 5′-CCA-3′.'
@@ -100,12 +102,12 @@ figures:
         <text x="272" y="117" text-anchor="middle" font-size="12">Affected boy</text>
       </svg>
   nondisjunction:
-    caption: Two Y chromosomes in one sperm are sister chromatids that failed to part in meiosis II.
-    alt: A spermatocyte separates X from Y in meiosis I. In meiosis II the X cell gives two X sperm, while the Y cell gives one YY sperm and one with no sex chromosome.
+    caption: If X and Y stay together in meiosis I, a normal meiosis II gives sperm that carry both.
+    alt: An error in meiosis I sends both X and Y to one cell and neither to the other. Meiosis II in the first cell gives two XY sperm.
     dot: |
       digraph {
-        a [label="Replicated X and Y"]; x [label="Replicated X"]; y [label="Replicated Y"]; p [label="X" width=0.5]; q [label="X" width=0.5]; YY [fillcolor="@redWash" width=0.5]; n [label="Neither"]
-        a -> x; a -> y [label=" meiosis I"]; x -> p; x -> q; y -> YY [color="@red"]; y -> n [color="@red" label=" meiosis II"]
+        a [label="Replicated X and Y"]; b [label="Both X and Y"]; n [label="Neither"]; p [label="XY sperm" fillcolor="@redWash"]; q [label="XY sperm" fillcolor="@redWash"]
+        a -> b [color="@red"]; a -> n [color="@red" label=" meiosis I error"]; b -> p; b -> q [label=" meiosis II"]
       }
   barriers:
     caption: Barriers are classified by whether they act before or after a zygote forms.
@@ -121,26 +123,28 @@ questions:
 - id: bb-genes-and-inheritance-1
   topic: 1B
   skill: 2
-  stem: At high temperature, a bacterial mutant accumulates short, newly made DNA strands. The strands contain no RNA and are paired with the template without any missing nucleotides between them. Which enzyme is most likely defective?
+  stem: At high temperature, a bacterial mutant accumulates short, newly made DNA strands. The strands form at the usual rate, but each keeps several ribonucleotides at its 5′ end. Which enzyme is most likely defective?
   choices:
-    A: DNA ligase
-    B: Primase
-    C: DNA polymerase I
-    D: DNA helicase
+    A: DNA polymerase I
+    B: DNA helicase
+    C: DNA ligase
+    D: Primase
   answer: A
   explanation:
-    takeaway: DNA ligase forms the last phosphodiester bond between Okazaki fragments after their primers have been replaced.
+    takeaway: In bacteria, DNA polymerase I replaces RNA primers with DNA. Okazaki fragments cannot be joined until it has done so.
     reasoning: |
-      DNA polymerases build only in the 5′ to 3′ direction, so the lagging strand is made in pieces. Primase starts each piece with RNA, DNA polymerase III extends it, and DNA polymerase I replaces the primer with DNA. That leaves a nick: adjacent nucleotides with no bond between them.
+      The short strands are Okazaki fragments from the lagging strand. Each begins as an RNA primer, which DNA polymerase III extends from its 3′ end. Fragments forming at the usual rate show that unwinding, priming, and extension all work.
+
+      Next, DNA polymerase I should remove each primer with its 5′→3′ exonuclease activity and fill the space with DNA. Ribonucleotides that persist at the 5′ ends place the defect at this step.
 
       ![](fig:okazaki)
 
-      In the mutant, the fragments exist, their RNA is gone, and no nucleotides are missing. Every step has been completed except the last. DNA ligase normally seals each nick by joining a 3′ hydroxyl to the neighboring 5′ phosphate.
+      Ligase acts last, on nicks with DNA on both sides. Fragments therefore pile up when either enzyme fails, and the leftover RNA tells the two defects apart.
     wrong:
-      B: Without primers, the short strands would not be started at all.
-      C: This enzyme replaces primers with DNA. Its failure would leave RNA or gaps.
-      D: A helicase defect stops the fork instead of leaving completed fragments unjoined.
-    skill: Use the state of the accumulated intermediate to find the first step that failed.
+      B: Without helicase the fork would stop, and new fragments would not form at the usual rate.
+      C: A ligase defect also leaves short strands, but their primers would already have been replaced with DNA.
+      D: The ribonucleotides are primers, so primase is working.
+    skill: Use the structure of the intermediate that accumulates to find the first step that failed.
 - id: bb-genes-and-inheritance-2
   topic: 1B
   skill: 1
@@ -167,26 +171,26 @@ questions:
 - id: bb-genes-and-inheritance-3
   topic: 1B
   skill: 1
-  stem: 'A histone deacetylase inhibitor increases transcription of a silenced gene. In treated cells, the histones near this gene most likely have:'
+  stem: 'A coactivator keeps a gene active by using acetyl-CoA to modify nearby histones. After the coactivator is inhibited, these histones most likely have:'
   choices:
-    A: fewer positive charges on their lysines.
-    B: more positive charges on their lysines.
-    C: more negative charges on their serines.
-    D: fewer negative charges on their serines.
+    A: more positive charges on their lysines.
+    B: fewer positive charges on their lysines.
+    C: fewer negative charges on their serines.
+    D: more negative charges on their serines.
   answer: A
   explanation:
-    takeaway: Acetylation neutralizes lysines on histones, loosening chromatin and generally increasing transcription.
+    takeaway: Acetylation neutralizes histone lysines. Losing the acetyl groups restores their positive charge and tightens chromatin.
     reasoning: |
-      Histone tails are rich in lysine, whose positive side chains attract the negative phosphates of DNA and help nucleosomes pack together. Histone acetyltransferases convert those amines into neutral amides. Histone deacetylases remove the acetyl groups and restore the charge.
+      An enzyme that modifies histones with acetyl-CoA is a histone acetyltransferase. It converts the positively charged amino group of a lysine side chain into a neutral amide, which weakens the attraction between histones and negatively charged DNA.
 
       ![](fig:chromatin)
 
-      When the deacetylase is inhibited, acetyl groups continue to be added but are no longer removed. The histones lose positive charge, their hold on DNA weakens, and the chromatin opens. Transcription factors and RNA polymerase can then reach a promoter that was previously hidden.
+      Acetyl groups turn over continually. When the transferase is inhibited, deacetylases keep removing them and nothing puts them back. The freed amino groups are protonated at cellular pH, so the histones gain positive charge, the nucleosomes pack more tightly, and transcription of the gene falls.
     wrong:
-      B: This is the result of removing acetyl groups, the reaction that the drug prevents.
-      C: Serines gain negative charge by phosphorylation, which a phosphatase inhibitor would preserve. Acetyl groups are neutral.
-      D: This describes the removal of phosphate groups. Histone deacetylases act on lysine.
-    skill: Connect a chemical modification to charge, and charge to chromatin structure.
+      B: This is the effect of the active coactivator. Inhibiting it lets deacetylases restore the charges.
+      C: This would follow the loss of phosphate groups. The coactivator adds acetyl groups to lysines.
+      D: Serines become negative through phosphorylation, which uses ATP instead of acetyl-CoA.
+    skill: Identify a modification from its donor molecule, then work out what its loss does to charge.
 - id: bb-genes-and-inheritance-4
   topic: 1C
   skill: 2
@@ -213,46 +217,48 @@ questions:
 - id: bb-genes-and-inheritance-5
   topic: 1C
   skill: 2
-  stem: 'A child with the karyotype 47,XYY is born to parents with typical karyotypes. If one error in meiosis was responsible, nondisjunction occurred during:'
+  stem: 'A boy with the karyotype 47,XXY has a red cell antigen encoded by a dominant X-linked allele. His father has the antigen and his mother does not. If one error in meiosis was responsible, nondisjunction occurred during:'
   choices:
-    A: meiosis II in the father.
-    B: meiosis I in the father.
-    C: meiosis II in the mother.
-    D: meiosis I in the mother.
+    A: meiosis I in the father.
+    B: meiosis II in the father.
+    C: meiosis I in the mother.
+    D: meiosis II in the mother.
   answer: A
   explanation:
-    takeaway: Nondisjunction in meiosis I puts both homologs in a gamete. In meiosis II it puts in two copies of the same chromosome.
+    takeaway: A sperm carries both an X and a Y when the two fail to separate in meiosis I.
     reasoning: |
-      Only the father has a Y chromosome, so the child must have come from a normal X-bearing egg and a sperm with two Y chromosomes. The question is how one sperm could receive two.
+      The mother lacks a dominant trait, so neither of her X chromosomes carries the allele. The boy must have received an X from his father. His Y also came from his father, so the sperm carried both sex chromosomes and the egg supplied one X as usual.
+
+      The X and Y pair as homologs and normally move to opposite poles in meiosis I. They reach the same sperm only if that division fails.
 
       ![](fig:nondisjunction)
 
-      Before meiosis, the single Y is replicated into two sister chromatids. Meiosis I separates the X from the Y, and meiosis II separates the sisters. Two Y chromosomes can end up together only if those sisters fail to part, which is an error of meiosis II. An error in meiosis I would leave X and Y together.
+      After a normal meiosis I, each cell holds only the X or only the Y, so an error in meiosis II can give XX or YY sperm but not XY.
     wrong:
-      B: Failure of X and Y to separate gives an XY sperm and an XXY child.
-      C: This gives an egg with two X chromosomes or none. It cannot supply a Y.
-      D: The mother has no Y chromosome, so no error of hers can add one.
-    skill: Work backward from the child to the gamete, then to the division that could make it.
+      B: Failure of sister chromatids to separate gives XX or YY sperm, and an XXX or XYY child.
+      C: The boy would have both of his mother’s X chromosomes, and neither carries the allele.
+      D: This can produce XXY, but both X chromosomes would be maternal and the boy would lack the antigen.
+    skill: Use the marker to assign each chromosome to a parent, then ask whether homologs or sisters stayed together.
 - id: bb-genes-and-inheritance-6
   topic: 1C
   skill: 1
-  stem: 'Each of the following is a prezygotic barrier between two related frog species EXCEPT:'
+  stem: 'In a pond shared by two related frog species, mixed pairs form as often as same-species pairs and release normal gametes together. Eggs from mixed pairs never contain paternal DNA, even minutes after spawning. The species most likely remain distinct because:'
   choices:
-    A: their males attract mates with different calls.
-    B: their breeding seasons fall in different months.
-    C: their hybrids cannot make functional gametes.
-    D: their sperm cannot bind each other’s eggs.
+    A: their breeding seasons fall in different months.
+    B: their males attract mates with different calls.
+    C: their sperm cannot bind each other’s eggs.
+    D: their hybrids cannot make functional gametes.
   answer: C
   explanation:
-    takeaway: Prezygotic barriers prevent fertilization. Postzygotic barriers reduce the survival or fertility of hybrids that have already formed.
+    takeaway: Gametic isolation is a prezygotic barrier that acts after mating but before fertilization.
     reasoning: |
-      Species stay distinct when something prevents genes from flowing between them. The dividing line for classifying such barriers is the formation of a zygote. Differences in habitat, timing, courtship, anatomy, or gamete recognition all act before fertilization and are prezygotic.
+      Reproductive barriers act in sequence: two species must meet, mate, form a zygote, and produce a hybrid that survives and breeds. The barrier that separates them is found at the first step that fails.
 
       ![](fig:barriers)
 
-      If a hybrid exists, fertilization between the two species has already succeeded. Its failure to make working gametes is hybrid sterility, a postzygotic barrier. This often happens because chromosomes from the two parents cannot pair properly in meiosis. The mention of gametes does not make it gametic isolation.
+      These frogs pair freely and spawn together, so neither timing nor courtship keeps them apart. The absence of paternal DNA shows that sperm never enter the eggs, and no zygote forms. This is gametic isolation. It commonly arises when proteins on the sperm no longer match receptors on the egg coat, and it is especially important in animals with external fertilization.
     wrong:
-      A: This is behavioral isolation, which prevents mating and so is prezygotic.
-      B: This is temporal isolation, which prevents mating and so is prezygotic.
-      D: Gametic isolation acts after mating but still before a zygote forms.
-    skill: Place each example before or after fertilization.
+      A: Mixed pairs spawn together, so the breeding seasons overlap.
+      B: Isolation by mating calls would make mixed pairs rare.
+      D: Hybrid sterility is postzygotic. It requires fertilized eggs, which would contain paternal DNA.
+    skill: Put the steps of reproduction in order and find the earliest one that fails.

@@ -96,31 +96,32 @@ figures:
         <path d="M218 48L244 48M238 45L244 48L238 51" fill="none" stroke="@ink" stroke-width="1.5"/>
       </svg>
   transfer:
-    caption: Each new peptide bond hands the whole chain to the tRNA in the A site.
-    alt: Before the bond forms, the chain is on the P-site tRNA and one amino acid is on the A-site tRNA. Afterward, the lengthened chain is on the A-site tRNA, with its amino end farthest away.
+    caption: Translocation carries the chain to the P site and leaves the A site empty.
+    alt: Before translocation, the chain is on the A-site tRNA. Afterward, it is on the P-site tRNA with its amino end farthest away, and the A site is empty.
     svg: |
       <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 170">
         <rect x="10" y="84" width="130" height="58" rx="16" fill="@grayWash" stroke="@muted"/>
         <path d="M52 80v38M100 80v38" fill="none" stroke="@green" stroke-width="5"/>
         <text x="52" y="135" text-anchor="middle" font-size="12">P</text>
         <text x="100" y="135" text-anchor="middle" font-size="12">A</text>
-        <text x="75" y="162" text-anchor="middle" font-size="12">Before</text>
+        <text x="75" y="162" text-anchor="middle" font-size="12">Before translocation</text>
         <circle cx="100" cy="72" r="8" fill="@orangeWash" stroke="@orange"/>
         <rect x="200" y="84" width="130" height="58" rx="16" fill="@grayWash" stroke="@muted"/>
-        <path d="M242 80v38M290 80v38" fill="none" stroke="@green" stroke-width="5"/>
+        <path d="M242 80v38" fill="none" stroke="@green" stroke-width="5"/>
         <text x="242" y="135" text-anchor="middle" font-size="12">P</text>
         <text x="290" y="135" text-anchor="middle" font-size="12">A</text>
-        <text x="265" y="162" text-anchor="middle" font-size="12">After</text>
-        <circle cx="290" cy="72" r="8" fill="@orangeWash" stroke="@orange"/>
-        <circle cx="52" cy="72" r="8" fill="@blueWash" stroke="@blue"/>
-        <circle cx="52" cy="56" r="8" fill="@blueWash" stroke="@blue"/>
-        <circle cx="52" cy="40" r="8" fill="@blueWash" stroke="@blue"/>
-        <circle cx="290" cy="56" r="8" fill="@blueWash" stroke="@blue"/>
-        <circle cx="290" cy="40" r="8" fill="@blueWash" stroke="@blue"/>
-        <circle cx="290" cy="24" r="8" fill="@blueWash" stroke="@blue"/>
-        <text x="52" y="24" text-anchor="middle" font-size="12">Amino end</text>
-        <text x="276" y="27" text-anchor="end" font-size="12">Amino end</text>
+        <text x="265" y="162" text-anchor="middle" font-size="12">After: stalled</text>
+        <circle cx="242" cy="72" r="8" fill="@orangeWash" stroke="@orange"/>
+        <circle cx="100" cy="56" r="8" fill="@blueWash" stroke="@blue"/>
+        <circle cx="100" cy="40" r="8" fill="@blueWash" stroke="@blue"/>
+        <circle cx="242" cy="56" r="8" fill="@blueWash" stroke="@blue"/>
+        <circle cx="242" cy="40" r="8" fill="@blueWash" stroke="@blue"/>
+        <circle cx="242" cy="24" r="8" fill="@blueWash" stroke="@blue"/>
+        <text x="86" y="27" text-anchor="end" font-size="12">Amino end</text>
+        <text x="256" y="27" font-size="12">Amino end</text>
         <path d="M150 110L190 110M184 107L190 110L184 113" fill="none" stroke="@ink" stroke-width="1.5"/>
+        <circle cx="100" cy="24" r="8" fill="@blueWash" stroke="@blue"/>
+        <text x="256" y="76" font-size="12">Carboxyl end</text>
       </svg>
   maternal:
     caption: Mitochondrial DNA passes through daughters and stops at sons. Filled symbols carry the variant.
@@ -150,45 +151,45 @@ figures:
           type: quantitative
           title: Shell thickness
           scale:
-            domain: [0, 10]
+            domain: [ 0, 10 ]
             nice: false
             zero: false
-          axis: {labels: false, ticks: false}
+          axis: { labels: false, ticks: false }
         y:
           field: y
           type: quantitative
           title: Frequency
           scale:
-            domain: [0, 1.2]
+            domain: [ 0, 1.2 ]
             nice: false
             zero: false
-          axis: {labels: false, ticks: false}
+          axis: { labels: false, ticks: false }
       layer:
       - data:
-          sequence: {start: 0, stop: 10.05, step: 0.1, as: x}
+          sequence: { start: 0, stop: 10.05, step: 0.1, as: x }
         transform:
-        - {calculate: 'exp(-pow((datum.x-5)/1.7,2))', as: y}
+        - { calculate: 'exp(-pow((datum.x-5)/1.7,2))', as: y }
         mark:
           type: line
           color: '@muted'
           clip: true
-          strokeDash: [5, 4]
+          strokeDash: [ 5, 4 ]
       - data:
           values:
-          - {x: 5, y: 1.09}
-        mark: {type: text, text: Before, color: '@muted', fontSize: 12}
+          - { x: 5, y: 1.09 }
+        mark: { type: text, text: Before, color: '@muted', fontSize: 12 }
       - data:
-          sequence: {start: 0, stop: 10.05, step: 0.1, as: x}
+          sequence: { start: 0, stop: 10.05, step: 0.1, as: x }
         transform:
-        - {calculate: '0.7*exp(-pow((datum.x-3)/1.2,2))+0.7*exp(-pow((datum.x-7)/1.2,2))', as: y}
-        mark: {type: line, color: '@blue', clip: true}
+        - { calculate: '0.7*exp(-pow((datum.x-3)/1.2,2))+0.7*exp(-pow((datum.x-7)/1.2,2))', as: y }
+        mark: { type: line, color: '@blue', clip: true }
       - data:
           values:
-          - {x: 8.5, y: 0.62}
-        mark: {type: text, text: After, color: '@blue', fontSize: 12}
+          - { x: 8.5, y: 0.62 }
+        mark: { type: text, text: After, color: '@blue', fontSize: 12 }
   meiosis:
-    caption: Meiosis I halves the number of chromosomes, and meiosis II separates their chromatids. Two of the six pairs are drawn.
-    alt: A primary spermatocyte has 12 chromosomes and 24 DNA molecules, a secondary spermatocyte 6 and 12, and a spermatid 6 and 6.
+    caption: In anaphase II, both sets of separated sisters still share one cell. Two of the six pairs are drawn.
+    alt: A primary spermatocyte has 12 chromosomes and 24 DNA molecules, a secondary spermatocyte in anaphase 12 and 12, and a spermatid 6 and 6.
     svg: |
       <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 150">
         <circle cx="55" cy="62" r="36" fill="@grayWash" stroke="@muted"/>
@@ -196,8 +197,8 @@ figures:
         <text x="55" y="120" text-anchor="middle" font-size="12">12 chromosomes</text>
         <text x="55" y="137" text-anchor="middle" font-size="12">24 DNA helices</text>
         <circle cx="172" cy="62" r="36" fill="@grayWash" stroke="@muted"/>
-        <text x="172" y="16" text-anchor="middle" font-size="12">Secondary</text>
-        <text x="172" y="120" text-anchor="middle" font-size="12">6 chromosomes</text>
+        <text x="172" y="16" text-anchor="middle" font-size="12">Secondary, anaphase</text>
+        <text x="172" y="120" text-anchor="middle" font-size="12">12 chromosomes</text>
         <text x="172" y="137" text-anchor="middle" font-size="12">12 DNA helices</text>
         <circle cx="287" cy="62" r="36" fill="@grayWash" stroke="@muted"/>
         <text x="287" y="16" text-anchor="middle" font-size="12">Spermatid</text>
@@ -207,14 +208,12 @@ figures:
         <path d="M61 38L71 62M71 38L61 62" fill="none" stroke="@orange" stroke-width="3"/>
         <path d="M39 71L49 85M49 71L39 85" fill="none" stroke="@blue" stroke-width="3"/>
         <path d="M61 71L71 85M71 71L61 85" fill="none" stroke="@orange" stroke-width="3"/>
-        <path d="M157 50L167 74M167 50L157 74" fill="none" stroke="@blue" stroke-width="3"/>
-        <path d="M179 55L189 69M189 55L179 69" fill="none" stroke="@orange" stroke-width="3"/>
+        <path d="M160 42l-11 8l11 8M184 42l11 8l-11 8" fill="none" stroke="@blue" stroke-width="3"/>
+        <path d="M157 68l-7 5l7 5M187 68l7 5l-7 5" fill="none" stroke="@orange" stroke-width="3"/>
         <path d="M279 50v24" fill="none" stroke="@blue" stroke-width="3"/>
         <path d="M296 55v14" fill="none" stroke="@orange" stroke-width="3"/>
         <path d="M96 62L131 62M125 59L131 62L125 65" fill="none" stroke="@ink" stroke-width="1.5"/>
-        <text x="113" y="52" text-anchor="middle" font-size="12">I</text>
         <path d="M213 62L246 62M240 59L246 62L240 65" fill="none" stroke="@ink" stroke-width="1.5"/>
-        <text x="229" y="52" text-anchor="middle" font-size="12">II</text>
       </svg>
 
 questions:
@@ -267,26 +266,26 @@ questions:
 - id: bb-genomes-and-populations-3
   topic: 1B
   skill: 1
-  stem: 'A drug lets a ribosome form a peptide bond but prevents the translocation that follows. In the stalled ribosome, the growing chain is attached through its:'
+  stem: 'A drug lets an elongating ribosome complete translocation but prevents the delivery of the next aminoacyl-tRNA. In the stalled ribosome, the growing chain is attached through its:'
   choices:
-    A: carboxyl end to the tRNA in the A site.
-    B: carboxyl end to the tRNA in the P site.
-    C: amino end to the tRNA in the A site.
-    D: amino end to the tRNA in the P site.
+    A: carboxyl end to the tRNA in the P site.
+    B: carboxyl end to the tRNA in the A site.
+    C: amino end to the tRNA in the P site.
+    D: amino end to the tRNA in the A site.
   answer: A
   explanation:
-    takeaway: Peptide bond formation transfers the growing chain to the A-site tRNA. Translocation then moves that tRNA to the P site.
+    takeaway: After translocation, the growing chain is held by its carboxyl end on the P-site tRNA, and the A site is empty.
     reasoning: |
-      Every amino acid is joined to its tRNA by an ester bond at its carboxyl group. During elongation, the free amino group of the amino acid in the A site attacks the ester that holds the chain in the P site. The entire chain is thereby transferred onto the newly arrived amino acid.
+      Elongation repeats three steps. An aminoacyl-tRNA enters the A site, the chain is transferred onto it as the peptide bond forms, and translocation moves that tRNA to the P site. A ribosome that has translocated but cannot accept another tRNA is left with the chain in the P site.
 
       ![](fig:transfer)
 
-      The chain now hangs from the A-site tRNA by its carboxyl end. Translocation would normally shift this tRNA to the P site and expose the next codon, but the drug stops the cycle just before that step.
+      Each amino acid is joined to its tRNA by an ester bond at its carboxyl group. The newest residue therefore links the chain’s carboxyl end to the tRNA, while the amino end, made first, is free.
     wrong:
-      B: This is the arrangement before the bond forms, or after translocation.
-      C: The site is right, but the amino end is made first and remains free.
-      D: Amino acids are joined to tRNA through their carboxyl groups, and the P-site tRNA has just given up the chain.
-    skill: Freeze a familiar cycle at the stated step.
+      B: The chain is in the A site only between peptide bond formation and translocation.
+      C: The site is right, but the amino end is made first and leads the way out of the ribosome.
+      D: The A site is empty, and the amino end of the chain is never attached to a tRNA.
+    skill: Stop the elongation cycle at the blocked step, then recall the direction of chain growth.
 - id: bb-genomes-and-populations-4
   topic: 1C
   skill: 2
@@ -336,23 +335,23 @@ questions:
 - id: bb-genomes-and-populations-6
   topic: 1C
   skill: 1
-  stem: In an animal whose diploid number is 12, how many chromosomes and how many double-stranded nuclear DNA molecules are in a newly formed secondary spermatocyte?
+  stem: In an animal whose diploid number is 12, how many chromosomes and how many double-stranded chromosomal DNA molecules are in a secondary spermatocyte in late anaphase, before its cytoplasm divides?
   choices:
-    A: 6 chromosomes and 6 DNA molecules
-    B: 6 chromosomes and 12 DNA molecules
-    C: 12 chromosomes and 12 DNA molecules
-    D: 12 chromosomes and 24 DNA molecules
+    A: 12 chromosomes and 24 DNA molecules
+    B: 12 chromosomes and 12 DNA molecules
+    C: 6 chromosomes and 12 DNA molecules
+    D: 6 chromosomes and 6 DNA molecules
   answer: B
   explanation:
-    takeaway: After meiosis I, a cell is haploid, but each chromosome still has two chromatids.
+    takeaway: When sister chromatids separate, each counts as a chromosome. The chromosome number doubles while the amount of DNA stays the same.
     reasoning: |
-      Before meiosis, the cell replicates its DNA. The primary spermatocyte has 12 chromosomes, each made of two sister chromatids, for a total of 24 DNA molecules. Meiosis I separates homologous chromosomes while leaving the sisters joined at their centromeres.
+      A secondary spermatocyte is a product of meiosis I. It starts with one member of each homologous pair, or 6 chromosomes. Each has two sister chromatids, making 12 DNA molecules, and no replication occurs before meiosis II.
 
       ![](fig:meiosis)
 
-      Each secondary spermatocyte therefore receives 12 ÷ 2 = 6 chromosomes, containing 6 × 2 = 12 DNA molecules. No replication occurs before meiosis II, which separates the sisters and gives each spermatid six chromosomes of one DNA molecule each. Both of these later cells are haploid.
+      In anaphase II, the sisters separate at their centromeres and each becomes a chromosome in its own right. Until the cytoplasm divides, both sets lie in one cell, which holds 12 chromosomes of one DNA molecule each. Cytokinesis then gives each spermatid 6 of them.
     wrong:
-      A: This describes a spermatid, after sister chromatids have separated.
-      C: This describes a spermatogonium before replication. Meiosis I has already halved the chromosome number.
-      D: This describes a primary spermatocyte, before the homologs separate.
-    skill: Place the named cell in meiosis, and count centromeres and chromatids separately.
+      A: This describes a primary spermatocyte, before meiosis I has halved its contents.
+      C: This describes the same cell before anaphase, while its sister chromatids are still joined.
+      D: This counts one pole only. It describes a spermatid after the cytoplasm has divided.
+    skill: Count separate centromeres for chromosomes and double helices for DNA molecules.

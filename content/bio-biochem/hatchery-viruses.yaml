@@ -12,15 +12,15 @@ figures:
         n -> p [label="  Packaged polymerase"]; p -> v [label="  Host ribosomes"]
       }
   window:
-    caption: The two treatments differ only during the first two hours, so the sensitive step lies there.
-    alt: On a 12-hour timeline, entry is in the first two hours, RNA copying starts at three and assembly and release at six. Drug present from zero hours blocks the virus; drug present from two hours does not.
+    caption: A drug works only if it arrives before its target step ends. The bars show ammonium chloride, which acts on entry.
+    alt: On a 12-hour timeline, entry is in the first two hours, RNA copying starts at three and assembly and release at six. Ammonium chloride blocks the virus when present from zero hours but not from two hours.
     svg: |
       <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 175">
-        <rect x="20" y="6" width="50" height="22" rx="4" fill="@orangeWash" stroke="@orange"/>
+        <rect x="20" y="6" width="50" height="22" rx="4" fill="@blueWash" stroke="@blue"/>
         <text x="45" y="21" text-anchor="middle" font-size="12">Entry</text>
         <rect x="95" y="6" width="225" height="22" rx="4" fill="@blueWash" stroke="@blue"/>
         <text x="207.5" y="21" text-anchor="middle" font-size="12">RNA copying</text>
-        <rect x="170" y="32" width="150" height="22" rx="4" fill="@blueWash" stroke="@blue"/>
+        <rect x="170" y="32" width="150" height="22" rx="4" fill="@orangeWash" stroke="@orange"/>
         <text x="245" y="47" text-anchor="middle" font-size="12">Assembly, release</text>
         <path d="M20 66H320" fill="none" stroke="@ink" stroke-width="1.5"/>
         <path d="M20 62v8" fill="none" stroke="@ink" stroke-width="1.5"/>
@@ -32,9 +32,9 @@ figures:
         <path d="M320 62v8" fill="none" stroke="@ink" stroke-width="1.5"/>
         <text x="320" y="84" text-anchor="middle" font-size="12">12 h</text>
         <rect x="20" y="100" width="300" height="26" rx="4" fill="@redWash" stroke="@red"/>
-        <text x="170" y="117" text-anchor="middle" font-size="12">Drug from 0 h: yield falls 1,000-fold</text>
+        <text x="170" y="117" text-anchor="middle" font-size="12">NH₄Cl from 0 h: yield falls 1,000-fold</text>
         <rect x="70" y="136" width="250" height="26" rx="4" fill="@greenWash" stroke="@green"/>
-        <text x="195" y="153" text-anchor="middle" font-size="12">Drug from 2 h: yield nearly normal</text>
+        <text x="195" y="153" text-anchor="middle" font-size="12">NH₄Cl from 2 h: yield nearly normal</text>
       </svg>
   supplies:
     caption: A virus brings instructions. The cell provides the machinery, materials, and energy.
@@ -122,30 +122,29 @@ passages:
   - id: bb-hatchery-viruses-3
     topic: 2B
     skill: 2
-    stem: Ammonium chloride most likely interferes with which step in the replication of virus Y?
+    stem: A new drug lowers the yield of virus Y as much as ammonium chloride from 0 hours does. It is equally effective when added at four hours, and it does not change the amount of viral RNA made. The drug most likely interferes with which step?
     choices:
-      A: Synthesis of new copies of the genome
-      B: Delivery of the genome to the cytosol
-      C: Attachment of particles to the cell surface
-      D: Transport of viral proteins through the Golgi
+      A: Attachment of particles to the cell surface
+      B: Transport of viral proteins through the Golgi
+      C: Synthesis of new copies of the genome
+      D: Delivery of the genome to the cytosol
     answer: B
     explanation:
-      takeaway: If a drug works only when it is added early, its target is a step that is soon complete.
+      takeaway: A drug that still works when added late must act on a step that has not yet been completed.
       reasoning: |
-        Ammonium chloride present from the start lowers the yield from 10⁷ to 10⁴ particles per milliliter, a thousandfold drop. Added two hours later, it has almost no effect, although it is then present throughout RNA synthesis, assembly, and release. The sensitive step must be over within two hours.
+        A time-of-addition experiment locates a drug’s target within the replication cycle. Ammonium chloride loses its effect when delayed by two hours, so it acts during entry.
 
         ![](fig:window)
 
-        That timing points to entry, and the drug’s action on acidic compartments points to a step inside the cell. Many enveloped viruses are taken into endosomes, where acid triggers fusion of the envelope with the endosomal membrane. Raising the pH leaves the genome trapped inside the vesicle.
+        The new drug is fully effective at four hours. New viral RNA is already present by then, so attachment and delivery of the genome are over. The normal amount of viral RNA also rules out a block in copying. That leaves the production of particles. Virus Y is inactivated by a lipid solvent and so has an envelope, whose glycoproteins must pass through the ER and Golgi before infectious particles can form.
       wrong:
-        A: New RNA appears at three hours, when the drug is present in both trials. Both yields would fall.
-        C: This step is early enough, but it occurs outside the cell, not in an acidic compartment.
-        D: Weak bases can disturb the Golgi, but this late step would also be blocked by drug added at two hours.
-      skill: Line up the treatment schedules against the timing of the life cycle.
+        A: Attachment ends when unattached particles are washed away, long before four hours.
+        C: Copying is still under way at four hours, but blocking it would reduce the amount of viral RNA.
+        D: This fits ammonium chloride. A drug that blocked entry would have no effect when added at four hours.
+      skill: Rule out the steps that finish before the drug arrives, then those whose products are normal.
       evidence:
       - Table 1
       - new viral RNA was first detected at three hours and new particles at six hours
-      - This weak base raises the pH of acidic compartments
   - id: bb-hatchery-viruses-4
     topic: 2B
     skill: 1

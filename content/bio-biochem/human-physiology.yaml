@@ -11,36 +11,36 @@ figures:
         h -> p -> t [weight=10]; t -> p [arrowhead=nonetee arrowsize=1.1 color="@red" style=dashed]; t -> h [arrowhead=nonetee arrowsize=1.1 color="@red" style=dashed label=" weak\n feedback"]
       }
   valves:
-    caption: Between the dashed lines, ventricular pressure is above atrial but below aortic, so both valves are shut.
+    caption: The mitral valve is open before the first dashed line, and the aortic after the second. Between them, both are shut.
     alt: Ventricular pressure passes atrial pressure at 50 milliseconds and aortic pressure at 100 milliseconds, when ejection begins.
     vegaLite:
       encoding:
-        x: {field: x, type: quantitative, title: Time (ms), scale: {domain: [0, 250], nice: false, zero: false}}
-        y: {field: v, type: quantitative, title: Pressure (mmHg), scale: {domain: [0, 135], nice: false, zero: false}}
+        x: { field: x, type: quantitative, title: Time (ms), scale: { domain: [ 0, 250 ], nice: false, zero: false } }
+        y: { field: v, type: quantitative, title: Pressure (mmHg), scale: { domain: [ 0, 135 ], nice: false, zero: false } }
       layer:
-      - data: {values: [{x: [50, 50], v: [0, 135]}]}
+      - data: { values: [ { x: [ 50, 50 ], v: [ 0, 135 ] } ] }
         transform:
-        - {flatten: [x, v]}
-        mark: {type: line, color: '@muted', clip: true, strokeDash: [5, 4], interpolate: monotone}
-      - data: {values: [{x: [100, 100], v: [0, 135]}]}
+        - { flatten: [ x, v ] }
+        mark: { type: line, color: '@muted', clip: true, strokeDash: [ 5, 4 ], interpolate: monotone }
+      - data: { values: [ { x: [ 100, 100 ], v: [ 0, 135 ] } ] }
         transform:
-        - {flatten: [x, v]}
-        mark: {type: line, color: '@muted', clip: true, strokeDash: [5, 4], interpolate: monotone}
-      - data: {values: [{x: [0, 100, 140, 200, 250], v: [85, 80, 106, 118, 112]}]}
+        - { flatten: [ x, v ] }
+        mark: { type: line, color: '@muted', clip: true, strokeDash: [ 5, 4 ], interpolate: monotone }
+      - data: { values: [ { x: [ 0, 100, 140, 200, 250 ], v: [ 85, 80, 106, 118, 112 ] } ] }
         transform:
-        - {flatten: [x, v]}
-        mark: {type: line, color: '@red', clip: true, interpolate: monotone}
-      - data: {values: [{x: [0, 50, 100, 150, 250], v: [9, 8, 10, 7, 10]}]}
+        - { flatten: [ x, v ] }
+        mark: { type: line, color: '@red', clip: true, interpolate: monotone }
+      - data: { values: [ { x: [ 0, 50, 100, 150, 250 ], v: [ 9, 8, 10, 7, 10 ] } ] }
         transform:
-        - {flatten: [x, v]}
-        mark: {type: line, color: '@green', clip: true, interpolate: monotone}
-      - data: {values: [{x: [0, 50, 75, 100, 140, 200, 250], v: [6, 8, 40, 80, 109, 120, 112]}]}
+        - { flatten: [ x, v ] }
+        mark: { type: line, color: '@green', clip: true, interpolate: monotone }
+      - data: { values: [ { x: [ 0, 50, 75, 100, 140, 200, 250 ], v: [ 6, 8, 40, 80, 109, 120, 112 ] } ] }
         transform:
-        - {flatten: [x, v]}
-        mark: {type: line, color: '@blue', clip: true, interpolate: monotone}
-      - {data: {values: [{x: 24, v: 95}]}, mark: {type: text, text: Aorta, color: '@red', fontSize: 12}}
-      - {data: {values: [{x: 145, v: 55}]}, mark: {type: text, text: Left ventricle, color: '@blue', fontSize: 12}}
-      - {data: {values: [{x: 190, v: 20}]}, mark: {type: text, text: Left atrium, color: '@green', fontSize: 12}}
+        - { flatten: [ x, v ] }
+        mark: { type: line, color: '@blue', clip: true, interpolate: monotone }
+      - { data: { values: [ { x: 24, v: 95 } ] }, mark: { type: text, text: Aorta, color: '@red', fontSize: 12 } }
+      - { data: { values: [ { x: 145, v: 55 } ] }, mark: { type: text, text: Left ventricle, color: '@blue', fontSize: 12 } }
+      - { data: { values: [ { x: 190, v: 20 } ] }, mark: { type: text, text: Left atrium, color: '@green', fontSize: 12 } }
   bile:
     caption: Bile salts break fat into droplets, giving lipase more surface, and carry the products in micelles.
     alt: A large fat globule is dispersed by bile salts into small droplets, then digested by lipase into products carried in tiny micelles.
@@ -92,20 +92,20 @@ figures:
         <text x="268" y="122" font-weight="600" font-size="12">Helps</text>
       </svg>
   spike:
-    caption: Na⁺ channels inactivate near the peak and reset only after the membrane repolarizes.
-    alt: An action potential rises from minus 70 to plus 35 millivolts as sodium channels open, falls while they are inactivated, and undershoots before returning to rest.
+    caption: After the spike, lingering K⁺ current carries the membrane below its resting potential.
+    alt: An action potential rises from minus 70 to plus 35 millivolts as sodium channels open, falls as potassium channels open, and undershoots while they are still open.
     vegaLite:
       encoding:
-        x: {field: x, type: quantitative, title: Time (ms), scale: {domain: [0, 6], nice: false, zero: false}}
-        y: {field: v, type: quantitative, title: Membrane potential (mV), scale: {domain: [-95, 50], nice: false, zero: false}}
+        x: { field: x, type: quantitative, title: Time (ms), scale: { domain: [ 0, 6 ], nice: false, zero: false } }
+        y: { field: v, type: quantitative, title: Membrane potential (mV), scale: { domain: [ -95, 50 ], nice: false, zero: false } }
       layer:
-      - data: {values: [{x: [0, 0.8, 1.3, 1.8, 2.4, 3, 4.5, 6], v: [-70, -70, -55, 35, -35, -82, -74, -70]}]}
+      - data: { values: [ { x: [ 0, 0.8, 1.3, 1.8, 2.4, 3, 4.5, 6 ], v: [ -70, -70, -55, 35, -35, -82, -74, -70 ] } ] }
         transform:
-        - {flatten: [x, v]}
-        mark: {type: line, color: '@blue', clip: true, interpolate: monotone}
-      - {data: {values: [{x: 0.7, v: 0}]}, mark: {type: text, text: [Na⁺, channels, open], color: '@green', fontSize: 12}}
-      - {data: {values: [{x: 3.4, v: 15}]}, mark: {type: text, text: ['Inactivated:', no second spike], color: '@red', fontSize: 12}}
-      - {data: {values: [{x: 4.5, v: -58}]}, mark: {type: text, text: Recovering, color: '@muted', fontSize: 12}}
+        - { flatten: [ x, v ] }
+        mark: { type: line, color: '@blue', clip: true, interpolate: monotone }
+      - { data: { values: [ { x: 0.7, v: 0 } ] }, mark: { type: text, text: [ Na⁺, channels, open ], color: '@green', fontSize: 12 } }
+      - { data: { values: [ { x: 3.1, v: 10 } ] }, mark: { type: text, text: [ K⁺ channels, open ], color: '@muted', fontSize: 12 } }
+      - { data: { values: [ { x: 3.8, v: -50 } ] }, mark: { type: text, text: [ K⁺ channels, still open ], color: '@red', fontSize: 12 } }
 questions:
 - id: bb-human-physiology-1
   topic: 3A
@@ -133,26 +133,26 @@ questions:
 - id: bb-human-physiology-2
   topic: 3B
   skill: 1
-  stem: During one phase of the cardiac cycle, pressure in the left ventricle rises steeply while its volume stays constant. What is the state of the valves during this phase?
+  stem: At one moment in a healthy heart, pressure is 8 mmHg in the left atrium, 5 mmHg in the left ventricle, and 85 mmHg in the aorta. What is the state of the valves at this moment?
   choices:
-    A: The mitral valve is open and the aortic is closed.
-    B: The mitral valve is closed and the aortic is open.
-    C: Both the mitral and aortic valves are closed.
-    D: Both the mitral and aortic valves are open.
+    A: Both the mitral and aortic valves are closed.
+    B: Both the mitral and aortic valves are open.
+    C: The mitral valve is open and the aortic is closed.
+    D: The mitral valve is closed and the aortic is open.
   answer: C
   explanation:
-    takeaway: During isovolumetric contraction, the ventricle squeezes against two closed valves, so pressure rises with no change in volume.
+    takeaway: A heart valve is open only while the pressure behind it exceeds the pressure ahead of it.
     reasoning: |
-      Heart valves open and close passively according to the pressure on each side. As the left ventricle begins to contract, its pressure quickly exceeds that in the atrium and pushes the mitral valve shut, producing the first heart sound.
+      Heart valves are passive flaps moved by pressure differences. The mitral valve leads from the left atrium to the left ventricle. Atrial pressure (8 mmHg) exceeds ventricular pressure (5 mmHg), so this valve is open. The aortic valve leads from the ventricle to the aorta, where the much higher pressure holds it shut. The ventricle is filling.
 
       ![](fig:valves)
 
-      The aortic valve cannot open until ventricular pressure exceeds aortic pressure, about 80 mmHg. For a brief interval the chamber is sealed. Blood is nearly incompressible, so contraction raises pressure sharply without changing volume. Ejection begins only when the ventricular pressure curve crosses the aortic one.
+      This moment lies to the left of the first dashed line. Once the ventricle contracts, its pressure passes atrial pressure and closes the mitral valve, and later passes aortic pressure and opens the aortic valve.
     wrong:
-      A: This is filling, when ventricular volume increases.
-      B: This is ejection, when ventricular volume decreases.
-      D: This would require atrial pressure to exceed aortic pressure, which does not occur in a healthy heart.
-    skill: Relate constant volume to the absence of any path into or out of the chamber.
+      A: Both are closed when ventricular pressure lies between the other two. Here it is the lowest of the three.
+      B: The ventricle would have to be below atrial pressure and above aortic pressure at once.
+      D: This is ejection, which requires ventricular pressure to rise above aortic pressure.
+    skill: Locate each valve between two chambers and compare the pressures on its two sides.
 - id: bb-human-physiology-3
   topic: 3B
   skill: 2
@@ -186,46 +186,46 @@ questions:
 - id: bb-human-physiology-4
   topic: 3B
   skill: 1
-  stem: 'A virus prevents MHC class I molecules from reaching the surface of the cells it infects. This most directly protects those cells from:'
+  stem: 'A bacterial protein prevents macrophages from loading peptides onto MHC molecules in their endosomes. Loading in the endoplasmic reticulum is unaffected. The protein most directly impairs antigen recognition by:'
   choices:
-    A: natural killer cells.
-    B: helper T cells.
-    C: plasma cells.
-    D: cytotoxic T cells.
+    A: plasma cells.
+    B: cytotoxic T cells.
+    C: natural killer cells.
+    D: helper T cells.
   answer: D
   explanation:
-    takeaway: Cytotoxic (CD8⁺) T cells recognize peptides on MHC class I. Helper (CD4⁺) T cells recognize peptides on MHC class II.
+    takeaway: MHC class II is loaded in endosomes with peptides from engulfed material, and it presents them to CD4⁺ helper T cells.
     reasoning: |
-      Nearly every nucleated cell continually breaks down samples of its own proteins and displays the fragments on MHC class I molecules. If a virus is replicating inside, viral peptides appear among them. A cytotoxic T cell with a matching receptor binds the complex and induces the infected cell to die.
+      The two classes of MHC sample different compartments. Class I is loaded in the endoplasmic reticulum with fragments of cytosolic proteins. Class II travels to endosomes, where it picks up fragments of material that the cell has engulfed. The bacterial protein therefore blocks presentation on class II.
 
       ![](fig:mhc)
 
-      T cell receptors cannot recognize free antigen, so a cell with no class I on its surface is invisible to cytotoxic T cells. Natural killer cells provide a backup: they preferentially attack cells on which class I is missing.
+      Class II is read by helper T cells, whose CD4 coreceptor binds it. Without that signal, they do not release the cytokines that would activate the macrophage to destroy what it has taken up. Presentation on class I to CD8⁺ cells continues.
     wrong:
-      A: MHC class I inhibits natural killer cells, so losing it makes a cell more vulnerable to them.
-      B: Helper T cells recognize peptides on MHC class II.
-      C: Plasma cells secrete antibodies, which bind antigen without MHC.
-    skill: Match each antigen-presenting molecule with the lymphocyte that reads it.
+      A: Plasma cells secrete antibodies, which bind antigen without MHC.
+      B: Cytotoxic T cells read class I, which is still loaded in the endoplasmic reticulum.
+      C: Natural killer cells respond to stress signals and missing class I, not to peptides on class II.
+    skill: Go from the compartment to the class of MHC, and from the class to the lymphocyte that reads it.
 - id: bb-human-physiology-5
   topic: 3A
   skill: 1
-  stem: 'Just after the peak of an action potential, no stimulus can trigger a second action potential in the same part of the axon. The main reason is that:'
+  stem: 'An axon rests at −70 mV. A few milliseconds after the peak of an action potential, its membrane potential is −80 mV. The main reason for the difference is that:'
   choices:
-    A: voltage-gated K⁺ channels are still open.
-    B: voltage-gated Na⁺ channels are inactivated.
-    C: voltage-gated Na⁺ channels are in the resting state.
-    D: voltage-gated K⁺ channels are inactivated.
+    A: voltage-gated Na⁺ channels are inactivated.
+    B: voltage-gated K⁺ channels are still open.
+    C: voltage-gated K⁺ channels are inactivated.
+    D: voltage-gated Na⁺ channels are in the resting state.
   answer: B
   explanation:
-    takeaway: The absolute refractory period results from Na⁺ channel inactivation, which is reversed only by repolarization.
+    takeaway: The undershoot after an action potential occurs because voltage-gated K⁺ channels are slow to close.
     reasoning: |
-      A voltage-gated sodium channel has three states: closed but ready, open, and inactivated. Depolarization opens it, and within about a millisecond an inactivation gate blocks the pore. Further depolarization cannot reopen an inactivated channel, however strong the stimulus.
+      The membrane potential moves toward the equilibrium potential of whichever ion crosses most easily. For K⁺, that value is about −90 mV. A resting axon sits somewhat above it because a little Na⁺ leaks in.
 
       ![](fig:spike)
 
-      The channels return to the ready state only after the membrane repolarizes. Until enough have done so, a second action potential is impossible. This absolute refractory period limits the firing rate and keeps an impulse from traveling backward. The later relative refractory period can be overcome by a stronger stimulus.
+      Voltage-gated K⁺ channels open during the spike and repolarize the membrane, but they close only after a delay. For a few milliseconds, K⁺ permeability is greater than at rest and pulls the potential closer to −90 mV. Voltage-gated Na⁺ channels carry almost no current either at rest or during this undershoot, so their state cannot explain the difference.
     wrong:
-      A: Open K⁺ channels raise the stimulus needed during the relative refractory period, but a strong stimulus can overcome them.
-      C: Resting channels are closed but ready to open. Returning to this state is what ends the refractory period.
-      D: K⁺ channels are conducting at this time, and they do not generate the upstroke of an action potential.
-    skill: Link a phase of the action potential to the state of its ion channels.
+      A: Inactivation ends the upstroke and causes the absolute refractory period, but these channels are not conducting at −70 mV either.
+      C: Shutting off the K⁺ current would return the membrane toward rest, not hold it below rest.
+      D: These channels are also in the resting state at −70 mV, so this cannot explain a more negative potential.
+    skill: Ask which ion’s equilibrium potential lies in the direction that the voltage has moved.

@@ -3,11 +3,11 @@ section: BioBiochem
 figures:
   route:
     caption: The M6P tag diverts an enzyme from the default route, which is secretion.
-    alt: Proteins pass from rough ER to Golgi. With a tag and receptor they go to an endosome and lysosome. Lacking either, they are secreted.
+    alt: Proteins pass from rough ER to Golgi. With a tag and receptor they go in a clathrin-coated vesicle to an endosome and then a lysosome. Lacking either, they are secreted.
     dot: |
       digraph {
-        a [label="Rough ER"]; s [label="Either missing:\nsecreted" fillcolor="@orangeWash"]; Lysosome [fillcolor="@greenWash"]
-        a -> Golgi; Endosome [label="With tag and receptor:\nendosome"]; Golgi -> Endosome; Endosome -> Lysosome; Golgi -> s
+        a [label="Rough ER"]; s [label="Either missing:\nsecreted" fillcolor="@orangeWash"]; v [label="With tag and receptor:\nclathrin-coated vesicle" fillcolor="@greenWash"]
+        a -> Golgi; Golgi -> v; v -> Endosome; Endosome -> Lysosome; Golgi -> s
       }
   rescue:
     caption: Line 2 makes a good tag and line 1 has a good receptor, so rescue runs in one direction.
@@ -38,20 +38,20 @@ figures:
       </svg>
   release:
     caption: The receptor holds its cargo near neutral pH and lets go in acid.
-    alt: Illustrative binding rises from near zero at pH 5 to near full at pH 6.6. A normal endosome lies on the low part and a neutralized endosome on the high part.
+    alt: Illustrative binding rises from near zero at pH 5 to near full at pH 6.6. The acidified Golgi exit lies on the low part and the normal Golgi on the high part.
     vegaLite:
       encoding:
-        x: {field: x, type: quantitative, title: Compartment pH, scale: {domain: [5, 7], nice: false, zero: false}, axis: {values: [5, 5.5, 6, 6.5, 7]}}
-        y: {field: v, type: quantitative, title: Receptor occupied (%), scale: {domain: [0, 120], nice: false, zero: false}, axis: {values: [0, 50, 100]}}
+        x: { field: x, type: quantitative, title: Compartment pH, scale: { domain: [ 5, 7 ], nice: false, zero: false }, axis: { values: [ 5, 5.5, 6, 6.5, 7 ] } }
+        y: { field: v, type: quantitative, title: Receptor occupied (%), scale: { domain: [ 0, 120 ], nice: false, zero: false }, axis: { values: [ 0, 50, 100 ] } }
       layer:
-      - data: {sequence: {start: 5, stop: 7.01, step: 0.02, as: x}}
+      - data: { sequence: { start: 5, stop: 7.01, step: 0.02, as: x } }
         transform:
-        - {calculate: '100/(1+pow(10,3*(6-datum.x)))', as: v}
-        mark: {type: line, color: '@blue', clip: true}
-      - {data: {values: [{x: 5.48, v: 72}]}, mark: {type: text, text: ['Acidic endosome:', cargo released], color: '@green', fontSize: 12}}
-      - {data: {values: [{x: 6.45, v: 109}]}, mark: {type: text, text: 'Neutralized: still bound', color: '@red', fontSize: 12}}
+        - { calculate: '100/(1+pow(10,3*(6-datum.x)))', as: v }
+        mark: { type: line, color: '@blue', clip: true }
+      - { data: { values: [ { x: 5.48, v: 72 } ] }, mark: { type: text, text: [ 'Acidified Golgi exit:', cargo released ], color: '@red', fontSize: 12 } }
+      - { data: { values: [ { x: 6.45, v: 109 } ] }, mark: { type: text, text: 'Normal Golgi: bound', color: '@green', fontSize: 12 } }
   leak:
-    caption: A cytosolic marker appears outside only when the plasma membrane is broken.
+    caption: LDH tells secretion from cell damage. Only collagen tells whether all secretion has sped up.
     alt: An intact cell releases hydrolase but retains LDH. A ruptured cell releases both.
     svg: |
       <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 160">
@@ -98,28 +98,29 @@ passages:
   - id: bb-lysosomal-sorting-1
     topic: 2A
     skill: 1
-    stem: 'Before reaching the Golgi apparatus, newly made β-glucuronidase is located in the:'
+    stem: 'Immediately after leaving the Golgi apparatus of a normal cell, most newly made β-glucuronidase is located in the:'
     choices:
-      A: lumen of the rough endoplasmic reticulum.
-      B: lumen of a vesicle coated with clathrin.
-      C: cytosol surrounding free ribosomes.
-      D: interior of an early endosome.
+      A: lumen of a vesicle coated with clathrin.
+      B: lumen of the rough endoplasmic reticulum.
+      C: interior of an early endosome.
+      D: cytosol surrounding free ribosomes.
     answer: A
     explanation:
-      takeaway: Soluble proteins bound for lysosomes or for secretion enter the rough ER lumen as they are translated, then travel to the Golgi.
+      takeaway: Clathrin-coated vesicles carry receptor-bound hydrolases from the Golgi to endosomes.
       reasoning: |
-        A lysosomal hydrolase begins with an N-terminal signal sequence. As that sequence emerges from the ribosome, the signal recognition particle binds it and docks the ribosome on the rough endoplasmic reticulum. The growing chain is threaded through a channel into the lumen, where it folds and receives its oligosaccharides.
+        A lysosomal hydrolase enters the rough ER as it is translated and then moves to the Golgi, where it gains its M6P tag. In normal cells only 8% reaches the medium, so most follows the receptor-dependent branch.
 
         ![](fig:route)
 
-        From then on the enzyme stays inside membrane-bound compartments. Vesicles carry it to the Golgi, where the M6P tag distinguishes it from proteins destined for secretion, and then to endosomes and lysosomes. It never needs to cross a membrane again.
+        M6P receptors span the Golgi membrane. Their inner ends hold the enzyme, while their cytosolic tails bind adaptor proteins that recruit clathrin. The coat shapes the membrane into a vesicle with the enzyme inside. That vesicle must pinch off and shed its coat before it can fuse with an endosome. The same coat protein serves in receptor-mediated endocytosis.
       wrong:
-        B: Clathrin-coated vesicles carry hydrolases away from the Golgi, not toward it.
-        C: Its signal sequence brings the ribosome to the ER, so the finished chain is not released into the cytosol.
-        D: Endosomes come after the Golgi on this route.
-      skill: Recall the order of compartments in the secretory pathway.
+        B: The enzyme passes through the rough ER before it reaches the Golgi.
+        C: An endosome is the next stop, but the enzyme has to be carried there from the Golgi.
+        D: After entering the ER, the enzyme stays inside membranes and does not return to the cytosol.
+      skill: Trace the route in order, including the carriers between one organelle and the next.
       evidence:
-      - share the early part of their route through the cell with secreted proteins
+      - carry them in vesicles to endosomes
+      - Table 1
   - id: bb-lysosomal-sorting-2
     topic: 2A
     skill: 2
@@ -149,52 +150,53 @@ passages:
   - id: bb-lysosomal-sorting-3
     topic: 2A
     skill: 2
-    stem: Normal fibroblasts are treated with a drug that raises endosomal pH to that of the Golgi. Which outcome is most likely?
+    stem: In normal fibroblasts, a treatment gives the exit region of the Golgi the same pH as the most acidic endosomes. Tagging, receptor binding earlier in the Golgi, and vesicle formation all continue. Which outcome is most likely?
     choices:
-      A: Receptors stay occupied, and more new hydrolase is secreted.
-      B: Receptors stay occupied, and less new hydrolase is secreted.
-      C: Receptors unload early, and more new hydrolase is secreted.
-      D: Receptors unload early, and less new hydrolase is secreted.
+      A: Receptors unload early, and more new hydrolase is secreted.
+      B: Receptors unload early, and less new hydrolase is secreted.
+      C: Receptors stay occupied, and more new hydrolase is secreted.
+      D: Receptors stay occupied, and less new hydrolase is secreted.
     answer: A
     explanation:
-      takeaway: Endosomal acidity separates receptors from their cargo. Without it, free receptors run out and new cargo follows the default route.
+      takeaway: Acid makes M6P receptors release their cargo. A hydrolase that is free in the Golgi follows the default route and is secreted.
       reasoning: |
-        A sorting receptor must bind in one compartment and let go in another. The M6P receptor uses pH to tell them apart: it binds in the nearly neutral Golgi and releases in the acidic endosome.
+        Sorting depends on a difference in pH between two compartments. The receptor holds tagged enzyme in the nearly neutral Golgi and lets go in the acidic endosome.
 
         ![](fig:release)
 
-        If the endosome is no more acidic than the Golgi, the receptors never unload. The cell soon has no empty receptors to collect newly tagged hydrolases. Soluble proteins that are not captured in the Golgi enter secretory vesicles by default, so the treated cells come to resemble line 2 and release their hydrolases into the medium.
+        The treatment moves the exit of the Golgi to the low end of this binding curve. Receptors now drop their cargo before it has been packed into vesicles bound for endosomes. A tag is of no use without a receptor holding it, so the freed hydrolase travels with the other soluble proteins in the Golgi lumen. Those proteins are carried to the cell surface and released into the medium.
       wrong:
-        B: Occupied receptors cannot collect new hydrolase, and uncollected protein leaves the Golgi by secretion.
-        C: Acid triggers unloading, so raising the pH prevents release rather than hastening it.
-        D: This reverses the effect of pH. Unloading and reuse of the receptors depend on an acidic endosome.
-      skill: Interrupt one step of a cycle and follow the consequence back to the earlier steps.
+        B: Early release does not speed delivery to lysosomes. Enzyme freed in the Golgi is secreted.
+        C: Receptors would stay occupied if endosomes were made neutral. Here the Golgi is made acidic.
+        D: Low pH weakens binding, and weaker binding sends more enzyme out of the cell.
+      skill: Apply the receptor’s pH rule in the new location, then follow the cargo from there.
       evidence:
       - the acidic interior causes the receptors to release their cargo
-      - The empty receptors return for reuse
+      - share the early part of their route through the cell with secreted proteins
   - id: bb-lysosomal-sorting-4
     topic: 2A
     skill: 3
-    stem: 'The researchers most likely measured LDH in the medium to rule out the possibility that the mutant cells:'
+    stem: 'Suppose the researchers had made every measurement described except the one involving collagen. They would have lost their most direct evidence against the possibility that the mutant cells:'
     choices:
-      A: synthesized more hydrolase than the normal cells did.
-      B: leaked hydrolase through their membranes.
-      C: secreted all Golgi proteins at an increased rate.
-      D: released hydrolase by fusing lysosomes with the surface.
+      A: released hydrolase by fusing lysosomes with the surface.
+      B: secreted all Golgi proteins at an increased rate.
+      C: leaked hydrolase through their membranes.
+      D: synthesized more hydrolase than the normal cells did.
     answer: B
     explanation:
-      takeaway: A cytosolic enzyme such as LDH in the culture medium is a marker of cell rupture.
+      takeaway: To show that a defect is specific to one cargo, measure another cargo that travels the same route.
       reasoning: |
-        Finding a lysosomal enzyme in the medium has two possible explanations. Living cells may have secreted it, or dying cells may have broken open and spilled their contents. The second is a real concern in cells burdened with undigested material.
+        Extra hydrolase in the medium has several possible causes, and each control addresses one. Collagen passes through the ER and Golgi but carries no M6P tag. If the whole secretory pathway were running faster, collagen output would rise too. Its normal rate shows that the change is selective.
+
+        LDH answers a different question. It is a cytosolic enzyme that never enters the Golgi, so it appears outside only when cells are damaged.
 
         ![](fig:leak)
 
-        LDH is a cytosolic enzyme that does not enter secretory vesicles, so it escapes in quantity only when the plasma membrane fails. Just 2–3% of LDH was outside the cells in every culture, while 85–88% of the hydrolase was outside the mutants. The release was therefore selective, as expected for a sorting defect.
+        A low LDH value shows that the hydrolase left intact cells, but only a second secreted protein can show whether everything else was leaving faster as well.
       wrong:
-        A: Total β-glucuronidase addresses this. The location of LDH says nothing about hydrolase synthesis.
-        C: LDH does not pass through the Golgi, so it cannot report on the secretory pathway.
-        D: LDH is not in lysosomes, so it would stay inside the cells whether or not this happened.
-      skill: Ask which alternative explanation a control measurement would have exposed.
+        A: New collagen is not secreted by way of lysosomes, so its rate says nothing about their fusion with the surface.
+        C: Leakage is ruled out by the low percentage of cytosolic LDH in the medium.
+        D: Overproduction is ruled out by the similar total amount of β-glucuronidase in all three cultures.
+      skill: Ask where a control protein travels and which rival explanation would have changed its value.
       evidence:
-      - Table 1
-      - percentage of lactate dehydrogenase (LDH) in the medium
+      - Both lines also secreted collagen at the usual rate

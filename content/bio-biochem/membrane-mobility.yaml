@@ -82,7 +82,7 @@ figures:
           type: quantitative
           title: Time after bleaching (s)
           scale:
-            domain: [0, 12]
+            domain: [ 0, 12 ]
             nice: false
             zero: false
         y:
@@ -90,28 +90,28 @@ figures:
           type: quantitative
           title: Predicted lipid signal (%)
           scale:
-            domain: [0, 100]
+            domain: [ 0, 100 ]
             nice: false
             zero: false
       layer:
       - data:
-          sequence: {start: 0, stop: 12.06, step: 0.12, as: x}
+          sequence: { start: 0, stop: 12.06, step: 0.12, as: x }
         transform:
-        - {calculate: '98*(1-pow(2,-datum.x/2))', as: y}
-        mark: {type: line, color: '@blue', clip: true}
+        - { calculate: '98*(1-pow(2,-datum.x/2))', as: y }
+        mark: { type: line, color: '@blue', clip: true }
       - data:
           values:
-          - {x: 8, y: 72}
-        mark: {type: text, text: Small spot bleached, color: '@blue', fontSize: 12}
+          - { x: 8, y: 72 }
+        mark: { type: text, text: Small spot bleached, color: '@blue', fontSize: 12 }
       - data:
-          sequence: {start: 0, stop: 12.06, step: 0.12, as: x}
+          sequence: { start: 0, stop: 12.06, step: 0.12, as: x }
         transform:
-        - {calculate: '1', as: y}
-        mark: {type: line, color: '@orange', clip: true}
+        - { calculate: '1', as: y }
+        mark: { type: line, color: '@orange', clip: true }
       - data:
           values:
-          - {x: 8, y: 10}
-        mark: {type: text, text: Whole cell bleached, color: '@orange', fontSize: 12}
+          - { x: 8, y: 10 }
+        mark: { type: text, text: Whole cell bleached, color: '@orange', fontSize: 12 }
   division:
     caption: Microtubules move the chromosomes, and an actin ring divides the cytoplasm.
     alt: A dividing cell with microtubules drawing chromatids toward two poles and an actin ring at its waist.
@@ -185,51 +185,52 @@ passages:
   - id: bb-membrane-mobility-2
     topic: 2A
     skill: 1
-    stem: Which change to the fatty acyl chains of the membrane would cause the greatest decrease in the half-time measured for the phospholipid?
+    stem: After the cells are grown with a lipid supplement, the labeled phospholipid has a half-time of 5 s under the conditions used for Table 1. Which change to the fatty acyl chains of the membrane best accounts for this result?
     choices:
-      A: Longer chains with more cis double bonds
-      B: Longer chains with fewer cis double bonds
-      C: Shorter chains with more cis double bonds
-      D: Shorter chains with fewer cis double bonds
+      A: Shorter chains with fewer cis double bonds
+      B: Shorter chains with more cis double bonds
+      C: Longer chains with fewer cis double bonds
+      D: Longer chains with more cis double bonds
     answer: C
     explanation:
-      takeaway: Short acyl chains and cis double bonds both make a membrane more fluid.
+      takeaway: Long, saturated acyl chains pack tightly, which makes a membrane less fluid and slows diffusion within it.
       reasoning: |
-        A shorter half-time means that lipids diffuse into the bleached spot more quickly, which requires a more fluid membrane. Fluidity depends on how strongly neighboring acyl chains attract one another. Long, straight chains lie side by side and make many van der Waals contacts.
+        In Table 1, the phospholipid has a half-time of 2 s. A value of 5 s at the same temperature and spot size means that unbleached molecules take longer to arrive. The membrane has become less fluid.
 
         ![](fig:packing)
 
-        Shortening the chains reduces the area of contact. Each cis double bond adds a rigid bend that keeps neighbors apart. Together, the two changes let lipids slip past one another more easily. Many organisms make these same adjustments to keep their membranes fluid in the cold.
+        Two features of acyl chains reduce fluidity. Longer chains have more surface in contact, which strengthens the London forces between neighbors. Chains with fewer cis double bonds have fewer kinks and lie closer together. Only the combination of greater length and greater saturation pushes both features toward slower diffusion.
       wrong:
-        A: The double bonds loosen packing, but added length works against them.
-        B: Both changes tighten packing. Diffusion would slow, and the half-time would grow.
-        D: Shorter chains loosen packing, but straightening them works against that change.
-      skill: Convert the measurement into a physical property, then recall what controls it.
+        A: Removing kinks slows diffusion, but shortening the chains works in the opposite direction.
+        B: Both changes increase fluidity, which would bring the half-time below 2 s.
+        D: Longer chains slow diffusion, but added kinks work in the opposite direction.
+      skill: Translate the change in half-time into fluidity, then consider length and saturation separately.
       evidence:
+      - Table 1
       - The half-time of recovery reflects how quickly the mobile molecules move
   - id: bb-membrane-mobility-3
     topic: 2A
     skill: 3
-    stem: Which observation would best show that the signal returns by diffusion, rather than because bleached dye spontaneously becomes fluorescent again?
+    stem: The researchers repeat their measurements with a new dye attached to the phospholipid. Which observation would indicate that this dye is unsuitable for measuring mobility?
     choices:
-      A: The usual signal returns after the entire cell is bleached.
-      B: No signal returns after the entire cell is bleached.
-      C: The half-time is shorter when the cells are made warmer.
-      D: The half-time is unchanged when the spot is made wider.
+      A: No signal returns after the entire cell is bleached.
+      B: The usual signal returns after the entire cell is bleached.
+      C: The half-time is longer when the spot is made wider.
+      D: The half-time is shorter when the cells are made warmer.
     answer: B
     explanation:
-      takeaway: A useful control removes something that one explanation needs and the other does not.
+      takeaway: Photobleaching measures movement only if bleaching is permanent, so that any returning signal must come from elsewhere.
       reasoning: |
-        Diffusion restores a signal by exchanging bleached molecules for unbleached ones from elsewhere. It creates no new fluorescence. Spontaneous recovery of the dye, in contrast, would occur molecule by molecule, wherever each one happened to be, and would need no outside supply.
+        The method assumes that the laser destroys the dye for good. Fluorescence can then return to a spot only when unbleached molecules diffuse in from the surrounding membrane.
 
         ![](fig:reservoir)
 
-        Bleaching the entire cell removes the supply of unbleached molecules. If the dye could repair itself, the signal would still return on the usual schedule. If the cell stays dark, bleaching is permanent, and the recovery seen in a small spot must reflect movement.
+        Bleaching the entire cell tests this assumption by removing the supply of unbleached molecules. With a suitable dye, the cell stays dark, as in the lower trace. If the usual signal comes back anyway, the dye must be regaining its fluorescence where it sits. Recovery in a small spot would then reflect the chemistry of the dye, and even an immobile molecule would seem to move.
       wrong:
-        A: With no unbleached molecules left to move in, any recovery would have to come from the dye itself.
-        C: Warming speeds both diffusion and chemical reactions, so either explanation predicts this.
-        D: Diffusion takes longer over a greater distance. A half-time that ignores distance suggests a chemical process.
-      skill: Work out what each explanation predicts, and pick the result that only one allows.
+        A: 'This is what a suitable dye does: with no unbleached molecules left, there is nothing to diffuse in.'
+        C: Molecules take longer to diffuse across a wider spot, so this supports the method.
+        D: Warming speeds diffusion, so a shorter half-time is expected with a suitable dye.
+      skill: Identify the assumption behind a method, then find the result that could not occur if it held.
       evidence:
       - Fluorescence returns as unbleached molecules diffuse in from the surrounding membrane
   - id: bb-membrane-mobility-4

@@ -42,21 +42,21 @@ figures:
     alt: Oxygen falls quickly with ADP, slowly after oligomycin, and quickly again after an uncoupler. An agent that acts through ATP synthase leaves the slow rate unchanged.
     vegaLite:
       encoding:
-        x: {field: x, type: quantitative, title: Time (min), scale: {domain: [0, 6], nice: false, zero: false}}
-        y: {field: v, type: quantitative, title: O₂ remaining (%), scale: {domain: [0, 105], nice: false, zero: false}}
+        x: { field: x, type: quantitative, title: Time (min), scale: { domain: [ 0, 6 ], nice: false, zero: false } }
+        y: { field: v, type: quantitative, title: O₂ remaining (%), scale: { domain: [ 0, 105 ], nice: false, zero: false } }
       layer:
-      - data: {values: [{x: [4, 6], v: [60, 54]}]}
+      - data: { values: [ { x: [ 4, 6 ], v: [ 60, 54 ] } ] }
         transform:
-        - {flatten: [x, v]}
-        mark: {type: line, color: '@muted', clip: true, strokeDash: [5, 4], interpolate: linear}
-      - data: {values: [{x: [0, 2, 4, 6], v: [100, 66, 60, 18]}]}
+        - { flatten: [ x, v ] }
+        mark: { type: line, color: '@muted', clip: true, strokeDash: [ 5, 4 ], interpolate: linear }
+      - data: { values: [ { x: [ 0, 2, 4, 6 ], v: [ 100, 66, 60, 18 ] } ] }
         transform:
-        - {flatten: [x, v]}
-        mark: {type: line, color: '@blue', clip: true, interpolate: linear}
-      - {data: {values: [{x: 1.5, v: 91}]}, mark: {type: text, text: ADP, color: '@ink', fontSize: 12}}
-      - {data: {values: [{x: 3.1, v: 72}]}, mark: {type: text, text: + oligomycin, color: '@ink', fontSize: 12}}
-      - {data: {values: [{x: 4.1, v: 33}]}, mark: {type: text, text: + uncoupler, color: '@blue', fontSize: 12}}
-      - {data: {values: [{x: 5.25, v: 65}]}, mark: {type: text, text: No bypass, color: '@muted', fontSize: 12}}
+        - { flatten: [ x, v ] }
+        mark: { type: line, color: '@blue', clip: true, interpolate: linear }
+      - { data: { values: [ { x: 1.5, v: 91 } ] }, mark: { type: text, text: ADP, color: '@ink', fontSize: 12 } }
+      - { data: { values: [ { x: 3.1, v: 72 } ] }, mark: { type: text, text: + oligomycin, color: '@ink', fontSize: 12 } }
+      - { data: { values: [ { x: 4.1, v: 33 } ] }, mark: { type: text, text: + uncoupler, color: '@blue', fontSize: 12 } }
+      - { data: { values: [ { x: 5.25, v: 65 } ] }, mark: { type: text, text: No bypass, color: '@muted', fontSize: 12 } }
   pairs:
     caption: One O₂ accepts two electron pairs, so it supports 3 ATP when succinate is the fuel.
     alt: Two succinate molecules each send one electron pair to one atom of an oxygen molecule. Each pair yields 1.5 ATP.
@@ -87,11 +87,12 @@ figures:
         a -> b -> d -> f; a -> c -> e; c -> f
       }
   succinate:
-    caption: Complex II removes two hydrogen atoms from succinate, leaving a trans double bond and reducing FAD. Both are drawn in their acid forms.
-    alt: Succinate has a central carbon–carbon single bond; fumarate has a trans double bond.
+    caption: Oxidizing succinate to fumarate reduces FAD. Adding water then gives malate. All are drawn in their acid forms.
+    alt: Succinate has a central carbon–carbon single bond, fumarate has a trans double bond, and malate has a single bond and a hydroxyl group.
     smiles:
-    - {smiles: OC(=O)CCC(=O)O, label: Succinate (+ FAD)}
-    - {smiles: OC(=O)/C=C/C(=O)O, label: Fumarate (+ FADH₂)}
+    - { smiles: OC(=O)CCC(=O)O, label: Succinate (+ FAD) }
+    - { smiles: OC(=O)/C=C/C(=O)O, label: Fumarate (+ FADH₂) }
+    - { smiles: 'OC(=O)C[C@H](O)C(=O)O', label: Malate (after hydration) }
 passages:
 - id: bb-mitochondrial-respiration
   body: |
@@ -142,28 +143,28 @@ passages:
   - id: bb-mitochondrial-respiration-2
     topic: 1D
     skill: 3
-    stem: Which additional result would best support the researchers’ hypothesis about compound K?
+    stem: A reviewer proposes that K instead alters ATP synthase so that protons flow freely through the enzyme without driving ATP formation. Which additional result would favor this proposal over the researchers’ hypothesis?
     choices:
-      A: K fails to raise O₂ use in the presence of oligomycin.
-      B: K fails to change matrix pH when succinate is present.
-      C: K raises O₂ use in the presence of oligomycin.
-      D: K raises matrix pH when succinate is present.
+      A: K raises O₂ use in the presence of oligomycin.
+      B: K raises matrix pH when succinate is present.
+      C: K fails to raise O₂ use in the presence of oligomycin.
+      D: K fails to change matrix pH when succinate is present.
     answer: C
     explanation:
-      takeaway: An uncoupler restores respiration after ATP synthase is blocked, because it gives protons another way into the matrix.
+      takeaway: To learn which route a flow takes, block one route and see whether the flow continues.
       reasoning: |
-        The hypothesis says that protons carried by K cross the bilayer itself, without using ATP synthase. A direct test is to close the usual route and ask whether K still works.
+        Both proposals have K returning protons to the matrix without making ATP, so both explain its rapid O₂ use in Table 1. They differ only in the route: through the lipid bilayer, or through ATP synthase.
 
         ![](fig:circuit)
 
-        Oligomycin closes the channel of ATP synthase. The gradient builds, pumping becomes harder, and oxygen use falls, although the electron carriers are undamaged. If K provides an independent path, it will drain the gradient and respiration will speed up again. If K instead acted by making the synthase turn faster, oligomycin would abolish its effect.
+        Oligomycin plugs the proton channel of the synthase. A carrier in the bilayer would bypass the plug and speed respiration again. If the reviewer is right, the plug closes the very path that K relies on, so the gradient stays high and respiration stays slow.
 
         ![](fig:trace)
       wrong:
-        A: This would imply that the protons still pass through ATP synthase rather than through the bilayer.
-        B: A proton carrier should make the alkaline matrix more acidic. No change would count against the hypothesis.
-        D: Carrying protons back into the matrix would lower its pH, not raise it.
-      skill: To test whether a route is independent, block the known route and look for the effect again.
+        A: This would show that protons bypass the synthase, which supports the researchers instead.
+        B: Both proposals predict that protons enter the matrix and lower its pH.
+        D: Either kind of leak would carry protons into the matrix, so an unchanged pH favors neither proposal.
+      skill: Find the condition under which two hypotheses make opposite predictions.
       evidence:
       - carries protons directly through the lipid bilayer
       - blocks the proton channel of ATP synthase
@@ -197,26 +198,26 @@ passages:
   - id: bb-mitochondrial-respiration-4
     topic: 1D
     skill: 1
-    stem: When succinate is the fuel, the first oxidation step directly yields which products?
+    stem: If succinate proceeds through the citric acid cycle as far as it can without a second oxidation, which final carbon compound and which reduced cofactor are formed?
     choices:
-      A: Fumarate and FADH₂
-      B: Fumarate and NADH
-      C: Malate and FADH₂
-      D: Malate and NADH
+      A: Malate and FADH₂
+      B: Malate and NADH
+      C: Fumarate and FADH₂
+      D: Fumarate and NADH
     answer: A
     explanation:
-      takeaway: Succinate dehydrogenase, which is also complex II, oxidizes succinate to fumarate using enzyme-bound FAD.
+      takeaway: Succinate is oxidized to fumarate by FAD, and fumarate is then hydrated to malate with no further transfer of electrons.
       reasoning: |
-        Succinate dehydrogenase is the only enzyme of the citric acid cycle embedded in the inner mitochondrial membrane. It removes one hydrogen atom from each of the two central carbons of succinate, forming the trans double bond of fumarate.
+        Three reactions lead from succinate to oxaloacetate: an oxidation, a hydration, and another oxidation. First, succinate dehydrogenase removes two hydrogen atoms to form the double bond of fumarate, reducing its bound FAD to FADH₂.
 
         ![](fig:succinate)
 
-        Turning a carbon–carbon single bond into a double bond releases too little free energy to reduce NAD⁺, so the enzyme uses covalently bound FAD. The resulting FADH₂ passes its electrons through iron–sulfur centers to ubiquinone. NAD⁺ is typically used where an alcohol becomes a carbonyl, as when malate becomes oxaloacetate.
+        Fumarase then adds water across that double bond to give malate. One carbon gains a hydroxyl group and its neighbor gains a hydrogen, so the molecule as a whole is neither oxidized nor reduced. The second oxidation, which converts malate to oxaloacetate and produces NADH, is the step that is excluded.
       wrong:
-        B: The carbon product is right, but this oxidation does not release enough energy to reduce NAD⁺.
-        C: Malate forms one step later, when fumarase adds water to fumarate.
-        D: Malate forms by hydration one step later, and NADH forms only when that malate is oxidized.
-      skill: Recall the reaction that the citric acid cycle and the respiratory chain have in common.
+        B: NADH is formed when malate is consumed in the second oxidation, not when malate is made.
+        C: These are the products of the first step, but fumarate can go on to be hydrated without being oxidized.
+        D: Succinate dehydrogenase reduces FAD, and fumarate can go one step further.
+      skill: Classify each step of a pathway by reaction type before deciding where it stops.
       evidence:
       - further oxidation of the product formed from succinate was negligible
   - id: bb-mitochondrial-respiration-5

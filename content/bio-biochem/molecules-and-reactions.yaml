@@ -12,42 +12,42 @@ figures:
           type: quantitative
           title: Reaction progress (S to P)
           scale:
-            domain: [0, 10]
+            domain: [ 0, 10 ]
             nice: false
             zero: false
-          axis: {labels: false, ticks: false}
+          axis: { labels: false, ticks: false }
         y:
           field: y
           type: quantitative
           title: Free energy
           scale:
-            domain: [0, 11]
+            domain: [ 0, 11 ]
             nice: false
             zero: false
-          axis: {labels: false, ticks: false}
+          axis: { labels: false, ticks: false }
       layer:
       - data:
-          sequence: {start: 0, stop: 10.05, step: 0.1, as: x}
+          sequence: { start: 0, stop: 10.05, step: 0.1, as: x }
         transform:
-        - {calculate: '3-2/(1+exp(-2*(datum.x-5)))+7.5*exp(-pow((datum.x-5)/1.4,2))', as: y}
+        - { calculate: '3-2/(1+exp(-2*(datum.x-5)))+7.5*exp(-pow((datum.x-5)/1.4,2))', as: y }
         mark:
           type: line
           color: '@muted'
           clip: true
-          strokeDash: [5, 4]
+          strokeDash: [ 5, 4 ]
       - data:
           values:
-          - {x: 7.6, y: 8.5}
-        mark: {type: text, text: No enzyme, color: '@muted', fontSize: 12}
+          - { x: 7.6, y: 8.5 }
+        mark: { type: text, text: No enzyme, color: '@muted', fontSize: 12 }
       - data:
-          sequence: {start: 0, stop: 10.05, step: 0.1, as: x}
+          sequence: { start: 0, stop: 10.05, step: 0.1, as: x }
         transform:
-        - {calculate: '3-2/(1+exp(-2*(datum.x-5)))+3*exp(-pow((datum.x-5)/1.4,2))', as: y}
-        mark: {type: line, color: '@blue', clip: true}
+        - { calculate: '3-2/(1+exp(-2*(datum.x-5)))+3*exp(-pow((datum.x-5)/1.4,2))', as: y }
+        mark: { type: line, color: '@blue', clip: true }
       - data:
           values:
-          - {x: 4.7, y: 2.6}
-        mark: {type: text, text: Enzyme, color: '@blue', fontSize: 12}
+          - { x: 4.7, y: 2.6 }
+        mark: { type: text, text: Enzyme, color: '@blue', fontSize: 12 }
   water:
     caption: Unfolding frees the chain but forces water to organize around its nonpolar groups.
     alt: A folded protein hides three nonpolar groups. In the unfolded chain, each is exposed and ringed by ordered water.
@@ -140,10 +140,10 @@ figures:
     caption: Transamination exchanges an amino group for a carbonyl and leaves each carbon skeleton intact.
     alt: Aspartic acid beside oxaloacetic acid, both with four carbons, and alpha-ketoglutaric acid beside glutamic acid, both with five.
     smiles:
-    - {smiles: 'OC(=O)C[C@H](N)C(=O)O', label: Aspartic acid}
-    - {smiles: OC(=O)CC(=O)C(=O)O, label: Oxaloacetic acid}
-    - {smiles: OC(=O)CCC(=O)C(=O)O, label: α-Ketoglutaric acid}
-    - {smiles: 'OC(=O)CC[C@H](N)C(=O)O', label: Glutamic acid}
+    - { smiles: 'OC(=O)C[C@H](N)C(=O)O', label: Aspartic acid }
+    - { smiles: OC(=O)CC(=O)C(=O)O, label: Oxaloacetic acid }
+    - { smiles: OC(=O)CCC(=O)C(=O)O, label: α-Ketoglutaric acid }
+    - { smiles: 'OC(=O)CC[C@H](N)C(=O)O', label: Glutamic acid }
 
 questions:
 - id: bb-molecules-and-reactions-1
@@ -218,23 +218,23 @@ questions:
 - id: bb-molecules-and-reactions-4
   topic: 1D
   skill: 1
-  stem: 'An aminotransferase moves the amino group of aspartate to α-ketoglutarate. The carbon skeleton of the aspartate is released as:'
+  stem: 'A purified aminotransferase is incubated with unlabeled aspartate and with α-ketoglutarate that contains ¹⁴C. The label will appear in:'
   choices:
-    A: glutamate.
-    B: fumarate.
-    C: oxaloacetate.
-    D: pyruvate.
+    A: oxaloacetate.
+    B: pyruvate.
+    C: glutamate.
+    D: fumarate.
   answer: C
   explanation:
-    takeaway: Transamination pairs aspartate with oxaloacetate, alanine with pyruvate, and glutamate with α-ketoglutarate.
+    takeaway: 'Transamination moves an amino group and no carbon: α-ketoglutarate becomes glutamate, and aspartate becomes oxaloacetate.'
     reasoning: |
-      An aminotransferase uses the coenzyme pyridoxal phosphate to move an amino group from an amino acid to an α-keto acid. No carbon atoms are exchanged. The donor simply ends up with a carbonyl where its amino group used to be.
+      An aminotransferase uses pyridoxal phosphate to take the amino group from an amino acid and hand it to an α-keto acid. No carbon–carbon bond is made or broken, so a carbon label stays with the skeleton on which it began.
 
       ![](fig:keto)
 
-      Aspartate has four carbons and two carboxyl groups, so it becomes the four-carbon keto acid oxaloacetate. That product can enter the citric acid cycle or be used for gluconeogenesis. Meanwhile, the five-carbon α-ketoglutarate accepts the nitrogen and becomes glutamate, which carries it toward disposal.
+      The label starts in α-ketoglutarate, a five-carbon keto acid. Accepting the amino group turns it into the five-carbon amino acid glutamate. The four carbons of aspartate leave as oxaloacetate and remain unlabeled. The reaction is reversible, but running it backward only returns the label to α-ketoglutarate.
     wrong:
-      A: Glutamate is a product, but its carbons come from α-ketoglutarate.
-      B: Aspartate yields fumarate in the urea cycle, where its nitrogen leaves by elimination rather than transamination.
-      D: This three-carbon keto acid is the partner of alanine.
-    skill: Follow the carbon skeleton separately from the group being transferred.
+      A: Oxaloacetate is formed, but its carbons come from the unlabeled aspartate.
+      B: Pyruvate is the three-carbon keto acid that corresponds to alanine.
+      D: Aspartate’s carbons become fumarate in the urea cycle, which is not a transamination.
+    skill: Pair each keto acid with the amino acid that has the same carbon skeleton.

@@ -141,29 +141,29 @@ passages:
   - id: bb-neural-induction-2
     topic: 2C
     skill: 2
-    stem: 'At the late gastrula stage, cells of the future neural plate are:'
+    stem: 'Experiment 2 indicates that, when dorsal mesoderm is just beginning to move into the embryo, cells of the future neural plate are:'
     choices:
-      A: neither determined nor differentiated.
-      B: differentiated but not determined.
-      C: determined but not differentiated.
-      D: both determined and differentiated.
+      A: determined but not differentiated.
+      B: both determined and differentiated.
+      C: neither determined nor differentiated.
+      D: differentiated but not determined.
     answer: C
     explanation:
-      takeaway: Determination is commitment to a fate. Differentiation is the later appearance of specialized structure and function.
+      takeaway: A cell is determined only if it keeps its fate in new surroundings, and differentiated only once it shows specialized features.
       reasoning: |
-        Determination cannot be seen directly. It is tested by moving cells to a place that would normally give them a different fate. Early gastrula cells moved to the belly become epidermis, so they are not yet committed. Late gastrula cells form neural tissue even there, so they are determined.
+        Dorsal mesoderm moves inward during gastrulation, so the stage described is the early gastrula. Determination is tested by moving cells to a new site. Grafts from early gastrulas formed epidermis on the belly, following their new neighbors instead of their usual fate. They were not yet determined.
 
         ![](fig:commit)
 
-        Differentiation is judged by what a cell looks like and does. Late gastrula cells still resemble the earlier ones, and axons do not appear until the end of the neurula stage. These cells are committed but not yet specialized.
+        Differentiation is the appearance of specialized structure and function. Axons and other features of neurons did not appear until the end of the neurula stage, so the cells were not differentiated either. Lying in the region that normally becomes neural plate does not by itself commit a cell.
       wrong:
-        A: This describes the early gastrula, whose cells adopt the fate of their new surroundings.
-        B: This reverses the terms. The cells keep their fate when moved but still look unspecialized.
-        D: Their fate is fixed, but they do not yet have the features of neurons.
-      skill: Apply the operational test for each of two related terms.
+        A: This describes the late gastrula, whose grafts stayed neural on the belly.
+        B: This is not true until the end of the neurula stage, when neurons appear.
+        D: The cells had no features of neurons at this stage, and differentiation normally follows determination.
+      skill: Identify the stage from the event described, then apply separate tests for commitment and specialization.
       evidence:
-      - Grafts taken from late gastrulas or from neurulas formed patches of neural tissue
-      - cells from early and late gastrulas looked alike
+      - During gastrulation in amphibians, dorsal mesoderm moves into the embryo
+      - Grafts taken from blastulas or early gastrulas formed epidermis
   - id: bb-neural-induction-3
     topic: 2C
     skill: 1

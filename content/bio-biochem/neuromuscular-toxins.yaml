@@ -9,8 +9,8 @@ figures:
         <path d="M70 6V36C10 50 14 116 50 116H130C166 116 170 50 110 36V6" fill="@blueWash" stroke="@blue" stroke-width="1.5"/>
         <path d="M90 10L90 42M93 36L90 42L87 36" fill="none" stroke="@ink" stroke-width="1.5"/>
         <text x="190" y="26" font-size="12">1 Impulse arrives</text>
-        <path d="M184 70L134 76M140 79L134 76L140 72" fill="none" stroke="@orange" stroke-width="1.5"/>
-        <text x="190" y="72" fill="@orange" font-weight="600" font-size="12">2 Ca²⁺ enters</text>
+        <path d="M184 70L134 76M140 79L134 76L140 72" fill="none" stroke="@ink" stroke-width="1.5"/>
+        <text x="190" y="72" font-size="12">2 Ca²⁺ enters</text>
         <circle cx="64" cy="76" r="15" fill="@greenWash" stroke="@green"/>
         <text x="64" y="80" text-anchor="middle" font-size="12">ACh</text>
         <circle cx="100" cy="98" r="15" fill="@greenWash" stroke="@green"/>
@@ -20,7 +20,7 @@ figures:
         <circle cx="114" cy="134" r="2" fill="@ink"/>
         <circle cx="96" cy="140" r="2" fill="@ink"/>
         <circle cx="70" cy="138" r="2" fill="@ink"/>
-        <text x="190" y="124" font-size="12">3 ACh is released</text>
+        <text x="190" y="124" fill="@green" font-weight="600" font-size="12">3 Vesicles release ACh</text>
         <rect x="14" y="160" width="156" height="34" rx="4" fill="@redWash" stroke="@red"/>
         <text x="92" y="181" text-anchor="middle" font-size="12">Muscle fiber</text>
         <rect x="50" y="150" width="14" height="16" rx="4" fill="@violetWash" stroke="@violet"/>
@@ -49,24 +49,24 @@ figures:
     alt: With toxin Y the potential peaks at 10 millivolts, below a 15 millivolt threshold. With an esterase inhibitor added, an illustrative trace crosses threshold.
     vegaLite:
       encoding:
-        x: {field: x, type: quantitative, title: Time (ms), scale: {domain: [0, 12], nice: false, zero: false}}
-        y: {field: v, type: quantitative, title: Depolarization (mV), scale: {domain: [0, 25], nice: false, zero: false}}
+        x: { field: x, type: quantitative, title: Time (ms), scale: { domain: [ 0, 12 ], nice: false, zero: false } }
+        y: { field: v, type: quantitative, title: Depolarization (mV), scale: { domain: [ 0, 25 ], nice: false, zero: false } }
       layer:
-      - data: {sequence: {start: 0, stop: 12.06, step: 0.12, as: x}}
+      - data: { sequence: { start: 0, stop: 12.06, step: 0.12, as: x } }
         transform:
-        - {calculate: '15', as: v}
-        mark: {type: line, color: '@muted', clip: true, strokeDash: [5, 4]}
-      - data: {sequence: {start: 0, stop: 12.06, step: 0.12, as: x}}
+        - { calculate: '15', as: v }
+        mark: { type: line, color: '@muted', clip: true, strokeDash: [ 5, 4 ] }
+      - data: { sequence: { start: 0, stop: 12.06, step: 0.12, as: x } }
         transform:
-        - {calculate: 10*datum.x*exp(1-datum.x), as: v}
-        mark: {type: line, color: '@orange', clip: true}
-      - data: {sequence: {start: 0, stop: 12.06, step: 0.12, as: x}}
+        - { calculate: 10*datum.x*exp(1-datum.x), as: v }
+        mark: { type: line, color: '@orange', clip: true }
+      - data: { sequence: { start: 0, stop: 12.06, step: 0.12, as: x } }
         transform:
-        - {calculate: 19*datum.x/2*exp(1-datum.x/2), as: v}
-        mark: {type: line, color: '@green', clip: true}
-      - {data: {values: [{x: 10, v: 16.5}]}, mark: {type: text, text: Threshold, color: '@muted', fontSize: 12}}
-      - {data: {values: [{x: 4.2, v: 5.5}]}, mark: {type: text, text: Y alone, color: '@orange', fontSize: 12}}
-      - {data: {values: [{x: 4, v: 21.5}]}, mark: {type: text, text: Y + esterase inhibitor, color: '@green', fontSize: 12}}
+        - { calculate: 19*datum.x/2*exp(1-datum.x/2), as: v }
+        mark: { type: line, color: '@green', clip: true }
+      - { data: { values: [ { x: 10, v: 16.5 } ] }, mark: { type: text, text: Threshold, color: '@muted', fontSize: 12 } }
+      - { data: { values: [ { x: 4.2, v: 5.5 } ] }, mark: { type: text, text: Y alone, color: '@orange', fontSize: 12 } }
+      - { data: { values: [ { x: 4, v: 21.5 } ] }, mark: { type: text, text: Y + esterase inhibitor, color: '@green', fontSize: 12 } }
   troponin:
     caption: Ca²⁺ binds troponin, which pulls tropomyosin away from the myosin-binding sites on actin.
     alt: At rest tropomyosin covers the binding sites on actin. With calcium bound to troponin it shifts and a myosin head attaches.
@@ -139,29 +139,29 @@ passages:
   - id: bb-neuromuscular-toxins-1
     topic: 3A
     skill: 2
-    stem: Toxin X most likely blocks which of the following?
+    stem: After prolonged exposure to a third toxin, an active preparation has the same EPP and mEPP as with toxin Y but the same response to the ACh pulse as with toxin X. The third toxin most likely blocks which of the following?
     choices:
-      A: Voltage-gated Na⁺ channels along the motor axon
-      B: Voltage-gated Ca²⁺ channels in the nerve terminal
-      C: Ligand-gated cation channels in the muscle membrane
-      D: Transporters that load ACh into synaptic vesicles
+      A: Ligand-gated cation channels in the muscle membrane
+      B: Transporters that load ACh into synaptic vesicles
+      C: Voltage-gated Na⁺ channels along the motor axon
+      D: Voltage-gated Ca²⁺ channels in the nerve terminal
     answer: B
     explanation:
-      takeaway: 'A smaller evoked response with normal miniature potentials means that fewer vesicles are released: the defect is presynaptic.'
+      takeaway: A small miniature potential with a normal response to applied transmitter means that each vesicle holds less transmitter.
       reasoning: |
-        Transmission proceeds in order: an impulse reaches the terminal, voltage-gated calcium channels open, calcium triggers vesicle fusion, and ACh opens receptors on the muscle. Each measurement tests a different part of that sequence.
+        From Table 1, the third toxin gives an EPP of 10 mV, an mEPP of 0.2 mV, and a pulse response of 20 mV. The mEPP, which is the response to one vesicle, is a quarter of normal. Either each vesicle contains less ACh or the muscle is less sensitive to it.
 
         ![](fig:synapse)
 
-        With toxin X, the normal response to applied ACh shows that the receptors work. The normal mEPP shows that each vesicle is full. The nerve impulse is also normal. Yet the EPP is one-tenth of its usual size, so the impulse must release fewer vesicles. Blocking calcium entry would break precisely this link between depolarization and fusion.
+        The pulse bypasses the nerve and tests the muscle alone. Its normal size shows that the receptors work, so the vesicles must be underfilled. This also accounts for the whole fall in the EPP, which is likewise a quarter of its control value.
       wrong:
-        A: The action potential still reached the terminal unchanged.
-        C: Blocking ACh receptors would also shrink the mEPP and the response to applied ACh, as toxin Y does.
-        D: Underfilled vesicles would produce smaller mEPPs, but mEPP size was normal.
-      skill: Use each normal result to clear one step, and see which step remains.
+        A: Blocking the receptors would also reduce the response to the ACh pulse.
+        C: Blocking conduction would abolish the EPP and leave spontaneous mEPPs at their normal size.
+        D: Less Ca²⁺ entry releases fewer vesicles but leaves the response to each one unchanged, as with toxin X.
+      skill: Work out which steps each measurement depends on, and find the step that only the abnormal ones share.
       evidence:
       - Table 1
-      - the action potential recorded at the nerve terminal
+      - delivered a fixed pulse of ACh directly to the end plate
   - id: bb-neuromuscular-toxins-2
     topic: 3A
     skill: 2
@@ -217,25 +217,26 @@ passages:
   - id: bb-neuromuscular-toxins-4
     topic: 3B
     skill: 1
-    stem: 'After an EPP triggers an action potential in an untreated fiber, Ca²⁺ initiates contraction by binding to:'
+    stem: 'The nerve is stimulated once in a preparation exposed only to toxin X. Just afterward, most of the cross-bridge attachment sites on the fiber’s actin are in direct contact with:'
     choices:
-      A: calmodulin.
-      B: tropomyosin.
-      C: troponin.
-      D: myosin.
+      A: myosin.
+      B: troponin.
+      C: tropomyosin.
+      D: calmodulin.
     answer: C
     explanation:
-      takeaway: In skeletal muscle, Ca²⁺ binds troponin, which shifts tropomyosin and exposes the myosin-binding sites on actin.
+      takeaway: Until Ca²⁺ is released in a skeletal muscle fiber, tropomyosin covers the sites on actin to which myosin binds.
       reasoning: |
-        A muscle action potential travels down the T-tubules and causes the sarcoplasmic reticulum to release calcium. At rest, myosin cannot pull on actin because strands of tropomyosin lie over the binding sites along the thin filament.
+        With toxin X, the EPP is 4 mV, well short of the 15 mV needed for a muscle action potential. No signal travels down the T tubules, the sarcoplasmic reticulum releases no Ca²⁺, and the thin filaments stay in their resting state.
 
         ![](fig:troponin)
 
-        Calcium binds the troponin complex, which changes shape and moves tropomyosin aside. Myosin heads can then attach, pivot, and detach in cycles powered by ATP. When calcium is pumped back into the sarcoplasmic reticulum, it leaves troponin, tropomyosin covers the sites again, and the fiber relaxes.
+        At rest, long strands of tropomyosin lie along the actin filament and cover its myosin-binding sites. Troponin sits at intervals on these strands and acts as the Ca²⁺ sensor. Only when it binds Ca²⁺ does tropomyosin shift aside and let cross-bridges form.
       wrong:
-        A: Calmodulin initiates contraction in smooth muscle, by activating myosin light-chain kinase.
-        B: Tropomyosin moves off the binding sites, but it is not the protein that binds calcium.
-        D: The myosin head binds ATP and actin. In skeletal muscle, the calcium switch is on the thin filament.
-      skill: Recognize the muscle type and recall its calcium sensor.
+        A: Myosin would bind if the fiber fired, but a 4 mV EPP is below threshold.
+        B: Troponin senses Ca²⁺ and controls the position of tropomyosin, which is the strand that covers the sites.
+        D: Calmodulin is the Ca²⁺ sensor for contraction in smooth muscle. It does not cover sites on actin.
+      skill: Decide whether the fiber reaches threshold, then recall the matching state of the thin filament.
       evidence:
-      - the fiber fires its own action potential and contracts
+      - Table 1
+      - a depolarization of about 15 mV was required

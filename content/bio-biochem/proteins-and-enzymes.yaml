@@ -17,53 +17,53 @@ figures:
     caption: Within a chain, alanine keeps an N–H to donate a hydrogen bond. Proline’s ring nitrogen has none.
     alt: Acetylated alanine has a hydrogen on its amide nitrogen. In acetylated proline the nitrogen is bonded to three carbons.
     smiles:
-    - {smiles: 'CC(=O)N[C@@H](C)C(=O)O', label: 'Ala amide: has N–H'}
-    - {smiles: 'CC(=O)N1CCC[C@H]1C(=O)O', label: 'Pro amide: no N–H'}
+    - { smiles: 'CC(=O)N[C@@H](C)C(=O)O', label: 'Ala amide: has N–H' }
+    - { smiles: 'CC(=O)N1CCC[C@H]1C(=O)O', label: 'Pro amide: no N–H' }
   parallel:
     caption: 'Both intercepts move, but the slope Kₘ/Vₘₐₓ does not: the mark of uncompetitive inhibition.'
     alt: Two parallel lines on a double-reciprocal plot. The inhibited line is higher and crosses the horizontal axis farther to the left.
     vegaLite:
       encoding:
-        x: {field: x, type: quantitative, title: '1/[S] (mM⁻¹)', scale: {domain: [-2, 3], nice: false, zero: false}}
-        y: {field: v, type: quantitative, title: 1/v (s/µM), scale: {domain: [0, 5], nice: false, zero: false}}
+        x: { field: x, type: quantitative, title: '1/[S] (mM⁻¹)', scale: { domain: [ -2, 3 ], nice: false, zero: false } }
+        y: { field: v, type: quantitative, title: 1/v (s/µM), scale: { domain: [ 0, 5 ], nice: false, zero: false } }
       layer:
-      - data: {values: [{x: [0, 0], v: [0, 5]}]}
+      - data: { values: [ { x: [ 0, 0 ], v: [ 0, 5 ] } ] }
         transform:
-        - {flatten: [x, v]}
-        mark: {type: line, color: '@muted', clip: true, strokeDash: [5, 4], interpolate: linear}
-      - data: {values: [{x: [-1, 3], v: [0, 4]}]}
+        - { flatten: [ x, v ] }
+        mark: { type: line, color: '@muted', clip: true, strokeDash: [ 5, 4 ], interpolate: linear }
+      - data: { values: [ { x: [ -1, 3 ], v: [ 0, 4 ] } ] }
         transform:
-        - {flatten: [x, v]}
-        mark: {type: line, color: '@blue', clip: true, interpolate: linear}
-      - data: {values: [{x: [-2, 3], v: [0, 5]}]}
+        - { flatten: [ x, v ] }
+        mark: { type: line, color: '@blue', clip: true, interpolate: linear }
+      - data: { values: [ { x: [ -2, 3 ], v: [ 0, 5 ] } ] }
         transform:
-        - {flatten: [x, v]}
-        mark: {type: line, color: '@orange', clip: true, interpolate: linear}
-      - {data: {values: [{x: 2.1, v: 2}]}, mark: {type: text, text: No inhibitor, color: '@blue', fontSize: 12}}
-      - {data: {values: [{x: 1, v: 4.1}]}, mark: {type: text, text: With inhibitor, color: '@orange', fontSize: 12}}
+        - { flatten: [ x, v ] }
+        mark: { type: line, color: '@orange', clip: true, interpolate: linear }
+      - { data: { values: [ { x: 2.1, v: 2 } ] }, mark: { type: text, text: No inhibitor, color: '@blue', fontSize: 12 } }
+      - { data: { values: [ { x: 1, v: 4.1 } ] }, mark: { type: text, text: With inhibitor, color: '@orange', fontSize: 12 } }
   oxygen:
     caption: Without 2,3-BPG binding, hemoglobin stays more saturated at tissue oxygen pressures.
     alt: The variant saturation curve lies left of the normal curve. Both are nearly full at 100 mmHg, but at 30 mmHg the variant holds much more oxygen.
     vegaLite:
       encoding:
-        x: {field: x, type: quantitative, title: O₂ pressure (mmHg), scale: {domain: [0, 100], nice: false, zero: false}}
-        y: {field: v, type: quantitative, title: Saturation (%), scale: {domain: [0, 105], nice: false, zero: false}}
+        x: { field: x, type: quantitative, title: O₂ pressure (mmHg), scale: { domain: [ 0, 100 ], nice: false, zero: false } }
+        y: { field: v, type: quantitative, title: Saturation (%), scale: { domain: [ 0, 105 ], nice: false, zero: false } }
       layer:
-      - data: {sequence: {start: 0, stop: 100.5, step: 1.0, as: x}}
+      - data: { sequence: { start: 0, stop: 100.5, step: 1.0, as: x } }
         transform:
-        - {calculate: '100*pow(datum.x,2.7)/(pow(26,2.7)+pow(datum.x,2.7))', as: v}
-        mark: {type: line, color: '@blue', clip: true}
-      - data: {sequence: {start: 0, stop: 100.5, step: 1.0, as: x}}
+        - { calculate: '100*pow(datum.x,2.7)/(pow(26,2.7)+pow(datum.x,2.7))', as: v }
+        mark: { type: line, color: '@blue', clip: true }
+      - data: { sequence: { start: 0, stop: 100.5, step: 1.0, as: x } }
         transform:
-        - {calculate: '100*pow(datum.x,2.7)/(pow(15,2.7)+pow(datum.x,2.7))', as: v}
-        mark: {type: line, color: '@orange', clip: true}
-      - data: {values: [{x: [30, 30], v: [0, 105]}]}
+        - { calculate: '100*pow(datum.x,2.7)/(pow(15,2.7)+pow(datum.x,2.7))', as: v }
+        mark: { type: line, color: '@orange', clip: true }
+      - data: { values: [ { x: [ 30, 30 ], v: [ 0, 105 ] } ] }
         transform:
-        - {flatten: [x, v]}
-        mark: {type: line, color: '@muted', clip: true, strokeDash: [5, 4], interpolate: linear}
-      - {data: {values: [{x: 12, v: 85}]}, mark: {type: text, text: Variant, color: '@orange', fontSize: 12}}
-      - {data: {values: [{x: 52, v: 68}]}, mark: {type: text, text: Normal, color: '@blue', fontSize: 12}}
-      - {data: {values: [{x: 41, v: 12}]}, mark: {type: text, text: Tissue, color: '@muted', fontSize: 12}}
+        - { flatten: [ x, v ] }
+        mark: { type: line, color: '@muted', clip: true, strokeDash: [ 5, 4 ], interpolate: linear }
+      - { data: { values: [ { x: 12, v: 85 } ] }, mark: { type: text, text: Variant, color: '@orange', fontSize: 12 } }
+      - { data: { values: [ { x: 52, v: 68 } ] }, mark: { type: text, text: Normal, color: '@blue', fontSize: 12 } }
+      - { data: { values: [ { x: 41, v: 12 } ] }, mark: { type: text, text: Tissue, color: '@muted', fontSize: 12 } }
   charge:
     caption: At pH 7, three positive side chains and one negative leave +2. The two ends cancel.
     alt: The peptide Lys-Asp-Gly-Arg-Lys with charges plus one, minus one, zero, plus one and plus one, a positive amino terminus and a negative carboxyl terminus.
@@ -118,49 +118,49 @@ questions:
 - id: bb-proteins-and-enzymes-2
   topic: 1A
   skill: 2
-  stem: 'A reversible inhibitor lowers both the apparent Kₘ and the Vₘₐₓ of an enzyme by half. Compared with the uninhibited line on a Lineweaver–Burk plot, the inhibited line has:'
+  stem: 'After a small molecule is removed from an enzyme preparation by dialysis, the apparent Kₘ and Vₘₐₓ both double at the same enzyme concentration. Compared with the original line on a Lineweaver–Burk plot, the line after dialysis has:'
   choices:
-    A: a steeper slope and the same y-intercept.
-    B: a steeper slope and the same x-intercept.
-    C: the same slope and a lower y-intercept.
-    D: the same slope and a higher y-intercept.
+    A: a steeper slope and the same x-intercept.
+    B: a steeper slope and the same y-intercept.
+    C: the same slope and a higher y-intercept.
+    D: the same slope and a lower y-intercept.
   answer: D
   explanation:
-    takeaway: An uncompetitive inhibitor lowers Kₘ and Vₘₐₓ by the same factor, giving parallel Lineweaver–Burk lines.
+    takeaway: On a Lineweaver–Burk plot the slope is Kₘ/Vₘₐₓ and the y-intercept is 1/Vₘₐₓ, so scaling both constants equally gives a parallel line.
     reasoning: |
-      A Lineweaver–Burk plot shows 1/v against 1/[S]. Its slope is Kₘ/Vₘₐₓ, its y-intercept is 1/Vₘₐₓ, and its x-intercept is −1/Kₘ. Halving both constants leaves their ratio, the slope, unchanged. Halving Vₘₐₓ doubles the y-intercept, so the new line lies above the old one and parallel to it.
+      A Lineweaver–Burk plot shows 1/*v* against 1/[S]. Its slope is Kₘ/Vₘₐₓ, and doubling both constants leaves that ratio unchanged. Its y-intercept is 1/Vₘₐₓ, so doubling Vₘₐₓ cuts the intercept in half. The new line is parallel to the original and lies below it.
 
       ![](fig:parallel)
 
-      This pattern identifies an uncompetitive inhibitor, which binds only the enzyme–substrate complex. Trapping that complex lowers the maximum rate. It also pulls the binding equilibrium toward the bound state, which lowers the apparent Kₘ by the same factor.
+      The molecule that was removed had been lowering both constants by the same factor. That marks an uncompetitive inhibitor, which binds only the enzyme–substrate complex. Dialysis moves the preparation from the upper, inhibited line to the lower one.
     wrong:
-      A: This is competitive inhibition, in which Kₘ rises and Vₘₐₓ is unchanged.
-      B: This is pure noncompetitive inhibition, in which only Vₘₐₓ falls.
-      C: The intercept is the reciprocal of Vₘₐₓ, so it rises when Vₘₐₓ falls.
-    skill: Express each feature of the graph in terms of the constants, then change the constants.
+      A: This follows when Vₘₐₓ falls and Kₘ is unchanged, as on adding a pure noncompetitive inhibitor.
+      B: This follows when Kₘ rises and Vₘₐₓ is unchanged, as on adding a competitive inhibitor.
+      C: The intercept is the reciprocal of Vₘₐₓ, so it falls when Vₘₐₓ rises.
+    skill: Write the slope and the intercept in terms of the constants before predicting how a line moves.
 - id: bb-proteins-and-enzymes-3
   topic: 1A
   skill: 2
-  stem: 'In a hemoglobin variant, a lysine in the site that binds 2,3-bisphosphoglycerate is replaced by methionine. Compared with normal red cells, cells containing the variant most likely have:'
+  stem: 'A hemoglobin variant has a methionine in the site that binds 2,3-bisphosphoglycerate. Gene editing replaces this residue with lysine. Compared with red cells containing the variant, the edited cells most likely have:'
   choices:
-    A: higher O₂ affinity and release more O₂ in tissues.
-    B: higher O₂ affinity and release less O₂ in tissues.
-    C: lower O₂ affinity and release more O₂ in tissues.
-    D: lower O₂ affinity and release less O₂ in tissues.
+    A: lower O₂ affinity and release less O₂ in tissues.
+    B: lower O₂ affinity and release more O₂ in tissues.
+    C: higher O₂ affinity and release less O₂ in tissues.
+    D: higher O₂ affinity and release more O₂ in tissues.
   answer: B
   explanation:
-    takeaway: 2,3-BPG stabilizes hemoglobin’s low-affinity T state. Weaker 2,3-BPG binding shifts the oxygen curve left and reduces unloading.
+    takeaway: Positive charges bind 2,3-BPG, which stabilizes deoxyhemoglobin, lowers O₂ affinity, and increases unloading in tissues.
     reasoning: |
-      2,3-Bisphosphoglycerate is strongly negative. It binds a pocket lined with positive side chains in the center of deoxygenated hemoglobin and stabilizes the T state, encouraging oxygen to leave. Replacing a positive lysine with neutral methionine weakens that interaction.
+      2,3-Bisphosphoglycerate (2,3-BPG) is strongly negative and binds a positively charged pocket in deoxyhemoglobin. Methionine is uncharged, so the variant binds it poorly. Placing a lysine there adds a positive charge and strengthens binding, which favors the low-affinity T state.
 
       ![](fig:oxygen)
 
-      With less 2,3-BPG bound, the equilibrium shifts toward the high-affinity R state and the saturation curve moves left. Loading in the lungs barely improves, because it was already almost complete. At the lower oxygen pressure of the tissues, however, the variant keeps more of its oxygen, so less is delivered.
+      Editing therefore shifts the curve to the right, from the variant’s position toward the normal one. In the lungs, both forms are nearly saturated. At the lower oxygen pressure of the tissues, the edited hemoglobin holds much less, so it delivers more O₂ on each pass.
     wrong:
-      A: Hemoglobin is already nearly saturated in the lungs. Tighter binding mainly reduces unloading.
-      C: This is the effect of more 2,3-BPG binding, but losing a positive charge weakens that binding.
-      D: This treats 2,3-BPG as helping oxygen bind. It stabilizes the low-affinity state.
-    skill: Go from a change in charge to ligand binding, then to conformation and function.
+      A: Affinity does fall, but loading in the lungs hardly changes, so more O₂ is released.
+      C: This describes the unedited variant, which binds 2,3-BPG weakly.
+      D: Tighter binding of 2,3-BPG lowers O₂ affinity, and a higher affinity would hinder release.
+    skill: Follow a change in charge to ligand binding, then to affinity, and then to delivery.
 - id: bb-proteins-and-enzymes-4
   topic: 1A
   skill: 1

@@ -111,26 +111,26 @@ passages:
   - id: bb-red-cell-oxidants-1
     topic: 1D
     skill: 4
-    stem: Patient 2 is most likely deficient in which enzyme?
+    stem: Red cells from a third patient are also easily damaged by oxidants. With H₂O₂, they give a relative ¹⁴CO₂ release of 1.1, with 95% NADPH and 99% GSH. Based on Table 1, this patient is most likely deficient in which enzyme?
     choices:
-      A: Glutathione peroxidase
-      B: Glutathione reductase
-      C: 6-Phosphogluconate dehydrogenase
-      D: Glucose 6-phosphate dehydrogenase
+      A: Glutathione reductase
+      B: Glutathione peroxidase
+      C: Glucose 6-phosphate dehydrogenase
+      D: 6-Phosphogluconate dehydrogenase
     answer: B
     explanation:
-      takeaway: In a chain of electron transfers, a block lies between the last carrier that stays reduced and the first that becomes oxidized.
+      takeaway: In an electron relay, carriers before a block stay reduced. If all of them stay reduced, the block is at the last step.
       reasoning: |
-        In patient 2, only 22% of the glutathione is reduced, so the peroxidase is using GSH and the cell is failing to restore it. Yet 97% of the NADP pool is reduced. The electrons are available but are not reaching GSSG, and that transfer is the job of glutathione reductase.
+        In healthy cells, peroxide draws electrons from GSH, which draws them from NADPH. The resulting NADP⁺ speeds the pentose phosphate pathway 12-fold.
 
         ![](fig:relay)
 
-        The low release of CO₂ is a consequence rather than the cause. Because NADPH is not being consumed, little NADP⁺ is available, and an intact pentose phosphate pathway has no way to speed up.
+        The third patient’s values with peroxide match those of the healthy donor without it. Both pools remain reduced and the pathway stays at its resting rate, as if no oxidant were present. Electrons are available but are not being passed from GSH to peroxide, which is the job of glutathione peroxidase. The low CO₂ release reflects a lack of demand for NADPH, not a fault in the pathway that makes it.
       wrong:
-        A: Without the peroxidase, GSH would be consumed slowly and would remain mostly reduced.
-        C: This enzyme releases the CO₂, but losing it would limit NADPH production rather than leave NADPH unused.
-        D: This fits patient 1, whose NADPH is depleted. Patient 2 has plenty.
-      skill: Use the column in which two similar patients differ to locate the defect.
+        A: Without the reductase, peroxide would use up GSH while NADPH stayed high, as in patient 2.
+        C: Without G6PD, both NADPH and GSH would fall, as in patient 1.
+        D: This would limit CO₂ release, but peroxide would then draw down the NADPH pool.
+      skill: Find the row that new data resemble, and ask which block would produce that resemblance.
       evidence:
       - Table 1
       - Its rate is normally limited by the supply of NADP⁺

@@ -169,26 +169,26 @@ passages:
   - id: bb-renal-glucose-2
     topic: 2A
     skill: 1
-    stem: Glucose crosses the apical membrane of proximal tubule cells by which mechanism?
+    stem: The gradient that supplies the energy for glucose uptake through SGLT2 is maintained by a protein in the basolateral membrane. That protein operates by which mechanism?
     choices:
-      A: Primary active antiport
-      B: Secondary active symport
-      C: Secondary active antiport
-      D: Passive facilitated uniport
+      A: Secondary active symport
+      B: Primary active antiport
+      C: Passive facilitated uniport
+      D: Secondary active antiport
     answer: B
     explanation:
-      takeaway: Secondary active transport uses one solute’s downhill movement to drive another uphill. In symport they travel in the same direction.
+      takeaway: The Na⁺/K⁺-ATPase hydrolyzes ATP to move two ions in opposite directions, creating the gradient that powers Na⁺-coupled transport.
       reasoning: |
-        The Na⁺/K⁺ ATPase on the basolateral membrane pumps sodium out of the tubule cell. This keeps intracellular sodium low and helps keep the interior negative, so sodium in the lumen has a strong tendency to enter.
+        SGLT2 does not hydrolyze ATP. It pulls glucose into the cell by letting Na⁺ run down its electrochemical gradient, which lasts only as long as the entering Na⁺ is removed.
 
         ![](fig:cell)
 
-        SGLT2 admits sodium only together with glucose. The energy released as sodium moves down its electrochemical gradient pulls glucose into the cell, even when little remains in the lumen. Because ATP is spent by a different protein, the transport is secondary active. Because both solutes move inward, the carrier is a symporter.
+        The Na⁺/K⁺-ATPase on the basolateral side does this, exporting three Na⁺ and importing two K⁺ for each ATP. It is a primary active transporter because it hydrolyzes ATP itself, and it carries out antiport because the two ions cross in opposite directions. If the pump stops, Na⁺ builds up in the cell and glucose uptake fails.
       wrong:
-        A: This describes the Na⁺/K⁺ ATPase. SGLT2 does not hydrolyze ATP, and both of its solutes move inward.
-        C: An antiporter moves its solutes in opposite directions. Na⁺ and glucose both enter the cell.
-        D: This describes the exit of glucose through the basolateral uniporter.
-      skill: Classify a transporter by its energy source and by the directions of its solutes.
+        A: This describes SGLT2, which spends the Na⁺ gradient instead of maintaining it.
+        C: This describes the basolateral exit of glucose. A passive carrier cannot push Na⁺ uphill.
+        D: The ions do move in opposite directions, but both go uphill, powered directly by ATP.
+      skill: Trace the energy to its source, then classify that transporter by fuel and by direction.
       evidence:
       - carries one Na⁺ ion with each glucose molecule and does not hydrolyze ATP
   - id: bb-renal-glucose-3

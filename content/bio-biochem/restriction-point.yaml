@@ -6,64 +6,64 @@ figures:
     vegaLite:
       height: 110
       encoding:
-        x: {field: x, type: quantitative, title: DNA per cell (C), scale: {domain: [0, 5], nice: false, zero: false}, axis: {values: [0, 1, 2, 3, 4, 5]}}
-        y: {field: v, type: quantitative, title: Relative cell count, scale: {domain: [0, 1.25], nice: false, zero: false}, axis: {labels: false, ticks: false}}
+        x: { field: x, type: quantitative, title: DNA per cell (C), scale: { domain: [ 0, 5 ], nice: false, zero: false }, axis: { values: [ 0, 1, 2, 3, 4, 5 ] } }
+        y: { field: v, type: quantitative, title: Relative cell count, scale: { domain: [ 0, 1.25 ], nice: false, zero: false }, axis: { labels: false, ticks: false } }
       layer:
-      - data: {sequence: {start: 0, stop: 5.025, step: 0.05, as: x}}
+      - data: { sequence: { start: 0, stop: 5.025, step: 0.05, as: x } }
         transform:
-        - {calculate: '1*exp(-pow((datum.x-2)/0.15,2))+0.07*exp(-pow((datum.x-4)/0.2,2))+0.01/(1+pow(datum.x-3,20))', as: v}
-        mark: {type: line, color: '@blue', clip: true}
+        - { calculate: '1*exp(-pow((datum.x-2)/0.15,2))+0.07*exp(-pow((datum.x-4)/0.2,2))+0.01/(1+pow(datum.x-3,20))', as: v }
+        mark: { type: line, color: '@blue', clip: true }
   profile-b:
     alt: A very small peak at 2C and a tall peak at 4C.
     vegaLite:
       height: 110
       encoding:
-        x: {field: x, type: quantitative, title: DNA per cell (C), scale: {domain: [0, 5], nice: false, zero: false}, axis: {values: [0, 1, 2, 3, 4, 5]}}
-        y: {field: v, type: quantitative, title: Relative cell count, scale: {domain: [0, 1.25], nice: false, zero: false}, axis: {labels: false, ticks: false}}
+        x: { field: x, type: quantitative, title: DNA per cell (C), scale: { domain: [ 0, 5 ], nice: false, zero: false }, axis: { values: [ 0, 1, 2, 3, 4, 5 ] } }
+        y: { field: v, type: quantitative, title: Relative cell count, scale: { domain: [ 0, 1.25 ], nice: false, zero: false }, axis: { labels: false, ticks: false } }
       layer:
-      - data: {sequence: {start: 0, stop: 5.025, step: 0.05, as: x}}
+      - data: { sequence: { start: 0, stop: 5.025, step: 0.05, as: x } }
         transform:
-        - {calculate: '0.07*exp(-pow((datum.x-2)/0.15,2))+1*exp(-pow((datum.x-4)/0.2,2))+0.01/(1+pow(datum.x-3,20))', as: v}
-        mark: {type: line, color: '@blue', clip: true}
+        - { calculate: '0.07*exp(-pow((datum.x-2)/0.15,2))+1*exp(-pow((datum.x-4)/0.2,2))+0.01/(1+pow(datum.x-3,20))', as: v }
+        mark: { type: line, color: '@blue', clip: true }
   profile-c:
     alt: A broad plateau between 2C and 4C.
     vegaLite:
       height: 110
       encoding:
-        x: {field: x, type: quantitative, title: DNA per cell (C), scale: {domain: [0, 5], nice: false, zero: false}, axis: {values: [0, 1, 2, 3, 4, 5]}}
-        y: {field: v, type: quantitative, title: Relative cell count, scale: {domain: [0, 1.25], nice: false, zero: false}, axis: {labels: false, ticks: false}}
+        x: { field: x, type: quantitative, title: DNA per cell (C), scale: { domain: [ 0, 5 ], nice: false, zero: false }, axis: { values: [ 0, 1, 2, 3, 4, 5 ] } }
+        y: { field: v, type: quantitative, title: Relative cell count, scale: { domain: [ 0, 1.25 ], nice: false, zero: false }, axis: { labels: false, ticks: false } }
       layer:
-      - data: {sequence: {start: 0, stop: 5.025, step: 0.05, as: x}}
+      - data: { sequence: { start: 0, stop: 5.025, step: 0.05, as: x } }
         transform:
-        - {calculate: '0*exp(-pow((datum.x-2)/0.15,2))+0*exp(-pow((datum.x-4)/0.2,2))+0.6/(1+pow(datum.x-3,20))', as: v}
-        mark: {type: line, color: '@blue', clip: true}
+        - { calculate: '0*exp(-pow((datum.x-2)/0.15,2))+0*exp(-pow((datum.x-4)/0.2,2))+0.6/(1+pow(datum.x-3,20))', as: v }
+        mark: { type: line, color: '@blue', clip: true }
   profile-d:
     alt: Peaks of similar size at 2C and 4C with a low plateau between.
     vegaLite:
       height: 110
       encoding:
-        x: {field: x, type: quantitative, title: DNA per cell (C), scale: {domain: [0, 5], nice: false, zero: false}, axis: {values: [0, 1, 2, 3, 4, 5]}}
-        y: {field: v, type: quantitative, title: Relative cell count, scale: {domain: [0, 1.25], nice: false, zero: false}, axis: {labels: false, ticks: false}}
+        x: { field: x, type: quantitative, title: DNA per cell (C), scale: { domain: [ 0, 5 ], nice: false, zero: false }, axis: { values: [ 0, 1, 2, 3, 4, 5 ] } }
+        y: { field: v, type: quantitative, title: Relative cell count, scale: { domain: [ 0, 1.25 ], nice: false, zero: false }, axis: { labels: false, ticks: false } }
       layer:
-      - data: {sequence: {start: 0, stop: 5.025, step: 0.05, as: x}}
+      - data: { sequence: { start: 0, stop: 5.025, step: 0.05, as: x } }
         transform:
-        - {calculate: '0.6*exp(-pow((datum.x-2)/0.15,2))+0.55*exp(-pow((datum.x-4)/0.2,2))+0.1/(1+pow(datum.x-3,20))', as: v}
-        mark: {type: line, color: '@blue', clip: true}
+        - { calculate: '0.6*exp(-pow((datum.x-2)/0.15,2))+0.55*exp(-pow((datum.x-4)/0.2,2))+0.1/(1+pow(datum.x-3,20))', as: v }
+        mark: { type: line, color: '@blue', clip: true }
   dna-content:
     caption: DNA content places a cell in the cycle. A G₁ arrest drains the S and G₂/M regions into the 2C peak.
     alt: A typical growing culture has a tall G1 peak at 2C, a low S plateau, and a smaller G2 and M peak at 4C.
     vegaLite:
       encoding:
-        x: {field: x, type: quantitative, title: DNA per cell (C), scale: {domain: [0, 5], nice: false, zero: false}, axis: {values: [0, 1, 2, 3, 4, 5]}}
-        y: {field: v, type: quantitative, title: Relative cell count, scale: {domain: [0, 1.25], nice: false, zero: false}, axis: {labels: false, ticks: false}}
+        x: { field: x, type: quantitative, title: DNA per cell (C), scale: { domain: [ 0, 5 ], nice: false, zero: false }, axis: { values: [ 0, 1, 2, 3, 4, 5 ] } }
+        y: { field: v, type: quantitative, title: Relative cell count, scale: { domain: [ 0, 1.25 ], nice: false, zero: false }, axis: { labels: false, ticks: false } }
       layer:
-      - data: {sequence: {start: 0, stop: 5.025, step: 0.05, as: x}}
+      - data: { sequence: { start: 0, stop: 5.025, step: 0.05, as: x } }
         transform:
-        - {calculate: '0.9*exp(-pow((datum.x-2)/0.15,2))+0.3*exp(-pow((datum.x-4)/0.2,2))+0.15/(1+pow(datum.x-3,20))', as: v}
-        mark: {type: line, color: '@blue', clip: true}
-      - {data: {values: [{x: 2, v: 1.1}]}, mark: {type: text, text: G₁, color: '@ink', fontSize: 12}}
-      - {data: {values: [{x: 3, v: 0.28}]}, mark: {type: text, text: S, color: '@ink', fontSize: 12}}
-      - {data: {values: [{x: 4, v: 0.5}]}, mark: {type: text, text: G₂/M, color: '@ink', fontSize: 12}}
+        - { calculate: '0.9*exp(-pow((datum.x-2)/0.15,2))+0.3*exp(-pow((datum.x-4)/0.2,2))+0.15/(1+pow(datum.x-3,20))', as: v }
+        mark: { type: line, color: '@blue', clip: true }
+      - { data: { values: [ { x: 2, v: 1.1 } ] }, mark: { type: text, text: G₁, color: '@ink', fontSize: 12 } }
+      - { data: { values: [ { x: 3, v: 0.28 } ] }, mark: { type: text, text: S, color: '@ink', fontSize: 12 } }
+      - { data: { values: [ { x: 4, v: 0.5 } ] }, mark: { type: text, text: G₂/M, color: '@ink', fontSize: 12 } }
   brake:
     caption: Flat ends mean inhibition. Without Rb, nothing links the drug to E2F.
     alt: Drug P inhibits cyclin D–CDK4, which inhibits Rb, which inhibits E2F. E2F promotes S phase.
@@ -76,53 +76,46 @@ figures:
         {rank=same; E2F -> s}
       }
   hits:
-    caption: One working copy is enough to restrain division, so a tumor suppressor must lose both.
-    alt: A cell with two working copies and a cell with one both have a working brake. A cell with neither has lost it.
+    caption: One overactive copy of a proto-oncogene drives division even beside a normal copy.
+    alt: A cell with two normal copies of a proto-oncogene divides normally. After one copy becomes overactive, it divides in excess.
     svg: |
       <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 135">
-        <circle cx="50" cy="50" r="40" fill="@grayWash" stroke="@muted"/>
-        <rect x="28" y="26" width="18" height="48" rx="8" fill="@greenWash" stroke="@green"/>
-        <text x="37" y="54" text-anchor="middle" font-size="12">+</text>
-        <rect x="54" y="26" width="18" height="48" rx="8" fill="@greenWash" stroke="@green"/>
-        <text x="63" y="54" text-anchor="middle" font-size="12">+</text>
-        <text x="50" y="108" text-anchor="middle" font-weight="600" font-size="12">Two copies</text>
-        <text x="50" y="126" text-anchor="middle" font-size="12">Brake works</text>
-        <circle cx="170" cy="50" r="40" fill="@grayWash" stroke="@muted"/>
-        <rect x="148" y="26" width="18" height="48" rx="8" fill="@redWash" stroke="@red"/>
-        <text x="157" y="54" text-anchor="middle" font-size="12">−</text>
-        <rect x="174" y="26" width="18" height="48" rx="8" fill="@greenWash" stroke="@green"/>
-        <text x="183" y="54" text-anchor="middle" font-size="12">+</text>
-        <text x="170" y="108" text-anchor="middle" font-weight="600" font-size="12">First hit</text>
-        <text x="170" y="126" text-anchor="middle" font-size="12">Brake works</text>
-        <circle cx="290" cy="50" r="40" fill="@grayWash" stroke="@muted"/>
-        <rect x="268" y="26" width="18" height="48" rx="8" fill="@redWash" stroke="@red"/>
-        <text x="277" y="54" text-anchor="middle" font-size="12">−</text>
-        <rect x="294" y="26" width="18" height="48" rx="8" fill="@redWash" stroke="@red"/>
-        <text x="303" y="54" text-anchor="middle" font-size="12">−</text>
-        <text x="290" y="108" text-anchor="middle" font-weight="600" font-size="12">Second hit</text>
-        <text x="290" y="126" text-anchor="middle" font-size="12">Brake lost</text>
-        <path d="M96 50L124 50M118 47L124 50L118 53" fill="none" stroke="@ink" stroke-width="1.5"/>
-        <path d="M216 50L244 50M238 47L244 50L238 53" fill="none" stroke="@ink" stroke-width="1.5"/>
+        <circle cx="80" cy="50" r="40" fill="@grayWash" stroke="@muted"/>
+        <rect x="58" y="26" width="18" height="48" rx="8" fill="@greenWash" stroke="@green"/>
+        <text x="67" y="54" text-anchor="middle" font-size="12">+</text>
+        <rect x="84" y="26" width="18" height="48" rx="8" fill="@greenWash" stroke="@green"/>
+        <text x="93" y="54" text-anchor="middle" font-size="12">+</text>
+        <text x="80" y="108" text-anchor="middle" font-weight="600" font-size="12">Proto-oncogene</text>
+        <text x="80" y="126" text-anchor="middle" font-size="12">Normal division</text>
+        <circle cx="260" cy="50" r="40" fill="@grayWash" stroke="@muted"/>
+        <rect x="238" y="26" width="18" height="48" rx="8" fill="@redWash" stroke="@red"/>
+        <path d="M247 60V40m-4 6l4 -6l4 6" fill="none" stroke="@red" stroke-width="2"/>
+        <rect x="264" y="26" width="18" height="48" rx="8" fill="@greenWash" stroke="@green"/>
+        <text x="273" y="54" text-anchor="middle" font-size="12">+</text>
+        <text x="260" y="108" text-anchor="middle" font-weight="600" font-size="12">One overactive copy</text>
+        <text x="260" y="126" text-anchor="middle" font-size="12">Excess division</text>
+        <path d="M128 50L212 50M206 47L212 50L206 53" fill="none" stroke="@ink" stroke-width="1.5"/>
+        <text x="170" y="40" text-anchor="middle" font-size="12">One hit</text>
       </svg>
   cyclin:
     caption: The kinase is always present. Its activity follows the rise and destruction of its cyclin.
     alt: Over two 24-hour cycles, CDK stays level while mitotic cyclin rises gradually and falls abruptly at each mitosis.
     vegaLite:
       encoding:
-        x: {field: x, type: quantitative, title: Time (h), scale: {domain: [0, 48], nice: false, zero: false}}
-        y: {field: v, type: quantitative, title: Relative protein level, scale: {domain: [0, 1.4], nice: false, zero: false}}
+        x: { field: x, type: quantitative, title: Time (h), scale: { domain: [ 0, 48 ], nice: false, zero: false } }
+        y: { field: v, type: quantitative, title: Relative protein level, scale: { domain: [ 0, 1.4 ], nice: false, zero: false } }
       layer:
-      - data: {values: [{x: [0, 48], v: [1.15, 1.15]}]}
+      - data: { values: [ { x: [ 0, 48 ], v: [ 1.15, 1.15 ] } ] }
         transform:
-        - {flatten: [x, v]}
-        mark: {type: line, color: '@muted', clip: true, strokeDash: [5, 4], interpolate: monotone}
-      - data: {values: [{x: [0, 10, 18, 23, 24, 34, 42, 47, 48], v: [0.05, 0.08, 0.6, 1, 0.05, 0.08, 0.6, 1, 0.05]}]}
+        - { flatten: [ x, v ] }
+        mark: { type: line, color: '@muted', clip: true, strokeDash: [ 5, 4 ], interpolate: monotone }
+      - data: { values: [ { x: [ 0, 10, 18, 23, 24, 34, 42, 47, 48 ], v: [ 0.05, 0.08, 0.6, 1, 0.05, 0.08, 0.6, 1, 0.05 ] } ] }
         transform:
-        - {flatten: [x, v]}
-        mark: {type: line, color: '@blue', clip: true, interpolate: monotone}
-      - {data: {values: [{x: 24, v: 1.27}]}, mark: {type: text, text: CDK, color: '@muted', fontSize: 12}}
-      - {data: {values: [{x: 10, v: 0.72}]}, mark: {type: text, text: Mitotic cyclin, color: '@blue', fontSize: 12}}
-      - {data: {values: [{x: 31, v: 0.62}]}, mark: {type: text, text: Degraded, color: '@red', fontSize: 12}}
+        - { flatten: [ x, v ] }
+        mark: { type: line, color: '@blue', clip: true, interpolate: monotone }
+      - { data: { values: [ { x: 24, v: 1.27 } ] }, mark: { type: text, text: CDK, color: '@muted', fontSize: 12 } }
+      - { data: { values: [ { x: 10, v: 0.72 } ] }, mark: { type: text, text: Mitotic cyclin, color: '@blue', fontSize: 12 } }
+      - { data: { values: [ { x: 31, v: 0.62 } ] }, mark: { type: text, text: Degraded, color: '@red', fontSize: 12 } }
 passages:
 - id: bb-restriction-point
   body: |
@@ -200,28 +193,30 @@ passages:
   - id: bb-restriction-point-3
     topic: 2C
     skill: 1
-    stem: 'The gene for p16 is best classified as a:'
+    stem: 'In another tumor, a mutation in just one copy of a gene increases the activity of its product. The cells enter S phase even while their Rb is normal and unphosphorylated. The normal form of this gene is best classified as a:'
     choices:
-      A: proto-oncogene whose product acts upstream of Rb.
-      B: proto-oncogene whose product acts downstream of Rb.
-      C: tumor suppressor whose product acts downstream of Rb.
-      D: tumor suppressor whose product acts upstream of Rb.
+      A: tumor suppressor whose product acts downstream of Rb.
+      B: tumor suppressor whose product acts upstream of Rb.
+      C: proto-oncogene whose product acts upstream of Rb.
+      D: proto-oncogene whose product acts downstream of Rb.
     answer: D
     explanation:
-      takeaway: Tumor suppressors restrain division and contribute to cancer when lost. Proto-oncogenes drive division and contribute when overactive.
+      takeaway: A proto-oncogene promotes cancer by gaining activity. If it drives division while a brake is still applied, it acts beyond that brake.
       reasoning: |
-        Cancer genes are classified by what their normal products do. A proto-oncogene encourages growth, and a mutation that increases its activity turns it into an oncogene. A tumor suppressor gene limits growth or protects the genome, so the danger comes from losing it.
+        The mutation increases activity, and one altered copy is enough to promote division. That is the pattern of a proto-oncogene becoming an oncogene. A tumor suppressor contributes to cancer by losing activity, usually in both copies.
 
         ![](fig:hits)
 
-        Because p16 inhibits CDK4, it keeps Rb active and holds the cell before the restriction point. It is a tumor suppressor. One working allele generally supplies enough of such a protein, so tumors typically have both alleles deleted, mutated, or silenced.
+        Proteins upstream of Rb, such as cyclin D and CDK4, promote division by causing Rb to be phosphorylated. These cells enter S phase without that change, so the product must act later in the pathway. An E2F that stays active despite Rb would behave this way.
+
+        ![](fig:brake)
       wrong:
-        A: The position is right, but this describes a driver of division, such as cyclin D. Extra p16 would slow the cycle.
-        B: This describes E2F, which promotes division once Rb releases it.
-        C: The class is right, but p16 inhibits the kinase that acts on Rb, so it comes earlier in the pathway.
-      skill: Classify a gene from the normal function of its product.
+        A: The position is right, but a more active tumor suppressor would slow division.
+        B: This describes p16. Raising its activity would hold cells in G₁.
+        C: An overactive upstream protein would work by increasing the phosphorylation of Rb.
+      skill: Use the direction of the mutation to classify the gene, and the state of Rb to place it.
       evidence:
-      - p16 restrains the pathway by binding and inhibiting CDK4
+      - Phosphorylation of Rb, begun by this kinase, releases E2F
   - id: bb-restriction-point-4
     topic: 2C
     skill: 1

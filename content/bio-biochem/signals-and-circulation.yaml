@@ -12,7 +12,7 @@ figures:
           type: quantitative
           title: Extracellular K⁺ (mM)
           scale:
-            domain: [1, 10]
+            domain: [ 1, 10 ]
             nice: false
             zero: false
         y:
@@ -20,31 +20,31 @@ figures:
           type: quantitative
           title: K⁺ equilibrium potential (mV)
           scale:
-            domain: [-130, -60]
+            domain: [ -130, -60 ]
             nice: false
             zero: false
       layer:
       - data:
-          sequence: {start: 1, stop: 10.045, step: 0.09, as: x}
+          sequence: { start: 1, stop: 10.045, step: 0.09, as: x }
         transform:
-        - {calculate: 61*log(datum.x/140)/LN10, as: y}
-        mark: {type: line, color: '@blue', clip: true}
+        - { calculate: 61*log(datum.x/140)/LN10, as: y }
+        mark: { type: line, color: '@blue', clip: true }
       - data:
           values:
-          - {x: 5, y: -88.3}
-        mark: {type: point, filled: true, size: 70, opacity: 1, color: '@green'}
+          - { x: 5, y: -88.3 }
+        mark: { type: point, filled: true, size: 70, opacity: 1, color: '@green' }
       - data:
           values:
-          - {x: 5.9, y: -94}
-        mark: {type: text, text: Before, color: '@green', fontSize: 12}
+          - { x: 5.9, y: -94 }
+        mark: { type: text, text: Before, color: '@green', fontSize: 12 }
       - data:
           values:
-          - {x: 2.5, y: -106.6}
-        mark: {type: point, filled: true, size: 70, opacity: 1, color: '@orange'}
+          - { x: 2.5, y: -106.6 }
+        mark: { type: point, filled: true, size: 70, opacity: 1, color: '@orange' }
       - data:
           values:
-          - {x: 3.3, y: -112}
-        mark: {type: text, text: After, color: '@orange', fontSize: 12}
+          - { x: 3.3, y: -112 }
+        mark: { type: text, text: After, color: '@orange', fontSize: 12 }
   autonomic:
     caption: Sweat glands are the main sympathetic target that uses muscarinic receptors.
     alt: Parasympathetic fibers and sympathetic fibers to sweat glands act on muscarinic receptors. Other sympathetic fibers act on adrenergic receptors. Nerves to the adrenal medulla and skeletal muscle act on nicotinic receptors.
@@ -205,26 +205,26 @@ questions:
 - id: bb-signals-and-circulation-3
   topic: 3A
   skill: 2
-  stem: A toxin destroys a man’s Sertoli cells but leaves the function of his Leydig cells intact. Which plasma hormone levels are most likely?
+  stem: A man’s semen contains no sperm. Imaging shows that scar tissue blocks each vas deferens, and a biopsy shows that the scarring has spared the testes. Which plasma hormone levels are most likely?
   choices:
-    A: Normal FSH and high LH
-    B: Normal FSH and normal LH
-    C: High FSH and high LH
-    D: High FSH and normal LH
+    A: High FSH and high LH
+    B: High FSH and normal LH
+    C: Normal FSH and high LH
+    D: Normal FSH and normal LH
   answer: D
   explanation:
-    takeaway: Sertoli cells secrete inhibin, which selectively suppresses FSH. Leydig cells secrete testosterone, which suppresses LH.
+    takeaway: The pituitary senses testosterone and inhibin in the blood. It does not sense whether sperm reach the semen.
     reasoning: |
-      The anterior pituitary controls the testis with two hormones. Luteinizing hormone (LH) stimulates Leydig cells to make testosterone, which feeds back on the hypothalamus and pituitary. Follicle-stimulating hormone (FSH) stimulates Sertoli cells, which support developing sperm and release the peptide inhibin.
+      Two feedback loops control the gonadotropins. LH stimulates Leydig cells, whose testosterone restrains LH release. FSH stimulates Sertoli cells, whose inhibin restrains FSH release.
 
       ![](fig:testis)
 
-      Destroying Sertoli cells removes inhibin, so FSH secretion rises. The Leydig cells still make a normal amount of testosterone, so LH stays near its usual level. A man with this pattern would have a low sperm count but normal secondary sex characteristics.
+      Both feedback hormones leave the testis in the blood, not through the vas deferens. A blocked duct keeps sperm out of the semen but leaves the Leydig and Sertoli cells working, so the pituitary receives its usual signals and neither gonadotropin changes. This is how hormone levels help distinguish an obstruction from a failure of the seminiferous tubules, in which inhibin falls and FSH rises.
     wrong:
-      A: This swaps the two cell types. LH rises when Leydig cells fail to make testosterone.
-      B: Normal testosterone is not enough to hold FSH down once inhibin is lost.
-      C: Both would rise if the whole testis failed, but testosterone still restrains LH.
-    skill: Decide which of two parallel feedback loops has been opened.
+      A: Both rise when the testes themselves fail and produce too little testosterone and inhibin.
+      B: This follows damage to the seminiferous tubules and a fall in inhibin. Here sperm are made but cannot leave.
+      C: LH rises when testosterone feedback is weak, but testosterone still enters the blood normally.
+    skill: Check whether a lesion lies inside a feedback loop before predicting a hormonal response.
 - id: bb-signals-and-circulation-4
   topic: 3B
   skill: 2
