@@ -1,7 +1,7 @@
 import type { Question } from '@stemlark/domain/content';
 import { isInRun, runsOf, type Progress } from '@stemlark/domain/sitting';
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View, type LayoutChangeEvent } from 'react-native';
 import { radius, size, space, type Tone } from '../../constants/theme';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { Badge } from '../ui/Badge';
@@ -20,6 +20,9 @@ const LOOKS: Record<Progress['state'] | 'flagged', { tone: Tone; icon: IconName 
   unanswered: { tone: 'neutral', icon: 'ellipse-outline' },
   flagged: { tone: 'warn', icon: 'flag' },
 };
+
+/** Left showing above the current question: its heading, and the row before it. */
+const LEAD_IN = 2 * size.button;
 
 interface Props {
   questions: readonly Question[];
@@ -40,6 +43,10 @@ export function NavigatorSheet({
 }: Props): ReactElement {
   const styles = useStyles();
   const { tones } = useTheme();
+  const [runTop, setRunTop] = useState(0);
+  const [cellTop, setCellTop] = useState(0);
+  const measureRun = (event: LayoutChangeEvent): void => setRunTop(event.nativeEvent.layout.y);
+  const measureCell = (event: LayoutChangeEvent): void => setCellTop(event.nativeEvent.layout.y);
 
   const legend = Object.entries(LOOKS).map(([name, look]) => {
     const count = cells.filter((cell) =>
@@ -62,6 +69,7 @@ export function NavigatorSheet({
           { backgroundColor: tones[tone].wash },
           index === current && styles.current,
         ]}
+        onLayout={index === current ? measureCell : undefined}
         onPress={() => {
           onClose();
           onPick(index);
@@ -84,13 +92,18 @@ export function NavigatorSheet({
       title="Questions"
       header={<Row wrap>{legend}</Row>}
       footer={footer}
+      scrollTo={Math.max(0, runTop + cellTop - LEAD_IN)}
       onClose={onClose}
     >
       {runsOf(questions).map((run) => {
         const own = cells.filter(({ index }) => isInRun(run, index));
         return (
           own.length > 0 && (
-            <View key={run.first} style={styles.run}>
+            <View
+              key={run.first}
+              style={styles.run}
+              onLayout={isInRun(run, current) ? measureRun : undefined}
+            >
               <Text variant="label" level={3}>
                 {runTitle(run)}
               </Text>

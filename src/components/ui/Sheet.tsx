@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { size, space } from '../../constants/theme';
 import { useLayout } from '../../hooks/useLayout';
@@ -18,6 +18,8 @@ interface Props {
   /** Keeps one height, for content that grows and shrinks as the student filters it. */
   tall?: boolean;
   maxWidth?: number;
+  /** Scrolls the children this far down, whenever the number changes. */
+  scrollTo?: number;
 }
 
 /** In a lower window, a pinned header and the keyboard would leave no room for the children. */
@@ -33,10 +35,16 @@ export function Sheet({
   footer,
   tall,
   maxWidth = size.sheetWidth,
+  scrollTo,
 }: Props): ReactElement {
   const styles = useStyles();
   const { wide, height } = useLayout();
   const pinned = height >= PIN_HEADER_FROM;
+  const body = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (scrollTo !== undefined) body.current?.scrollTo({ y: scrollTo, animated: false });
+  }, [scrollTo]);
+
   return (
     <Overlay
       visible={visible}
@@ -53,6 +61,7 @@ export function Sheet({
       </View>
       {header && pinned ? <View style={styles.header}>{header}</View> : null}
       <ScrollView
+        ref={body}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.body}
