@@ -23,13 +23,13 @@ export function PerformanceScreen({ navigation }: TabScreenProps<'Performance'>)
         <FirstSync />
       ) : standing.firstTries.length === 0 ? (
         <>
-          <BankCounts counts={standing.counts} />
           <EmptyState
             icon="stats-chart-outline"
             title="No scores yet"
             message="Finish a set to see your trend, your accuracy by topic and how you compare with peers."
             action={{ label: 'Build a set', onPress: () => navigation.navigate('Builder') }}
           />
+          <BankCounts counts={standing.counts} />
         </>
       ) : (
         <Columns

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { radius, space, type Tone } from '../../constants/theme';
+import { useLayout } from '../../hooks/useLayout';
 import { useTheme } from '../../hooks/useTheme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -24,8 +25,9 @@ export function EmptyState({
   children,
 }: EmptyProps): ReactElement {
   const { tones } = useTheme();
+  const { short } = useLayout();
   return (
-    <View style={styles.state}>
+    <View style={[styles.state, short && styles.low]}>
       <View style={[styles.tile, { backgroundColor: tones[tone].wash }]}>
         <Icon name={icon} size={30} tone={tone} />
       </View>
@@ -85,6 +87,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     padding: space.xl,
   },
+  low: { paddingVertical: space.xs },
   tile: {
     width: 64,
     height: 64,
