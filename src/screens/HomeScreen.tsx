@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { BankGlance } from '../components/home/BankGlance';
 import { FirstSteps } from '../components/home/FirstSteps';
 import { LastScore } from '../components/home/LastScore';
 import { Recommendations } from '../components/home/Recommendations';
@@ -45,6 +46,7 @@ export function HomeScreen(): ReactElement {
               <>
                 {lead}
                 {lastScore}
+                {!lead && <BankGlance />}
               </>
             }
             right={<Recommendations recommendations={recommendations} />}
