@@ -10,6 +10,7 @@ import { Plot } from '../charts/Plot';
 const TICKS = [0, 25, 50, 75, 100];
 
 const dayOf = ({ at }: TrendPoint): string => format(at, 'MMM d');
+const timeOf = ({ at }: TrendPoint): string => format(at, 'p');
 
 export function TrendChart({
   points,
@@ -22,6 +23,8 @@ export function TrendChart({
   const lowest = Math.min(50, ...points.map(percentOf));
   const last = points.length - 1;
   const shareOf = (index: number): number => (last === 0 ? 0.5 : index / last);
+  const oneDay = last > 0 && new Set(points.map(dayOf)).size === 1;
+  const labelOf = oneDay ? timeOf : dayOf;
 
   return (
     <Plot
@@ -30,7 +33,7 @@ export function TrendChart({
       ticks={TICKS.filter((tick) => tick > lowest - 25)}
       formatTick={(tick) => `${tick}%`}
       xLabels={points.flatMap((point, index) =>
-        index === 0 || index === last ? { share: shareOf(index), text: dayOf(point) } : [],
+        index === 0 || index === last ? { share: shareOf(index), text: labelOf(point) } : [],
       )}
     >
       {({ x, y }) => {
