@@ -34,11 +34,7 @@ export function Verdict({
     outcome === 'correct'
       ? word
       : `${word} The answer is ${CHOICE_LETTERS[question.correctIndex]}.`;
-  const facts = [
-    `Your time ${formatClock(seconds)}`,
-    `Exam pace ${formatClock(question.baseSeconds)}`,
-  ];
-  if (peerPercent !== null) facts.push(`${Math.round(peerPercent)}% of peers got it right`);
+  const pace = `Your time ${formatClock(seconds)} · Exam pace ${formatClock(question.baseSeconds)}`;
 
   // Phones need the call. Browsers ignore it, and speak the alert instead.
   useEffect(() => {
@@ -52,7 +48,10 @@ export function Verdict({
         <Text variant="heading" level={2}>
           {verdict}
         </Text>
-        <Text variant="small">{facts.join(' · ')}</Text>
+        <Text variant="small">{pace}</Text>
+        {peerPercent !== null && (
+          <Text variant="small">{Math.round(peerPercent)}% of peers got it right</Text>
+        )}
       </View>
     </Row>
   );

@@ -16,7 +16,8 @@ export function describeSet(set: PracticeSet, sections: readonly Section[]): str
     sections.length > 1
       ? [`${sections.length} sections`]
       : sections.map((section) => SECTION_FACTS[section].name);
-  return [...subject, ...factsOf(set)].join(' · ');
+  // The no-break space keeps a wrapped line from starting with a dot.
+  return [...subject, ...factsOf(set)].join('\u00a0· ');
 }
 
 function factsOf(set: PracticeSet): string[] {
@@ -29,7 +30,11 @@ function factsOf(set: PracticeSet): string[] {
       ? `${answeredCount(set)} of ${total} answered`
       : counted(total, 'question');
   if (set.timeLimitSec === null) return [size, MODE_NAMES[set.mode], 'Untimed'];
-  return [size, `${MODE_NAMES[set.mode]} ${timingName(set.timing)}`, formatClock(set.timeLimitSec)];
+  return [
+    size,
+    `${MODE_NAMES[set.mode]}\u00a0${timingName(set.timing)}`,
+    formatClock(set.timeLimitSec),
+  ];
 }
 
 export function describeDeletion(set: PracticeSet): string {

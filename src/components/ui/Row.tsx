@@ -10,10 +10,12 @@ interface Props extends ViewProps {
 }
 
 export function Row({ gap = space.sm, spread, wrap, style, ...rest }: Props): ReactElement {
+  // Not the `gap` shorthand: in a browser it would beat a caller's own `rowGap`.
+  const gaps = { rowGap: gap, columnGap: gap };
   return (
     <View
       {...rest}
-      style={[styles.row, { gap }, spread && styles.spread, wrap && styles.wrap, style]}
+      style={[styles.row, gaps, spread && styles.spread, wrap && styles.wrap, style]}
     />
   );
 }

@@ -2,6 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
 import { size, space } from '../../constants/theme';
 import { useLayout } from '../../hooks/useLayout';
 import { themedStyles } from '../../hooks/useTheme';
@@ -11,6 +12,9 @@ import { usePullToRefresh } from './usePullToRefresh';
 
 const WIDTHS = { form: size.formWidth, reading: size.readingWidth, wide: size.pageWidth };
 type Width = keyof typeof WIDTHS;
+
+/** The height of a banner above the screens, which keyboard avoidance can't see for itself. */
+export const useSpaceAboveScreens = create<number>(() => 0);
 
 /** The centered column with its gutters, for a screen that brings its own list. */
 export function pageColumn(width: Width = 'reading'): ViewStyle {
@@ -61,9 +65,10 @@ export function Screen({
   const bottom = aboveTabBar ? size.tabOverhang : insets.bottom;
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
   const column = pageColumn(width);
+  const pushedDown = useSpaceAboveScreens();
 
   return (
-    <KeyboardAvoidingView role="main" behavior="padding" style={styles.page}>
+    <KeyboardAvoidingView role="main" behavior="padding" keyboardVerticalOffset={pushedDown} style={styles.page}>
       <View style={[styles.fill, sides, { paddingTop: insets.top + (wide ? space.lg : 0) }]}>
         {title !== undefined && (
           <View style={[column, styles.header, wide && styles.airy, short && styles.squeezed]}>
@@ -125,5 +130,5 @@ const useStyles = themedStyles(({ colors }) => ({
   bar: { backgroundColor: colors.sheet, borderTopWidth: 1, borderColor: colors.hairline },
   footer: { paddingTop: space.md, paddingBottom: space.md, gap: space.sm },
   airy: { paddingBottom: space.lg },
-  squeezed: { minHeight: 0, paddingTop: 6, paddingBottom: 6 },
+  squeezed: { minHeight: size.target + 12, paddingTop: 6, paddingBottom: 6 },
 }));
