@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useLayout } from '../../hooks/useLayout';
 import { useServices } from '../../hooks/useRuntime';
 import { Segmented } from '../ui/Segmented';
+import { Text } from '../ui/Text';
 
 const MODE_DETAILS: Record<Mode, string> = { tutor: 'Explain as I go', exam: 'Results at the end' };
 
@@ -28,7 +29,12 @@ export function ModePicker(props: Props<Mode>): ReactElement {
     label: MODE_NAMES[value],
     detail: MODE_DETAILS[value],
   }));
-  return <Segmented {...props} options={options} />;
+  return (
+    <>
+      <Segmented {...props} options={options} />
+      {options.length === 1 && <Text variant="small">Tutor Mode is in the phone app.</Text>}
+    </>
+  );
 }
 
 export function TimingPicker(props: Props<Timing>): ReactElement {
