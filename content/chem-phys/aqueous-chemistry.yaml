@@ -104,24 +104,28 @@ questions:
   - id: cp-aqueous-3
     topic: 5A
     skill: 1
-    stem: Assuming ideal behavior and complete dissociation of salts, which aqueous solution has the greatest osmotic pressure at 37°C?
-    choices: { A: 0.25 M glucose, B: 0.15 M sodium chloride, C: 0.12 M calcium chloride, D: 0.08 M trisodium citrate }
+    stem: A membrane permeable only to water separates 0.16 M potassium chloride from a second solution at the same temperature and pressure. Assuming ideal behavior and complete dissociation of salts, which second solution would produce no net flow of water?
+    choices:
+      A: 0.25 M glucose
+      B: 0.15 M sodium chloride
+      C: 0.08 M trisodium citrate
+      D: 0.12 M calcium chloride
     answer: C
     explanation:
-      takeaway: Osmotic pressure depends on the **total concentration of dissolved particles**, whatever their identity.
+      takeaway: Two solutions are in osmotic balance when their **total concentrations of dissolved particles** are equal.
       reasoning: |
-        Osmotic pressure is a colligative property, given by Π = iMRT. Here M is the molarity and i is the number of particles that each formula unit yields in solution. All four solutions are at one temperature, so only the product iM matters.
+        Osmotic pressure is Π = *iMRT*, where *M* is the molarity and *i* is the number of particles released by each formula unit. At one temperature, water has no net tendency to cross when the product *iM* is the same on both sides.
 
-        Glucose does not dissociate and gives 0.25 M particles. NaCl gives two ions, for 0.30 M. Trisodium citrate gives three Na⁺ and one citrate ion, for 0.32 M.
+        Potassium chloride gives two ions, so the first solution holds 2 × 0.16 M = 0.32 M of particles.
 
         ![](fig:particles)
 
-        Calcium chloride, CaCl₂, gives one Ca²⁺ and two Cl⁻. Its total of 3 × 0.12 M = **0.36 M** is the greatest.
+        Trisodium citrate gives three Na⁺ ions and one citrate ion, which stays in one piece. Its particle concentration is 4 × 0.08 M = **0.32 M**, an exact match even though its molarity is only half as great.
       wrong:
-        A: This has the highest molarity, but glucose stays as whole molecules while each salt yields several ions.
-        B: Sodium chloride would beat calcium chloride only if each yielded two ions. CaCl₂ yields three.
-        D: This yields the most ions per formula unit, but its low concentration leaves it at 0.32 M in total.
-      skill: Recall that a colligative property counts particles, and weigh both the concentration and the number of ions.
+        A: Glucose does not dissociate. With 0.25 M of particles, this solution would lose water to the potassium chloride.
+        B: This has the nearest molarity, but 2 × 0.15 M = 0.30 M of particles falls short of 0.32 M.
+        D: Calcium chloride gives three ions, or 0.36 M of particles, so this solution would gain water.
+      skill: Convert every molarity to a particle concentration before comparing colligative properties.
   - id: cp-aqueous-4
     topic: 5A
     skill: 2

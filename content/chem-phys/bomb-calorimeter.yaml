@@ -40,17 +40,17 @@ figures:
       - {mark: bar}
       - {mark: {type: text, dy: -9}, encoding: {text: {field: label}}}
   oxidation:
-    caption: The carbon in a fatty acid starts farther from CO₂, so it passes more electrons to oxygen.
-    alt: On a scale of oxidation state, palmitic acid runs from minus 1.75 to plus 4 and glucose runs from 0 to plus 4.
+    caption: The closer a fuel's carbon starts to the +4 of CO₂, the fewer electrons it passes to oxygen.
+    alt: On a scale of oxidation state, oxaloacetic acid runs from plus 1.5 to plus 4 and glucose runs from 0 to plus 4.
     svg: |
       <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 160" font-size="13" text-anchor="middle">
-      <path d="M45 35L298 35M291 31L298 35L291 39" fill="none" stroke="@orange" stroke-width="2"/>
-      <text x="172" y="23">Palmitic acid: 5.75 e⁻ per carbon</text>
-      <path d="M122 80L298 80M291 76L298 80L291 84" fill="none" stroke="@blue" stroke-width="2"/>
-      <text x="208" y="68">Glucose: 4 e⁻ per carbon</text>
-      <path d="M20 108H325M45 103v10M122 103v10M298 103v10" fill="none" stroke="@ink" stroke-width="1"/>
-      <text x="45" y="128">−1.75</text>
-      <text x="122" y="128">0</text>
+      <path d="M140 35L298 35M291 31L298 35L291 39" fill="none" stroke="@orange" stroke-width="2"/>
+      <text x="212" y="23">Oxaloacetic acid: 2.5 e⁻ per carbon</text>
+      <path d="M45 80L298 80M291 76L298 80L291 84" fill="none" stroke="@blue" stroke-width="2"/>
+      <text x="172" y="68">Glucose: 4 e⁻ per carbon</text>
+      <path d="M20 108H325M45 103v10M140 103v10M298 103v10" fill="none" stroke="@ink" stroke-width="1"/>
+      <text x="45" y="128">0</text>
+      <text x="140" y="128">+1.5</text>
       <text x="298" y="128">+4 (CO₂)</text>
       <text x="170" y="152">Average oxidation state of carbon</text>
       </svg>
@@ -169,25 +169,30 @@ passages:
   - id: cp-calorimeter-4
     topic: 5D
     skill: 1
-    stem: 'Compared with glucose, palmitic acid has carbon atoms with:'
+    stem: 'The students next burn oxaloacetic acid, C₄H₄O₅ (132 g/mol). Compared with the sugar in Table 1, this compound has carbon atoms with:'
     choices:
       A: a higher average oxidation state, and it consumes more O₂ per gram.
-      B: a higher average oxidation state, and it consumes less O₂ per gram.
-      C: a lower average oxidation state, and it consumes more O₂ per gram.
+      B: a lower average oxidation state, and it consumes more O₂ per gram.
+      C: a higher average oxidation state, and it consumes less O₂ per gram.
       D: a lower average oxidation state, and it consumes less O₂ per gram.
     answer: C
     explanation:
-      takeaway: Fats yield more energy per gram than sugars because their carbon is **more reduced**.
+      takeaway: The **more oxidized** a fuel's carbon already is, the less oxygen it takes to finish burning it.
       reasoning: |
-        In a neutral molecule, the oxidation states add to zero, with hydrogen counted as +1 and oxygen as −2. In glucose, C₆H₁₂O₆, these cancel, so carbon averages 0. In palmitic acid, C₁₆H₃₂O₂, they add to +28, so the 16 carbons average −1.75, a **lower oxidation state**.
+        Assign +1 to hydrogen and −2 to oxygen, and let carbon balance the total. In glucose, C₆H₁₂O₆, these cancel, so carbon averages 0. In C₄H₄O₅ they sum to 4 − 10 = −6, so the four carbons average **+1.5**.
 
         ![](fig:oxidation)
 
-        Combustion takes every carbon to +4 in CO₂, and O₂ accepts the electrons. Each carbon of palmitic acid has more electrons to give up, and a gram contains more carbon, so it consumes **more O₂ per gram**. Accordingly, it releases about 2.5 times as much heat per gram.
+        Combustion takes every carbon to +4, and a carbon that starts nearer that value has fewer electrons to give to oxygen. The balanced equation agrees:
+
+        C₄H₄O₅ + 2.5 O₂ → 4 CO₂ + 2 H₂O
+
+        Oxaloacetic acid uses 2.5/132 ≈ 0.019 mol of O₂ per gram, whereas glucose uses 6/180 ≈ 0.033 mol per gram.
       wrong:
-        A: The oxygen demand is right, but bonds to hydrogen lower a carbon's oxidation state. Bonds to oxygen raise it.
-        B: This judges by the carboxyl carbon alone. The other 15 carbons have no bonds to oxygen.
-        D: This confuses the oxygen that a fuel contains with the oxygen that it needs. The less it contains, the more it needs.
-      skill: Read the degree of oxidation from a molecular formula and relate it to combustion.
+        A: The oxidation state is higher, but that leaves fewer electrons to pass to O₂, so less is consumed.
+        B: This describes a more reduced fuel, such as palmitic acid. Oxaloacetic acid is richer in oxygen than glucose is.
+        D: Less O₂ is consumed, but bonds to oxygen raise the oxidation state of carbon rather than lowering it.
+      skill: Get an average oxidation state from the formula, then see how far it lies from the +4 of CO₂.
       evidence:
-      - glucose (C₆H₁₂O₆), lactic acid (C₃H₆O₃) and palmitic acid (C₁₆H₃₂O₂)
+        - glucose (C₆H₁₂O₆)
+        - burned completely to carbon dioxide and liquid water

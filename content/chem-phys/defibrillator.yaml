@@ -32,15 +32,15 @@ figures:
           mark: { type: rule, strokeDash: [4, 4], color: '@muted' }
           encoding: { y: { field: V, type: quantitative } }
   dielectric:
-    caption: At the same voltage, a polarized dielectric lets the plates hold more charge.
-    alt: Two capacitors at one voltage. The one filled with aligned dipoles carries twice as many charges on its plates.
+    caption: A weaker dielectric cancels less of the field between the foils, so the same charge produces a higher voltage.
+    alt: Two capacitors carry the same charge. The one with half the dielectric constant has twice the voltage.
     svg: |
       <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 170" font-size="13" text-anchor="middle">
-      <rect x="195" y="50" width="120" height="60" fill="@greenWash"/><path d="M25 50h120M25 110h120M195 50h120M195 110h120" stroke="@ink" stroke-width="3"/>
-      <g fill="@paper" stroke="@green"><ellipse cx="220" cy="80" rx="11" ry="22"/><ellipse cx="255" cy="80" rx="11" ry="22"/><ellipse cx="290" cy="80" rx="11" ry="22"/></g>
-      <path d="M216 70h8M251 70h8M286 70h8M216 90h8m-4-4v8M251 90h8m-4-4v8M286 90h8m-4-4v8" stroke="@ink" stroke-width="1.5"/>
-      <path d="M41 39h8m-4-4v8M81 39h8m-4-4v8M121 39h8m-4-4v8M201 39h8m-4-4v8M221 39h8m-4-4v8M241 39h8m-4-4v8M261 39h8m-4-4v8M281 39h8m-4-4v8M301 39h8m-4-4v8" stroke="@red" stroke-width="1.8"/><path d="M41 121h8M81 121h8M121 121h8M201 121h8M221 121h8M241 121h8M261 121h8M281 121h8M301 121h8" stroke="@blue" stroke-width="1.8"/>
-      <text x="85" y="20">Empty gap</text><text x="255" y="20">Dielectric, κ = 2</text><text x="85" y="152">Voltage V, charge Q</text><text x="255" y="152">Voltage V, charge 2Q</text></svg>
+      <rect x="25" y="50" width="120" height="60" fill="@greenWash"/><rect x="195" y="50" width="120" height="60" fill="@greenWash"/><path d="M25 50h120M25 110h120M195 50h120M195 110h120" stroke="@ink" stroke-width="3"/>
+      <g fill="@paper" stroke="@green"><ellipse cx="85" cy="80" rx="11" ry="22"/><ellipse cx="220" cy="80" rx="11" ry="22"/><ellipse cx="255" cy="80" rx="11" ry="22"/><ellipse cx="290" cy="80" rx="11" ry="22"/></g>
+      <path d="M81 70h8M81 90h8m-4-4v8M216 70h8M251 70h8M286 70h8M216 90h8m-4-4v8M251 90h8m-4-4v8M286 90h8m-4-4v8" stroke="@ink" stroke-width="1.5"/>
+      <path d="M31 39h8m-4-4v8M51 39h8m-4-4v8M71 39h8m-4-4v8M91 39h8m-4-4v8M111 39h8m-4-4v8M131 39h8m-4-4v8M201 39h8m-4-4v8M221 39h8m-4-4v8M241 39h8m-4-4v8M261 39h8m-4-4v8M281 39h8m-4-4v8M301 39h8m-4-4v8" stroke="@red" stroke-width="1.8"/><path d="M31 121h8M51 121h8M71 121h8M91 121h8M111 121h8M131 121h8M201 121h8M221 121h8M241 121h8M261 121h8M281 121h8M301 121h8" stroke="@blue" stroke-width="1.8"/>
+      <text x="85" y="20">Altered film, κ/2</text><text x="255" y="20">Original film, κ</text><text x="85" y="152">4000 V, 0.20 C</text><text x="255" y="152">2000 V, 0.20 C</text></svg>
   series:
     caption: One current passes through all three resistances, so each takes energy in proportion to its resistance.
     alt: A 15 ohm contact, 20 ohms of tissue and another 15 ohm contact in series take 30, 40 and 30 percent of the energy.
@@ -131,27 +131,31 @@ passages:
       - id: cp-defibrillator-3
         topic: 4C
         skill: 1
-        stem: The polymer film is replaced by one of equal thickness with twice the dielectric constant. After charging by the same supply, how do the capacitor's charge and energy compare with their original values?
+        stem: The capacitor is fully charged, and the switch is left between its two positions, touching neither. A change in temperature then halves the film's dielectric constant without altering its dimensions. If no current leaks, how are the capacitor's charge and stored energy affected?
         choices:
           A: The charge is unchanged, and the energy is halved.
-          B: "The charge is unchanged, and the energy is doubled."
-          C: "The charge is doubled, and the energy is halved."
-          D: The charge is doubled, and the energy is doubled.
+          B: The charge is doubled, and the energy is doubled.
+          C: The charge is doubled, and the energy is halved.
+          D: The charge is unchanged, and the energy is doubled.
         answer: D
         explanation:
-          takeaway: Capacitance is proportional to the dielectric constant. At a **fixed voltage**, charge and energy are both proportional to capacitance.
+          takeaway: An **isolated** capacitor keeps its charge, so its energy, *Q*²/2*C*, rises when its capacitance falls.
           reasoning: |
-            A dielectric is an insulator whose molecules polarize in an electric field. Their negative ends face the positive plate and partly cancel its field. The supply must then move more charge onto the plates to reach the same voltage, which is what a higher capacitance means: C = κε₀A/d.
+            First decide what is held fixed. With the switch touching neither contact, charge has no path to or from the foils. It stays at *Q* = *CV* = (100 µF)(2000 V) = 0.20 C.
 
             ![](fig:dielectric)
 
-            Doubling κ with the same area and spacing doubles C. The supply still charges the capacitor to 2000 V, so voltage is the quantity held constant. Both Q = CV and U = ½CV² contain C to the first power, and so both the charge and the energy double.
+            Capacitance is proportional to the dielectric constant, so it falls to 50 µF. The film now cancels less of the field between the foils, and the voltage rises to *V* = *Q*/*C* = 0.20 C ÷ 50 µF = 4000 V.
+
+            The stored energy is ½*QV*. With the **same charge** at twice the voltage, the **energy doubles**. The extra energy comes from the surroundings that altered the film.
           wrong:
-            A: This is what happens if the dielectric is changed in a charged, disconnected capacitor. Here the supply fixes the voltage, not the charge.
-            B: "This assumes that the same supply always delivers the same charge. It fixes the voltage, and the charge is CV."
-            C: This doubles C in U = Q²/(2C) but forgets that the doubled charge quadruples the numerator.
-          skill: Recalling the capacitor relations is enough once you have asked which quantity is held constant.
-          evidence: [a polymer film that completely fills the gap, the supply charges the capacitor to 2000 V]
+            A: This applies ½*CV*² as though the voltage were fixed. The voltage of an isolated capacitor rises as its capacitance falls.
+            B: The energy does double, but because the voltage doubles. The charge could change only if the capacitor were connected.
+            C: Charge cannot reach the foils through an open switch, and a lower capacitance at fixed charge means more energy.
+          skill: Ask whether charge or voltage is fixed, then use the form of the energy equation that contains it.
+          evidence:
+            - a polymer film that completely fills the gap
+            - Figure 1
       - id: cp-defibrillator-4
         topic: 4C
         skill: 2

@@ -43,13 +43,13 @@ figures:
       <text x="110" y="32">C=O</text><text x="110" y="57">N–H</text><text x="110" y="82">N–H</text><text x="110" y="135">N–H</text><text x="110" y="160">N</text>
       <g text-anchor="end"><text x="240" y="32">H–N</text><text x="240" y="57">N</text><text x="240" y="82">O=C</text><text x="240" y="135">O=C</text><text x="240" y="160">H–N</text></g><path d="M143 27h64M143 52h82M143 77h64M143 130h64M125 155h82" stroke="@orange" stroke-width="2" stroke-dasharray="5 4"/></svg>
   screening:
-    caption: Cations gather around the phosphates and screen their charge. With fewer cations, the two sides of the stem repel each other more.
-    alt: In high salt, many positive ions surround two negative strands that lie close together. In low salt, few ions are present and the strands push apart.
+    caption: Cations gather around the phosphates and screen their charge. The more positive charge gathers there, the less the two sides of the stem repel each other.
+    alt: Magnesium ions crowd around two negative strands that lie close together. Sodium ions gather less closely, and the strands push apart.
     svg: |
       <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 185" font-size="13" text-anchor="middle">
       <path d="M68 35V145M102 35V145M220 35V145M290 35V145" stroke="@blue" stroke-width="2.5"/><path d="M68 55v.1M68 90v.1M68 125v.1M102 55v.1M102 90v.1M102 125v.1M220 55v.1M220 90v.1M220 125v.1M290 55v.1M290 90v.1M290 125v.1" stroke="@blueWash" stroke-width="20" stroke-linecap="round"/><path d="M64 55h8M64 90h8M64 125h8M98 55h8M98 90h8M98 125h8M216 55h8M216 90h8M216 125h8M286 55h8M286 90h8M286 125h8" stroke="@ink" stroke-width="1.5"/>
-      <g fill="@orange"><text x="40" y="59">Na⁺</text><text x="40" y="94">Na⁺</text><text x="40" y="129">Na⁺</text><text x="131" y="59">Na⁺</text><text x="131" y="94">Na⁺</text><text x="131" y="129">Na⁺</text><text x="321" y="75">Na⁺</text><text x="190" y="112">Na⁺</text></g><path d="M236 90h38m-7-5 7 5-7 5M243 85l-7 5 7 5" fill="none" stroke="@red" stroke-width="2"/>
-      <text x="85" y="20">More salt</text><text x="255" y="20">Less salt</text><text x="85" y="170">Higher Tₘ</text><text x="255" y="170">Lower Tₘ</text></svg>
+      <g fill="@orange"><text x="40" y="76">Mg²⁺</text><text x="40" y="118">Mg²⁺</text><text x="131" y="76">Mg²⁺</text><text x="321" y="75">Na⁺</text><text x="190" y="112">Na⁺</text></g><path d="M236 90h38m-7-5 7 5-7 5M243 85l-7 5 7 5" fill="none" stroke="@red" stroke-width="2"/>
+      <text x="85" y="20">50 mM MgCl₂</text><text x="255" y="20">100 mM NaCl</text><text x="85" y="170">Higher Tₘ</text><text x="255" y="170">Lower Tₘ</text></svg>
 passages:
   - id: cp-hairpins
     body: |
@@ -138,26 +138,25 @@ passages:
       - id: cp-hairpins-4
         topic: 5B
         skill: 2
-        stem: If the experiment were repeated in 10 mM NaCl at the same pH, how would the Tₘ of Hairpin P most likely change?
+        stem: If the experiment were repeated at the same pH with 50 mM MgCl₂ in place of the NaCl, how would the Tₘ of Hairpin P most likely change?
         choices:
           A: It would rise, because fewer ions would compete for the bases' hydrogen bonds.
-          B: "It would rise, because the phosphate groups would repel each other less."
-          C: "It would fall, because fewer ions would form bridges between paired bases."
-          D: "It would fall, because the phosphate groups would repel each other more."
+          B: It would fall, because the phosphate groups would repel each other more.
+          C: It would fall, because fewer ions would form bridges between paired bases.
+          D: It would rise, because the phosphate groups would repel each other less.
         answer: D
         explanation:
-          takeaway: Dissolved ions **screen** electrostatic forces. Salt stabilizes paired DNA because the force it weakens is the repulsion between phosphates.
+          takeaway: Cations stabilize paired DNA by **screening its phosphates**, and divalent cations do so far better than monovalent ones.
           reasoning: |
-            At pH 7, each phosphate in the DNA backbone carries a negative charge. Folding brings two stretches of backbone side by side, so their repulsion works against the hydrogen bonding and stacking that hold the stem together.
-
-            Sodium ions gather around the backbone and partly shield these charges from each other.
+            At pH 7.0, each phosphate in the backbone carries a negative charge. Folding brings two stretches of backbone close together, and their repulsion works against base pairing and stacking. Cations that gather around the backbone weaken this repulsion.
 
             ![](fig:screening)
 
-            Lowering the NaCl concentration from 100 mM to 10 mM thins this shield. The repulsion grows, the folded state becomes less stable, and less heating is needed to open half of the molecules. The melting curve shifts to the left, and Tₘ **falls**.
+            The new buffer has half as many cations, but the same total positive charge. Each Mg²⁺ ion is drawn to the backbone much more strongly than a Na⁺ ion is, so more of that charge sits right beside the phosphates. The two sides of the stem **repel each other less**, the folded state is more stable, and a **higher temperature** is needed to unfold half of the molecules.
           wrong:
-            A: The paired bases are tucked inside the stem. Sodium ions interact mainly with the charged phosphates on the outside.
-            B: "This treats added ions as a source of repulsion. They screen the phosphates, so removing them strengthens it."
-            C: "The direction is right, but paired bases are joined directly by hydrogen bonds. Sodium ions act on the charged backbone."
-          skill: Predict the effect of a new condition by finding the force it alters and asking whether that force favors folding.
-          evidence: [a pH 7.0 buffer containing 100 mM NaCl, Slow cooling retraced the same curves]
+            A: The direction is right, but these ions act on the charged backbone. They do not compete appreciably for the hydrogen bonds between bases.
+            B: This would follow from simply diluting the NaCl. It counts the cations and overlooks the much tighter association of Mg²⁺ with phosphate.
+            C: Paired bases are joined by hydrogen bonds, not by bridges of ions.
+          skill: When one salt replaces another, compare the charges of the ions as well as their numbers.
+          evidence:
+            - a pH 7.0 buffer containing 100 mM NaCl

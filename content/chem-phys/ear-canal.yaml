@@ -44,7 +44,7 @@ figures:
         x: {field: x, type: quantitative, title: Speed of sound (m/s), scale: {domain: [340, 680], nice: false}, axis: {values: [340, 425, 510, 595, 680], grid: true}}
         y: {field: value, type: quantitative, title: Lowest resonance (Hz)}
   reference:
-    caption: In this illustration, a loudspeaker bump at 1500 Hz appears in both series and cancels. Only the peak at 3400 Hz belongs to the tube.
+    caption: In this illustration, a loudspeaker bump at 1500 Hz cancels between the series. The peak at 3400 Hz belongs to the tube, but could come from its wall or its air.
     alt: Both curves have a bump at 1500 hertz. Only the curve with the tube has a further peak at 3400 hertz.
     vegaLite:
       data: {sequence: {start: 500, stop: 5025.0, step: 50, as: x}}
@@ -167,25 +167,26 @@ passages:
   - id: cp-ear-canal-4
     topic: 4D
     skill: 3
-    stem: The second series of measurements, made with the bare microphone, allowed the students to rule out which explanation for a peak?
+    stem: The students find that each peak recurs whenever the procedure is repeated. They then test steel tubes with the same inner dimensions and obtain the same peak frequencies. Which explanation for a peak is ruled out only by the trials with steel?
     choices:
-      A: The wall of the tube vibrates most at that frequency.
+      A: The source of the tones is strongest at that frequency.
       B: A passing noise in the room coincided with that tone.
       C: The air in the tube loses the least energy at that frequency.
-      D: The source of the tones is strongest at that frequency.
+      D: The wall of the tube vibrates most at that frequency.
     answer: D
     explanation:
-      takeaway: Subtracting a reference measurement removes only the effects that are **present in both** measurements.
+      takeaway: A control rules out an explanation by **changing the factor that it depends on** while everything else stays the same.
       reasoning: |
-        No loudspeaker is equally loud at every frequency, and no microphone is equally sensitive. A peak in the raw recording might therefore come from the equipment and have nothing to do with the tube.
+        Each comparison deals with a different alternative. Subtracting the bare-microphone series removes anything that belongs to the loudspeaker or microphone, and repeating the procedure exposes chance events.
 
         ![](fig:reference)
 
-        The same loudspeaker and microphone were used, in the same positions, in both series. If the **source were strongest** at one frequency, both recordings would rise there by the same number of decibels, and the rise would vanish from their difference. Anything that affects only one series, whether it belongs to the tube or happens just once, remains in the gain.
+        A peak that survives both checks belongs to the tube, but the tube has two parts that could resonate: its solid wall and the air inside. The natural frequencies of the wall depend on its stiffness and density, which differ greatly between plastic and steel. Those of the air depend on the length of the column and the speed of sound, which did not change. Because the peaks stayed in place, **vibration of the wall** cannot be their cause.
       wrong:
-        A: The wall is present in only one series, so its effect would remain in the calculated gain.
-        B: A noise that occurs during only the first series is missing from the second, so subtraction cannot remove it.
-        C: Losses inside the tube are part of the tube's own effect and are absent from the second series.
-      skill: Ask what the reference trial shares with the experimental trial, since only that can be canceled.
+        A: An uneven loudspeaker affects both series alike. It had already been canceled in calculating the gain.
+        B: A passing noise would not recur at the same tone, so repetition had already ruled it out.
+        C: The air column is the same in both kinds of tube, so changing the wall cannot rule out an explanation based on the air.
+      skill: Name the one thing that a new trial changes, and find the explanation that depends on it.
       evidence:
-      - repeated the whole series with the bare microphone in the same position
+        - narrow, rigid plastic tubes
+        - repeated the whole series with the bare microphone in the same position

@@ -13,7 +13,7 @@ figures:
       - {mark: bar}
       - {mark: {type: text, dy: -9}, encoding: {text: {field: label}}}
   histidine:
-    caption: Only unprotonated histidine can bind nickel. Nearly all is in that form at pH 8, and almost none at pH 4.5.
+    caption: Only unprotonated histidine can bind nickel. A wash at pH 8 leaves the tag bound, whereas one at pH 4.5 releases it.
     alt: An S-shaped curve rises from near zero at pH 4 through one half at pH 6 to near one at pH 8.
     vegaLite:
       data: {sequence: {start: 4, stop: 10.05, step: 0.1, as: x}}
@@ -24,27 +24,24 @@ figures:
         x: {field: x, type: quantitative, title: pH, scale: {domain: [4, 10], nice: false}, axis: {values: [4, 5, 6, 7, 8, 9, 10], grid: true}}
         y: {field: value, type: quantitative, title: Fraction able to bind Ni²⁺}
   subunits:
-    caption: Each circle is a 40 kDa chain, and each orange link is a disulfide bond.
-    alt: Four chains in two linked pairs are separated into pairs by SDS and into single chains by SDS with a reducing agent.
+    caption: How the misassembled form comes apart. Each circle is a 40 kDa chain, and the orange link is a disulfide bond.
+    alt: Three chains, two of them linked, are separated into a pair and a single chain by SDS and into three single chains by SDS with a reducing agent.
     svg: |
       <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 160" font-size="13" text-anchor="middle">
       <circle cx="35" cy="42" r="15" fill="@blueWash" stroke="@blue"/>
       <circle cx="71" cy="42" r="15" fill="@blueWash" stroke="@blue"/>
-      <circle cx="35" cy="72" r="15" fill="@blueWash" stroke="@blue"/>
-      <circle cx="71" cy="72" r="15" fill="@blueWash" stroke="@blue"/>
+      <circle cx="53" cy="66" r="15" fill="@blueWash" stroke="@blue"/>
       <circle cx="147" cy="28" r="15" fill="@blueWash" stroke="@blue"/>
       <circle cx="183" cy="28" r="15" fill="@blueWash" stroke="@blue"/>
-      <circle cx="147" cy="86" r="15" fill="@blueWash" stroke="@blue"/>
-      <circle cx="183" cy="86" r="15" fill="@blueWash" stroke="@blue"/>
+      <circle cx="165" cy="86" r="15" fill="@blueWash" stroke="@blue"/>
       <circle cx="255" cy="28" r="15" fill="@blueWash" stroke="@blue"/>
       <circle cx="307" cy="28" r="15" fill="@blueWash" stroke="@blue"/>
-      <circle cx="255" cy="86" r="15" fill="@blueWash" stroke="@blue"/>
-      <circle cx="307" cy="86" r="15" fill="@blueWash" stroke="@blue"/>
-      <path d="M45 42h16M45 72h16M157 28h16M157 86h16" fill="none" stroke="@orange" stroke-width="4"/>
-      <text x="53" y="128">Active</text>
-      <text x="53" y="147">160 kDa</text>
+      <circle cx="281" cy="86" r="15" fill="@blueWash" stroke="@blue"/>
+      <path d="M45 42h16M157 28h16" fill="none" stroke="@orange" stroke-width="4"/>
+      <text x="53" y="128">Intact</text>
+      <text x="53" y="147">120 kDa</text>
       <text x="165" y="128">SDS</text>
-      <text x="165" y="147">80 kDa</text>
+      <text x="165" y="147">80 and 40 kDa</text>
       <text x="281" y="128">SDS, reduced</text>
       <text x="281" y="147">40 kDa</text>
       </svg>
@@ -121,59 +118,56 @@ passages:
   - id: cp-enzyme-purification-2
     topic: 5C
     skill: 2
-    stem: Which change to the buffer would most effectively release Enzyme E from the nickel column?
+    stem: A contaminating protein with no exposed histidine clings to the nickel column by simple ionic attraction between its carboxylate groups and the positively charged beads. Which change to the buffer would best wash it off while leaving Enzyme E bound?
     choices:
       A: Lowering the NaCl concentration to 0.1 M
-      B: Lowering the pH from 8.0 to 4.5
-      C: Raising the NaCl concentration to 1.0 M
+      B: Raising the NaCl concentration to 1.0 M
+      C: Lowering the pH from 8.0 to 4.5
       D: Raising the pH from 8.0 to 9.5
     answer: B
     explanation:
-      takeaway: A lone pair can bind a **metal ion or a proton**, but not both. Protonating a ligand releases it from the metal.
+      takeaway: '**Salt** weakens simple ionic attractions but has little effect on a coordinate bond between histidine and a metal ion.'
       reasoning: |
-        The tag binds through coordinate covalent bonds, in which histidine nitrogens donate lone pairs to Ni²⁺. To release the enzyme, something must compete for either the nickel or those lone pairs.
+        The two proteins are held in different ways, so the wash must disrupt one interaction and spare the other. The contaminant is held by opposite charges. At a **higher NaCl concentration**, dissolved ions screen those charges and compete for the charged sites, and the contaminant is released.
 
-        At pH 8.0, two units above the pKₐ, only about 1% of the side chains are protonated. At **pH 4.5**, about 97% of free side chains are. A protonated ring has used its available lone pair to hold H⁺, and its positive charge also repels the metal ion.
+        Enzyme E is held by coordinate bonds, in which histidine donates a lone pair to Ni²⁺. Neither Na⁺ nor Cl⁻ competes well for those bonds. What the tag needs is to stay unprotonated.
 
         ![](fig:histidine)
 
-        The tag therefore lets go, and the enzyme washes out of the column.
+        At pH 8.0, two units above the pKₐ, about 99% of the side chains have a free lone pair, so the enzyme stays on the column.
       wrong:
-        A: Lowering the salt releases proteins held by hydrophobic interactions. This tag is held by coordinate bonds.
-        C: Raising the salt releases proteins from an ion exchanger. The histidines are uncharged, and NaCl competes poorly with them for nickel.
-        D: The side chains are already 99% unprotonated at pH 8.0, and a higher pH leaves their lone pairs available.
-      skill: Identify the interaction that holds the protein, then choose the change that disrupts that particular interaction.
+        A: With fewer ions to screen the charges, the contaminant would cling more tightly.
+        C: At pH 4.5, histidine is protonated and cannot bind Ni²⁺, so Enzyme E would be released.
+        D: Enzyme E would stay bound, but so would the contaminant, whose carboxylate groups remain negative at higher pH.
+      skill: Identify the force that holds each component, then choose a condition that weakens only one.
       evidence:
-      - whose conjugate acid has a pKₐ of about 6, can use a lone pair on nitrogen to bind Ni²⁺
+        - whose conjugate acid has a pKₐ of about 6, can use a lone pair on nitrogen to bind Ni²⁺
   - id: cp-enzyme-purification-3
     topic: 5C
     skill: 2
-    stem: 'The results suggest that one molecule of active Enzyme E consists of:'
+    stem: "A misassembled form of Enzyme E has 75% of the active enzyme's mass by size exclusion. It gives two bands with SDS alone, but only the usual band when a reducing agent is also present. One molecule of this form most likely consists of:"
     choices:
       A: two chains, joined as one pair by disulfide bonds.
-      B: three chains, two of them joined by disulfide bonds.
-      C: four chains, joined in two pairs by disulfide bonds.
+      B: four chains, joined in two pairs by disulfide bonds.
+      C: three chains, two of them joined by disulfide bonds.
       D: four chains, all joined to one another by disulfide bonds.
     answer: C
     explanation:
-      takeaway: SDS separates subunits held by **noncovalent** forces. Chains joined by **disulfide bonds** separate only when a reducing agent is added too.
+      takeaway: '**SDS** separates chains held by noncovalent forces. Chains linked by disulfide bonds part only when a **reducing agent** is added.'
       reasoning: |
-        Size exclusion leaves a protein folded and assembled, so the complete enzyme is 160 kDa. SDS with a reducing agent separates all of the chains, so each chain is 40 kDa. There must be 160/40 = **four chains**.
-
-        SDS alone disrupts noncovalent interactions but leaves disulfide bonds intact. It gave pieces of 80 kDa, each of which must be a **disulfide-linked pair** of chains.
+        Size exclusion leaves a protein intact, so the misassembled form has a mass of 0.75 × 160 kDa = 120 kDa. SDS with a reducing agent separates every chain, and the usual band under those conditions is at 40 kDa. The molecule therefore has 120 ÷ 40 = **three chains**.
 
         ![](fig:subunits)
 
-        Two of these pairs associate noncovalently to form the active enzyme. A single band does not mean a single chain, because pieces of equal mass travel together.
+        SDS alone leaves disulfide bonds in place. If all three chains were linked, there would be one band at 120 kDa, and if none were, one band at 40 kDa. Two bands mean two sizes of piece: a **disulfide-linked pair** at 80 kDa and a single chain at 40 kDa that was held only noncovalently.
       wrong:
-        A: This accounts for the 80 kDa and 40 kDa bands, but not for the active enzyme's mass of 160 kDa.
-        B: One 80 kDa chain and two linked 40 kDa chains would give two bands after reduction. Only one was seen.
-        D: If all four were covalently linked, SDS without a reducing agent would give a band at 160 kDa.
-      skill: Ask which interactions survive each technique, and find the one structure that fits all three masses.
+        A: One linked pair would have half of the active enzyme's mass and give one band with SDS alone.
+        B: This is the active enzyme, which has the full 160 kDa mass and gives one band with SDS alone.
+        D: Four linked chains would have the full mass and stay together as one band with SDS alone.
+      skill: Count the chains from the intact and fully separated masses, then use the partial separation to place the links.
       evidence:
-      - the active enzyme has a mass of 160 kDa
-      - a single band at 80 kDa
-      - a single band at 40 kDa
+        - the active enzyme has a mass of 160 kDa
+        - a single band at 40 kDa
   - id: cp-enzyme-purification-4
     topic: 5C
     skill: 1

@@ -2,7 +2,7 @@ format: 1
 section: ChemPhys
 figures:
   neutral:
-    caption: The pH of neutral water falls as the temperature rises. A solution is acidic only if it lies below this line.
+    caption: The pH of neutral water falls as the temperature rises. A solution that lies above this line is basic.
     alt: Neutral pH falls from about 7.5 at 0 degrees Celsius through 7.0 at 25 to 6.8 at 37.
     vegaLite:
       data: {sequence: {start: 0, stop: 61.0, step: 2, as: x}}
@@ -69,30 +69,30 @@ questions:
 - id: cp-equilibria-1
   topic: 5A
   skill: 1
-  stem: 'At 37°C, the ion product of water is 2.5 × 10⁻¹⁴. Pure water at this temperature has a pH of about:'
+  stem: 'At 37°C, the ion product of water is 2.5 × 10⁻¹⁴. A sample of cytosol at this temperature has a hydroxide concentration of 4.0 × 10⁻⁷ M. The sample has a pH of about:'
   choices:
     A: 6.8 and contains more H₃O⁺ than OH⁻.
-    B: 6.8 and contains as much H₃O⁺ as OH⁻.
-    C: 7.2 and contains less H₃O⁺ than OH⁻.
+    B: 7.2 and contains less H₃O⁺ than OH⁻.
+    C: 6.8 and contains as much H₃O⁺ as OH⁻.
     D: 7.2 and contains as much H₃O⁺ as OH⁻.
   answer: B
   explanation:
-    takeaway: Pure water is **neutral at every temperature**, but its pH is 7.0 only at 25°C.
+    takeaway: A solution is basic when **OH⁻ outnumbers H₃O⁺**. At 37°C, that is true at any pH above 6.8.
     reasoning: |
-      Each time water ionizes, it makes one H₃O⁺ and one OH⁻. In pure water their concentrations must therefore be **equal**, and each is the square root of the ion product:
+      The ion product links the two concentrations in any aqueous solution:
 
-      [H₃O⁺] = √(2.5 × 10⁻¹⁴) ≈ 1.6 × 10⁻⁷ M
+      [H₃O⁺] = (2.5 × 10⁻¹⁴) ÷ (4.0 × 10⁻⁷) ≈ 6.3 × 10⁻⁸ M
 
-      This is a little more than 10⁻⁷ M, so the pH is a little less than 7, about **6.8**.
+      This is a little less than 10⁻⁷ M, so the pH is a little above 7: pH = 8 − log 6.3 ≈ **7.2**.
 
       ![](fig:neutral)
 
-      Ionization absorbs heat, so warming increases the concentrations of both ions together. The pOH is also 6.8, and the two add to 13.6 instead of 14.
+      Now compare the ions directly. Hydroxide, at 4.0 × 10⁻⁷ M, is about six times as concentrated as hydronium, so the sample contains **less H₃O⁺ than OH⁻**. The two would be equal only at the square root of the ion product, 1.6 × 10⁻⁷ M, which corresponds to pH 6.8.
     wrong:
-      A: The pH is right, but 7.0 is the neutral point only at 25°C. Water forms the two ions in equal numbers.
-      C: This notices the rise in hydroxide and assumes that pH and pOH still add to 14.
-      D: The ions are equal, but a larger ion product means more H₃O⁺, and so a lower pH.
-    skill: Work from the definition of neutrality instead of the familiar number.
+      A: A pH of 6.8 is neutral at 37°C, and this sample has more hydroxide than a neutral solution does.
+      C: This describes pure water at 37°C, in which each ion is at 1.6 × 10⁻⁷ M.
+      D: The pH is right, but warming moves the neutral point down to 6.8, not up to 7.2.
+    skill: Use the ion product for the stated temperature, and judge acidity by comparing the two ions.
 - id: cp-equilibria-2
   topic: 5A
   skill: 2

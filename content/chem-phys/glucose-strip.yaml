@@ -10,8 +10,8 @@ figures:
     - smiles: OC[C@H]1OC(=O)[C@H](O)[C@@H](O)[C@@H]1O
       label: Compound 1
   shuttle:
-    caption: Iron is reduced by the enzyme and oxidized again at the anode, carrying one electron on each trip.
-    alt: A cycle in which iron(III) gains an electron from the enzyme to become iron(II), then gives it to the anode.
+    caption: Iron(II) gives up an electron at the working electrode, the anode. Iron(III) accepts one at the opposite electrode, the cathode.
+    alt: A cycle in which iron(III) gains an electron from the cathode to become iron(II), and iron(II) gives one to the anode.
     svg: |
       <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 180" font-size="13" text-anchor="middle">
       <path d="M85 10h170v34h-170z" fill="@orangeWash" stroke="@ink" stroke-width="1"/>
@@ -20,7 +20,7 @@ figures:
       <text x="170" y="158">Ferrocyanide: Fe is +2</text>
       <path d="M125 48L125 131M129 124L125 131L121 124" fill="none" stroke="@blue" stroke-width="2"/>
       <path d="M215 131L215 48M211 55L215 48L219 55" fill="none" stroke="@orange" stroke-width="2"/>
-      <text x="62" y="76">Enzyme</text>
+      <text x="62" y="76">Cathode</text>
       <text x="62" y="94">gives e⁻</text>
       <text x="62" y="112">(reduction)</text>
       <text x="278" y="76">Anode</text>
@@ -58,20 +58,21 @@ figures:
     - smiles: O=C1CCCCC1
       label: Ketone
   currents:
-    caption: With half of the enzyme, the current starts half as high and lasts twice as long. The areas under the curves, the charges, are equal.
-    alt: One current decays quickly from 400 microamperes and another decays slowly from 200 microamperes.
+    caption: The two currents start at the same value. The smaller chamber holds half as much glucose, so the area under its curve, the charge, is half as large.
+    alt: Two currents start at 400 microamperes. The one for the smaller chamber decays twice as fast.
     vegaLite:
-      data: {sequence: {start: 0, stop: 40.25, step: 0.5, as: x}}
+      data:
+        sequence: { start: 0, stop: 20.25, step: 0.5, as: x }
       transform:
-      - {calculate: 400*exp(-datum.x/4), as: All active}
-      - {calculate: 200*exp(-datum.x/8), as: Half active}
-      - {fold: [All active, Half active]}
+        - { calculate: 400*exp(-datum.x/4), as: Prototype }
+        - { calculate: 400*exp(-datum.x/2), as: Half volume }
+        - { fold: [ Prototype, Half volume ] }
       mark: line
       encoding:
-        x: {field: x, type: quantitative, title: Time (s), scale: {domain: [0, 40], nice: false}}
-        y: {field: value, type: quantitative, title: Current (µA)}
-        color: {field: key, type: nominal, title: null}
-        strokeDash: {field: key, type: nominal, title: null}
+        x: { field: x, type: quantitative, title: Time (s), scale: { domain: [ 0, 20 ], nice: false } }
+        y: { field: value, type: quantitative, title: Current (µA) }
+        color: { field: key, type: nominal, title: null }
+        strokeDash: { field: key, type: nominal, title: null }
   gap:
     caption: The same volume in half the thickness has twice the area, and one-quarter of the resistance.
     alt: A sample of area A and thickness L is beside one of area 2A and thickness L over 2.
@@ -118,30 +119,29 @@ passages:
   - id: cp-glucose-strip-1
     topic: 4C
     skill: 1
-    stem: 'During a measurement, the working electrode acts as:'
+    stem: 'Suppose that the half-reaction that completes the circuit also interconverts the two iron complexes. During a measurement, the electrode opposite the working electrode acts as:'
     choices:
-      A: a cathode, at which iron changes from +3 to +2.
+      A: an anode, at which iron changes from +2 to +3.
       B: a cathode, at which iron changes from +2 to +3.
       C: an anode, at which iron changes from +3 to +2.
-      D: an anode, at which iron changes from +2 to +3.
+      D: a cathode, at which iron changes from +3 to +2.
     answer: D
     explanation:
-      takeaway: '**Oxidation occurs at the anode**, whether a cell runs spontaneously or is driven by a battery.'
+      takeaway: Oxidation at one electrode is always matched by reduction at the other, and **reduction occurs at the cathode**.
       reasoning: |
-        Each cyanide ligand has a charge of −1, so six of them contribute −6. For ferrocyanide to have an overall charge of −4, its iron must be +2. In ferricyanide, with an overall charge of −3, the iron is +3.
-
-        The working electrode converts ferrocyanide to ferricyanide, so it takes one electron from each iron atom. Loss of electrons is oxidation, which makes this electrode the **anode**, with iron going **from +2 to +3**.
+        Each cyanide ligand has a charge of −1. Iron is therefore +3 in ferricyanide, Fe(CN)₆³⁻, and +2 in ferrocyanide, Fe(CN)₆⁴⁻. The working electrode converts ferrocyanide to ferricyanide, taking one electron from each ion. That is an oxidation, which makes the working electrode the anode.
 
         ![](fig:shuttle)
 
-        The iron complex is a shuttle. It collects electrons that came from glucose and delivers them to the circuit.
+        Those electrons pass through the meter to the opposite electrode, where something in the sample must accept them. Ferricyanide, which is present in large excess, does so, and its iron goes from **+3 to +2**. An electrode at which reduction occurs is a **cathode**, whether the cell runs spontaneously or is driven by a battery.
       wrong:
-        A: This is the change that accompanies the enzymatic reaction. The electrode reverses it.
-        B: The change is right, but it is an oxidation, and a cathode is the site of reduction in every kind of cell.
-        C: This gives the higher oxidation state to the ion with the larger charge. That charge is negative, so its iron is the more reduced.
-      skill: Assign oxidation states from the charges of the ions, then apply the definition of an anode.
+        A: This describes the working electrode. Both electrodes cannot take electrons from the sample.
+        B: The electrode is a cathode, but a change from +2 to +3 is an oxidation.
+        C: The change in iron is right, but it is a reduction, which does not occur at an anode.
+      skill: Settle what happens at the electrode that is described, then follow its electrons around the circuit.
       evidence:
-      - ferrocyanide is converted back to ferricyanide almost as soon as it forms
+        - ferrocyanide is converted back to ferricyanide almost as soon as it forms
+        - A separate half-reaction at the other electrode completes the circuit
   - id: cp-glucose-strip-2
     topic: 4C
     skill: 4
@@ -203,31 +203,29 @@ passages:
   - id: cp-glucose-strip-4
     topic: 5E
     skill: 2
-    stem: 'Storage in a hot car inactivates half of the glucose oxidase in a strip. Compared with an undamaged strip given the same blood, this strip will show:'
+    stem: 'A strip is made with a 0.5 µL chamber but the same mass of each ingredient in its coating. Ignoring substances other than glucose, compared with the prototype given the same blood, this strip will show:'
     choices:
       A: the same initial current and the same total charge.
-      B: the same initial current and a smaller total charge.
-      C: a smaller initial current and the same total charge.
+      B: a smaller initial current and the same total charge.
+      C: the same initial current and a smaller total charge.
       D: a smaller initial current and a smaller total charge.
     answer: C
     explanation:
-      takeaway: The amount of a catalyst sets **how fast** a reaction goes. The amount of limiting reactant sets how much product forms.
+      takeaway: Current measures **how fast** substrate reacts, and total charge measures **how much** substrate there was.
       reasoning: |
-        Current is charge per second, so it reports the rate of reaction. That rate is limited by the enzyme and is proportional to the amount of active enzyme. With half as much, the **initial current is smaller**.
-
-        Total charge instead counts all the electrons transferred, two for each glucose molecule. A catalyst is not consumed, so the surviving enzyme eventually oxidizes all of the glucose. Because the meter waits for the reaction to finish, the **total charge is the same**.
+        The current is set by the number of glucose molecules that react each second. That equals the number of enzyme molecules times the rate at which each works. The coating supplies as many enzyme molecules as before, and each initially meets the same concentration of glucose, because the blood is the same. The **initial current is unchanged**.
 
         ![](fig:currents)
 
-        The damaged strip is slower, but it still reports the right concentration.
+        The total charge is the area under the curve of current against time. It counts two electrons for every glucose molecule in the chamber. Half the volume holds half as much glucose, so the current dies away sooner and the **total charge is halved**.
       wrong:
-        A: This would hold if the electrode reaction were the slow step. The passage says that the enzyme limits the current.
-        B: This treats the enzyme as a reactant that runs out. Each enzyme molecule is reused until the glucose is gone.
-        D: This would hold if the meter stopped after a short, fixed time. It waits until the current has fallen to zero.
-      skill: Match each electrical quantity to its chemical meaning, a rate or an amount, before predicting how it changes.
+        A: The concentration of glucose is the same, but charge depends on its amount, which is halved.
+        B: This would result from less enzyme acting on the same amount of glucose, the reverse of this change.
+        D: There is less glucose, but its initial concentration and the amount of enzyme are unchanged, so the current starts as high.
+      skill: Keep concentration apart from amount, and rate apart from extent.
       evidence:
-      - The current is therefore limited by the rate of the enzymatic reaction
-      - until it has fallen to zero, however long that takes
+        - The current is therefore limited by the rate of the enzymatic reaction
+        - a prototype with a 1.0 µL chamber
   - id: cp-glucose-strip-5
     topic: 4C
     skill: 2

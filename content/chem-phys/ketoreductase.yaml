@@ -8,14 +8,18 @@ figures:
       - { smiles: 'CC(=O)c1ccccc1', label: Compound 1 }
       - { smiles: 'CC(O)c1ccccc1', label: Compound 2 }
   infrared:
-    caption: Two diagnostic infrared bands, with all others omitted. Reduction replaces the sharp C=O band with a broad O–H band.
-    alt: The ketone has a sharp dip in transmittance near 1700 per centimeter. The alcohol has a broad dip near 3350.
+    caption: Dehydration removes the alcohol's broad O–H band and adds a sharp C=C band near 1640 cm⁻¹. Other bands are omitted.
+    alt: The alkene has a sharp dip in transmittance near 1640 per centimeter. The alcohol has a broad dip near 3350.
     vegaLite:
-      data: { sequence: { start: 1400, stop: 3901, step: 10, as: w } }
-      transform: [{ calculate: '96-85*exp(-pow((datum.w-1690)/35,2))', as: Ketone }, { calculate: '93-65*exp(-pow((datum.w-3350)/170,2))', as: Alcohol }, { fold: [Ketone, Alcohol] }]
+      data:
+        sequence: { start: 1400, stop: 3901, step: 10, as: w }
+      transform:
+        - { calculate: "96-45*exp(-pow((datum.w-1640)/25,2))", as: Alkene }
+        - { calculate: "93-65*exp(-pow((datum.w-3350)/170,2))", as: Alcohol }
+        - { fold: [ Alkene, Alcohol ] }
       mark: line
       encoding:
-        x: { field: w, type: quantitative, title: Wavenumber (cm⁻¹), scale: { reverse: true, domain: [1400, 3900], nice: false }, axis: { format: d, values: [1700, 2500, 3350] } }
+        x: { field: w, type: quantitative, title: Wavenumber (cm⁻¹), scale: { reverse: true, domain: [ 1400, 3900 ], nice: false }, axis: { format: d, values: [ 1640, 2500, 3350 ] } }
         y: { field: value, type: quantitative, title: Transmittance (%) }
         color: { field: key, type: nominal, title: null }
   rotation:
@@ -26,18 +30,20 @@ figures:
       <path d="M10 45h32v44H10z" fill="@orangeWash" stroke="@orange"/><path d="M42 45h32v44H42zM74 45h256v44H74z" fill="@blueWash" stroke="@blue"/><path d="M10 39v-7h62v7M77 39v-7H330v7M42 95v7H330v-7" fill="none" stroke="@muted"/>
       <text x="26" y="63">R</text><text x="26" y="80" font-size="12">10%</text><text x="58" y="63">S</text><text x="58" y="80" font-size="12">10%</text><text x="202" y="72">Excess S, 80%</text><text x="41" y="23">Net 0°</text><text x="202" y="23">0.80 × (−45°) = −36°</text><text x="186" y="122">90% S in all</text></svg>
   derivatives:
-    caption: After reaction with one enantiomer of a chiral acid, the two alcohols give esters that match at one stereocenter and differ at the other. They are diastereomers.
-    alt: Two esters with the same configuration in the acid portion and opposite configurations in the alcohol portion.
+    caption: The two salts match at the stereocenter of the amine and differ at that of the acid, so they are diastereomers.
+    alt: Two ammonium carboxylate salts with the same configuration in the amine portion and opposite configurations in the acid portion.
     smiles:
-      - { smiles: 'C[C@H](OC(=O)[C@@H](C)Cl)c1ccccc1', label: From the S alcohol }
-      - { smiles: 'C[C@@H](OC(=O)[C@@H](C)Cl)c1ccccc1', label: From the R alcohol }
+      - smiles: C[C@H](C(=O)[O-])c1ccccc1.C[C@@H]([NH3+])c1ccccc1
+        label: S acid, R amine
+      - smiles: C[C@@H](C(=O)[O-])c1ccccc1.C[C@@H]([NH3+])c1ccccc1
+        label: R acid, R amine
   recycling:
-    caption: A small amount of cofactor shuttles hydride from glucose to the ketone over and over.
-    alt: Glucose dehydrogenase oxidizes glucose and turns NADP plus into NADPH. The ketoreductase turns NADPH back into NADP plus as it reduces the ketone.
+    caption: The cofactor shuttles hydride from the alcohol to acetone. The ketoreductase catalyzes both steps.
+    alt: Oxidizing the alcohol to the ketone turns NADP plus into NADPH. Reducing acetone to 2-propanol turns NADPH back into NADP plus.
     svg: |
       <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 190" font-size="13" text-anchor="middle">
       <g fill="none" stroke-width="2"><path d="M68 40C120 45 120 125 68 130m9-6-9 6 10 4M272 40C220 45 220 125 272 130m-9-6 9 6-10 4" stroke="@ink"/><path d="M144 130C95 125 95 45 144 40m-10-4 10 4-9 6M196 40C245 45 245 125 196 130m9-6-9 6 10 4" stroke="@blue"/></g>
-      <text x="36" y="44">Glucose</text><text x="36" y="134">Lactone</text><text x="170" y="44" fill="@blue">NADPH</text><text x="170" y="134" fill="@blue">NADP⁺</text><text x="304" y="44">Ketone</text><text x="304" y="134">Alcohol</text><text x="90" y="162">Dehydrogenase</text><text x="90" y="180" fill="@muted">oxidizes glucose</text><text x="250" y="162">Ketoreductase</text><text x="250" y="180" fill="@muted">reduces the ketone</text></svg>
+      <text x="36" y="44">Alcohol</text><text x="36" y="134">Ketone</text><text x="170" y="44" fill="@blue">NADPH</text><text x="170" y="134" fill="@blue">NADP⁺</text><text x="304" y="44">Acetone</text><text x="306" y="134" font-size="12">2-Propanol</text><text x="90" y="162">Main reaction</text><text x="90" y="180" fill="@muted">oxidizes the alcohol</text><text x="250" y="162">Recycling step</text><text x="250" y="180" fill="@muted">reduces acetone</text></svg>
   efficiency:
     caption: Far below Kₘ, the rate is a straight line whose slope is the turnover number divided by Kₘ. Variant 4 has the steepest.
     alt: At 0.01 millimolar substrate, rates per enzyme are about 0.05, 0.08, 0.04 and 0.2 per second for Variants 1 to 4.
@@ -74,29 +80,28 @@ passages:
       - id: cp-ketoreductase-1
         topic: 5D
         skill: 1
-        stem: Which change in the infrared spectrum would accompany the conversion of Compound 1 to Compound 2?
+        stem: When Compound 2 is heated with an acid catalyst, it forms a product whose molar mass is lower by 18 g/mol. Which change in the infrared spectrum would accompany this reaction?
         choices:
           A: A broad band near 3350 cm⁻¹ is lost, and a sharp band near 1700 cm⁻¹ appears.
-          B: "A sharp band near 1640 cm⁻¹ is lost, and a broad band near 3350 cm⁻¹ appears."
-          C: A sharp band near 1700 cm⁻¹ is lost, and a broad band near 3350 cm⁻¹ appears.
-          D: "A broad band near 3350 cm⁻¹ is lost, and a sharp band near 1640 cm⁻¹ appears."
+          B: A sharp band near 1640 cm⁻¹ is lost, and a broad band near 3350 cm⁻¹ appears.
+          C: A broad band near 3350 cm⁻¹ is lost, and a sharp band near 1640 cm⁻¹ appears.
+          D: A sharp band near 1700 cm⁻¹ is lost, and a broad band near 3350 cm⁻¹ appears.
         answer: C
         explanation:
-          takeaway: A **C=O** bond absorbs sharply near 1700 cm⁻¹, and an alcohol's **O–H** bond absorbs broadly near 3350 cm⁻¹.
+          takeaway: Dehydrating an alcohol removes its **broad O–H band** near 3350 cm⁻¹ and adds a **C=C band** near 1640 cm⁻¹.
           reasoning: |
-            Infrared light is absorbed when its frequency matches the vibration of a bond, so each functional group has characteristic bands. To follow a reaction, look for the bonds that are present on only one side of it.
-
-            Compound 1 is a ketone, whose C=O stretch gives a strong, sharp band near 1700 cm⁻¹. Borohydride reduces it to a secondary alcohol, and that band disappears.
+            Figure 1 shows that Compound 2 is a secondary alcohol. A loss of 18 g/mol is a loss of H₂O. Acid protonates the hydroxyl group, water leaves, and a proton is lost from the neighboring carbon, giving an alkene.
 
             ![](fig:infrared)
 
-            The new O–H bond absorbs near 3350 cm⁻¹. Its band is broad because hydrogen bonds of varying strength give the molecules a range of slightly different stretching frequencies.
+            The alcohol's hydrogen-bonded O–H group absorbs in a broad band near **3350 cm⁻¹**, and this band disappears. The new C=C bond gives a sharp band near **1640 cm⁻¹**, a little below the range of a ketone's C=O. Oxidation back to Compound 1 would also remove the O–H band, but it would lower the molar mass by only 2 g/mol.
           wrong:
-            A: This describes the reverse reaction, oxidation of the alcohol to the ketone.
-            B: "This describes hydration of an alkene, whose C=C bond absorbs near 1640 cm⁻¹. The bond that reacts here is C=O."
-            D: This describes dehydration of an alcohol to an alkene. Here the alcohol is the product.
-          skill: Identify the functional group that is lost and the one that is gained, and recall the signal of each.
-          evidence: [Figure 1]
+            A: This is oxidation to a ketone, which removes two hydrogen atoms, or only 2 g/mol.
+            B: This is hydration of an alkene, which adds 18 g/mol.
+            D: This is the reduction that made Compound 2 from Compound 1, which adds 2 g/mol.
+          skill: Use the change in mass to name the reaction, then match the bonds lost and gained to their bands.
+          evidence:
+            - Figure 1
       - id: cp-ketoreductase-2
         topic: 5B
         skill: 2
@@ -122,55 +127,54 @@ passages:
       - id: cp-ketoreductase-3
         topic: 5C
         skill: 1
-        stem: Which procedure could provide pure (*S*)-Compound 2 from the product of the first method?
+        stem: Using only achiral reagents, the chemists convert the product of the first method to C₆H₅CH(CH₃)COOH. Which procedure could provide a single enantiomer of this new compound?
         choices:
-          A: "Esterify with a racemic acid, separate the esters on silica, and hydrolyze."
-          B: Esterify with a pure (*R*) acid, separate the esters on silica, and hydrolyze.
-          C: "Mix with a racemic amine, separate the salts by crystallization, and acidify."
-          D: "Mix with a pure (*R*) amine, separate the salts by crystallization, and acidify."
+          A: Esterify with a racemic acid, separate the esters on silica, and hydrolyze.
+          B: Mix with a pure (*R*) amine, separate the salts by crystallization, and acidify.
+          C: Mix with a racemic amine, separate the salts by crystallization, and acidify.
+          D: Esterify with a pure (*R*) acid, separate the esters on silica, and hydrolyze.
         answer: B
         explanation:
-          takeaway: Separating enantiomers takes something **chiral**. Attaching a single-enantiomer reagent turns them into diastereomers, which ordinary methods can separate.
+          takeaway: To resolve a racemate, pair it with **one enantiomer** of a reagent that suits its functional group, and separate the **diastereomers**.
           reasoning: |
-            Borohydride attacks the two faces of the flat carbonyl group equally often, so the first method gives a racemic mixture. This is why its product does not rotate light. Enantiomers have identical boiling points, solubilities and affinities for silica.
-
-            Reaction with one enantiomer of a chiral acid adds a second stereocenter that is the same in every molecule. The resulting (*R*,*R*) and (*S*,*R*) esters are not mirror images of each other.
+            The product of the first method does not rotate polarized light, so it is racemic, and achiral reagents cannot favor one enantiomer. The new compound is therefore a racemic carboxylic acid. Its enantiomers have identical solubilities until they are paired with a single enantiomer of something else.
 
             ![](fig:derivatives)
 
-            As diastereomers, they differ in physical properties and can be separated on silica. Hydrolysis of the appropriate ester then releases the *S* alcohol.
+            The partner must react with the group that is present. A carboxylic acid gives a proton to an amine, so a **pure (*R*) amine** produces two salts, (*R*,*R*) and (*S*,*R*). These are diastereomers with different solubilities, and one crystallizes first. Adding strong acid to that salt frees one enantiomer of the carboxylic acid.
           wrong:
-            A: "A racemic acid gives two pairs of enantiomers. Silica separates one pair from the other, but each pair still yields racemic alcohol."
-            C: "An alcohol is too weak an acid to form a salt with an amine, and a racemic reagent could not favor one enantiomer anyway."
-            D: "This resolves a racemic carboxylic acid. Compound 2 is an alcohol, far too weak an acid to form a salt with an amine."
-          skill: Recognize a racemic mixture from its description, and recall which properties enantiomers share.
-          evidence: [the purified product did not rotate plane-polarized light]
+            A: The new compound has no alcohol group to esterify with an acid, and a racemic partner could not resolve it.
+            C: Salts would form, but each would crystallize along with its mirror image, so the recovered acid would still be racemic.
+            D: This would resolve Compound 2, an alcohol. The new compound is itself an acid and forms no ester with another acid.
+          skill: 'Check two things about a resolving agent: that it reacts with the compound, and that it is a single enantiomer.'
+          evidence:
+            - the purified product did not rotate plane-polarized light
       - id: cp-ketoreductase-4
         topic: 5D
         skill: 2
-        stem: What is the most likely role of glucose in the second method?
+        stem: The chemists use a ketoreductase to convert 50 mM (*S*)-Compound 2 back to Compound 1, with 0.1 mM cofactor and no glucose. The reaction nears completion only if excess acetone, also a substrate of the enzyme, is present. What is the most likely role of the acetone?
         choices:
-          A: It is oxidized, converting NADP⁺ back to NADPH.
+          A: It is reduced, converting NADPH back to NADP⁺.
           B: It is reduced, converting NADP⁺ back to NADPH.
           C: It is oxidized, converting NADPH back to NADP⁺.
-          D: It is reduced, converting NADPH back to NADP⁺.
+          D: It is oxidized, converting NADP⁺ back to NADPH.
         answer: A
         explanation:
-          takeaway: NADPH reduces a carbonyl by donating **hydride**. A small amount can be reused only if another substrate is oxidized to restore it.
+          takeaway: A scarce cofactor must be **recycled**. If the main reaction reduces it, a second substrate must be reduced to oxidize it again.
           reasoning: |
-            Converting a ketone to an alcohol is a reduction, and each molecule reduced turns one NADPH into NADP⁺. The mixture contains only 0.1 mM NADPH for 50 mM ketone, enough to convert 0.1/50 = 0.2% of it. That matches the poor conversion seen when glucose is left out.
-
-            For the reaction to finish, NADP⁺ must be reduced back to NADPH about 500 times, and every reduction requires a matching oxidation.
+            Converting Compound 2, an alcohol, to Compound 1, a ketone, is an oxidation. The enzyme moves a hydride from the alcohol to NADP⁺, forming NADPH. With 0.1 mM cofactor and 50 mM alcohol, the NADP⁺ would be used up after only 0.1 ÷ 50 = 0.2% conversion.
 
             ![](fig:recycling)
 
-            Glucose dehydrogenase takes a hydride from carbon 1 of glucose and passes it to NADP⁺. Glucose is thereby oxidized from a hemiacetal to a cyclic ester, or lactone.
+            In the passage, glucose keeps the cycle turning by supplying hydride. Running the cycle backward calls for a hydride acceptor instead. Acetone is a ketone, so the enzyme can **reduce** it to 2-propanol. Each such step converts **NADPH back to NADP⁺**, which can then oxidize another molecule of Compound 2.
           wrong:
-            B: This confuses being a reducing agent with being reduced. Glucose gives up the electrons that NADP⁺ gains.
-            C: Both changes described are oxidations, so nothing would accept the electrons.
-            D: This is a balanced redox pair, but it would use up the NADPH that the ketoreductase needs.
-          skill: Notice that a reagent is present in far too small an amount and follow the electrons to explain how it is replenished.
-          evidence: [50 mM Compound 1 and 0.1 mM NADPH, less than 1% of Compound 1 was converted to product]
+            B: Converting NADP⁺ to NADPH is itself a reduction, and two reductions cannot be paired.
+            C: The cofactor changes in this direction, but as it is oxidized its partner must be reduced.
+            D: This is the role of glucose in the forward reaction. The reverse reaction produces NADPH and runs short of NADP⁺.
+          skill: Find which form of the cofactor the main reaction uses up, then pair an oxidation with a reduction to restore it.
+          evidence:
+            - Figure 1
+            - holds Compound 1 in a fixed orientation beside the cofactor NADPH
       - id: cp-ketoreductase-5
         topic: 5E
         skill: 4

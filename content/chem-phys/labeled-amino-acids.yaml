@@ -65,16 +65,20 @@ figures:
         x: {field: x, type: quantitative, title: pH, scale: {domain: [0, 14], nice: false}, axis: {values: [0, 2, 4, 6, 8, 10, 12, 14], grid: true}}
         y: {field: value, type: quantitative, title: Average net charge}
   missing:
-    caption: Aldehyde that was neither converted to product nor recovered must have formed something else.
-    alt: The share unaccounted for is 1, 2 and 4 percent at pH 5, 7 and 9, but 45 percent at pH 12.
+    caption: The share of the second aldehyde that was neither converted to product nor recovered.
+    alt: The share unaccounted for is 62 percent at pH 5, 4 percent at pH 9 and 45 percent at pH 12.
     vegaLite:
-      data: {values: [{x: pH 5, y: 1, label: '1'}, {x: pH 7, y: 2, label: '2'}, {x: pH 9, y: 4, label: '4'}, {x: pH 12, y: 45, label: '45'}]}
+      data:
+        values:
+          - { x: pH 5, y: 62, label: "62" }
+          - { x: pH 9, y: 4, label: "4" }
+          - { x: pH 12, y: 45, label: "45" }
       encoding:
-        x: {field: x, type: nominal, title: null, sort: null, axis: {labelAngle: 0}}
-        y: {field: y, type: quantitative, title: Unaccounted for (%), scale: {domain: [0, 53.1]}}
+        x: { field: x, type: nominal, title: null, sort: null, axis: { labelAngle: 0 } }
+        y: { field: y, type: quantitative, title: Unaccounted for (%), scale: { domain: [ 0, 70 ] } }
       layer:
-      - {mark: bar}
-      - {mark: {type: text, dy: -9}, encoding: {text: {field: label}}}
+        - { mark: bar }
+        - { mark: { type: text, dy: -9 }, encoding: { text: { field: label } } }
 passages:
 - id: cp-strecker
   body: |
@@ -212,27 +216,28 @@ passages:
   - id: cp-strecker-5
     topic: 5E
     skill: 4
-    stem: 'Compared with the result at pH 9, the lower yields of aminonitrile in Table 1 are best attributed to:'
+    stem: 'A second aldehyde gives the same results as those in Table 1 at pH 9 and pH 12. At pH 5, it gives 30% aminonitrile, and 8% of the aldehyde is recovered. Compared with the result at pH 9, its lower yields are best attributed to:'
     choices:
       A: slow reaction at both pH 5 and pH 12.
-      B: slow reaction at pH 5 and side reactions at pH 12.
+      B: side reactions at both pH 5 and pH 12.
       C: side reactions at pH 5 and slow reaction at pH 12.
-      D: side reactions at both pH 5 and pH 12.
+      D: slow reaction at pH 5 and side reactions at pH 12.
     answer: B
     explanation:
-      takeaway: A **mass balance** distinguishes a reaction that has not happened from one whose starting material went somewhere else.
+      takeaway: A slow reaction leaves **starting material** behind. Side reactions leave material that is **neither product nor reactant**.
       reasoning: |
-        A low yield has two possible causes. The starting material may still be there, or it may have turned into something else. Adding the two columns of Table 1 tells them apart.
+        Add the product to the recovered aldehyde and see how much is missing. At pH 9, 82% + 14% = 96%, so almost everything is accounted for.
 
-        At pH 5, the total is 1% + 98% = 99%. The aldehyde has simply **not reacted**, as expected when almost all of the ammonia is NH₄⁺, which has no lone pair with which to attack.
+        At pH 12, the second aldehyde matches Table 1: 45% + 10% = 55%, leaving 45% that became something else. At pH 5, it gives 30% + 8% = 38%, leaving 62%.
 
         ![](fig:missing)
 
-        At pH 12, the total is only 45% + 10% = 55%. The rest was consumed by **side reactions**, such as the aldol reactions that aldehydes undergo in strong base.
+        Reversible adducts cannot explain either gap, because the recovery procedure releases them. In both cases more aldehyde was consumed than at pH 9, yet less product formed, which points to **side reactions at both pH values**. The original aldehyde behaved differently at pH 5, where 98% of it was recovered.
       wrong:
-        A: Slow reaction alone would leave the aldehyde behind, but only 10% was recovered at pH 12.
-        C: This reverses the evidence. A high recovery of aldehyde means that it was not consumed.
-        D: At pH 5, product and recovered aldehyde account for 99% of the material, so almost none was lost.
-      skill: Combine two columns to find what the table does not list, the share of material that is missing.
+        A: Slow reaction would leave more aldehyde than the 14% at pH 9, but only 8% and 10% were recovered.
+        C: Side reactions do explain pH 5, but 45% of the material is also missing at pH 12.
+        D: This fits the original aldehyde. Only 8% of the second one survives at pH 5.
+      skill: Do a mass balance for each condition before deciding why a yield is low.
       evidence:
-      - Table 1
+        - Table 1
+        - The recovery procedure also released any aldehyde that had combined reversibly with water or cyanide

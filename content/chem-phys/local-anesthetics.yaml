@@ -26,7 +26,7 @@ figures:
             - mark: { type: text, dx: -18, dy: -8 }
               encoding: { text: { field: t } }
   lone-pairs:
-    caption: An amide's lone pair is shared with the carbonyl group, as its two resonance forms show (top). An amine's lone pair is free to take a proton (bottom).
+    caption: An amide's lone pair is shared with the carbonyl group, which flattens the nitrogen (top). An amine's lone pair stays on nitrogen, where it can take a proton (bottom).
     alt: A neutral amide and its resonance form with a negative oxygen and a positive, doubly bonded nitrogen. Below, a tertiary amine and its protonated form.
     smiles:
       - { smiles: 'CNC=O', label: Amide }
@@ -110,29 +110,31 @@ passages:
       - id: cp-anesthetics-2
         topic: 5B
         skill: 1
-        stem: Which nitrogen atom of lidocaine gains a proton when the hydrochloride salt forms, and why?
+        stem: In the form of lidocaine that crosses the membrane, which nitrogen atom has bond angles closest to 120°, and why?
         choices:
-          A: "The amide nitrogen, because its lone pair is localized"
-          B: "The amide nitrogen, because its lone pair is delocalized"
-          C: "The amine nitrogen, because its lone pair is localized"
-          D: "The amine nitrogen, because its lone pair is delocalized"
+          A: The amide nitrogen, because its lone pair is localized
+          B: The amine nitrogen, because its lone pair is localized
+          C: The amide nitrogen, because its lone pair is delocalized
+          D: The amine nitrogen, because its lone pair is delocalized
         answer: C
         explanation:
-          takeaway: A nitrogen is basic when its lone pair is **localized**. An amide's lone pair is tied up in resonance with the carbonyl group.
+          takeaway: A nitrogen whose lone pair is **delocalized** into a neighboring π system is sp² hybridized and planar.
           reasoning: |
-            A base uses a lone pair to form a bond to H⁺. Lidocaine has two nitrogen atoms, each with one lone pair, but the pairs are not equally available.
-
-            The nitrogen next to C=O is part of an amide. Its lone pair overlaps with the carbonyl π bond and spreads onto oxygen. Protonating that nitrogen would destroy this stabilization, so it is essentially nonbasic in water.
+            The uncharged form crosses the membrane. In it, each nitrogen is drawn with three single bonds and a lone pair, which by a simple count of electron domains would make both pyramidal.
 
             ![](fig:lone-pairs)
 
-            The nitrogen that bears two ethyl groups is a tertiary amine. A CH₂ group separates it from the carbonyl, so its lone pair stays in an sp³ orbital on nitrogen, ready to accept a proton.
+            The **amide nitrogen**, however, is next to a carbonyl group. Its lone pair is **delocalized** toward the oxygen, giving the C–N bond partial double-bond character. That overlap requires the pair to occupy a p orbital, so the three σ bonds use sp² orbitals and lie in a plane about 120° apart.
+
+            The amine nitrogen is bonded only to saturated carbons. Its lone pair stays in an sp³ orbital, and its angles are near 109°.
           wrong:
-            A: "A localized pair is the more basic kind, but the pair on the amide nitrogen is shared with the neighboring carbonyl group."
-            B: "Delocalization stabilizes the neutral amide and would be lost on protonation, so it makes this nitrogen less basic."
-            D: "This is the right atom, but a CH₂ group separates it from the carbonyl, so its lone pair cannot take part in resonance."
-          skill: Identify two functional groups in a structure and recall how delocalization affects a lone pair.
-          evidence: [Figure 1]
+            A: The atom is right, but a localized lone pair would be a fourth electron domain and make it pyramidal.
+            B: The amine's lone pair is localized, which makes it basic and pyramidal, with angles near 109°.
+            D: The amine nitrogen has no neighboring π bond into which its lone pair could spread.
+          skill: Check a lone pair for resonance before counting it as an electron domain.
+          evidence:
+            - Figure 1
+            - The uncharged form crosses the membrane
       - id: cp-anesthetics-3
         topic: 5D
         skill: 1

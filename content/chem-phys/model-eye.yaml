@@ -17,19 +17,19 @@ figures:
       <ellipse cx="240" cy="95" rx="7" ry="76" fill="@blueWash" stroke="@blue"/><path d="M30 95H325" stroke="@muted"/><path d="M56 35L286 110M56 35H240L286 110" fill="none" stroke="@orange" stroke-width="1.6"/><path d="M56 95V35m-5 9 5-9 5 9M286 95V110m-4-7 4 7 4-7" fill="none" stroke="@ink" stroke-width="2.2"/>
       <path d="M56 175v10m0-5H286m0-5v10M240 175v10" fill="none" stroke="@muted"/><text x="27" y="70">8.0 cm</text><text x="305" y="128">2.0 cm</text><text x="148" y="172">100 cm</text><text x="269" y="172">25 cm</text></svg>
   wave:
-    caption: Crests enter the glass as often as they arrive. Because they then move more slowly, they lie closer together.
-    alt: A wave in air has a wavelength of 600 nanometers. Inside glass the same wave has a wavelength of 400 nanometers.
+    caption: The new radiation has a wavelength 1.5 times as long in air as in glass, and the same frequency in both.
+    alt: A wave in air has a wavelength of 900 nanometers. Inside glass the same wave has a wavelength of 600 nanometers.
     svg: |
       <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 165" font-size="13" text-anchor="middle">
       <rect x="172" y="5" width="163" height="155" fill="@blueWash"/><path d="M10 72q13.500-50 27 0t27 0 27 0 27 0 27 0 27 0q9-50 18 0t18 0 18 0 18 0 18 0 18 0 18 0 18 0 18 0" fill="none" stroke="@orange" stroke-width="2.2"/>
-      <text x="88" y="25">Air, n = 1.0</text><text x="254" y="25">Glass, n = 1.5</text><text x="88" y="126">λ = 600 nm</text><text x="254" y="126">λ = 400 nm</text><text x="88" y="147">f = 5.0 × 10¹⁴ Hz</text><text x="254" y="147">f = 5.0 × 10¹⁴ Hz</text></svg>
+      <text x="88" y="25">Air, n = 1.0</text><text x="254" y="25">Glass, n = 1.5</text><text x="88" y="126">λ = 900 nm</text><text x="254" y="126">λ = 600 nm</text><text x="88" y="147">f = 3.3 × 10¹⁴ Hz</text><text x="254" y="147">f = 3.3 × 10¹⁴ Hz</text></svg>
   aberration:
-    caption: A spherical lens bends rays near its edge too strongly. Blocking them leaves rays that share nearly one focus.
-    alt: Rays through the edge of a lens cross the axis closer to the lens than rays through its center do.
+    caption: The ring blocks the edge rays that cause spherical aberration, but light spreads out from a very narrow opening. The spread is exaggerated here.
+    alt: An opaque ring stops the rays headed for the edge of a lens. Light passing through its narrow central opening fans out to a blur on the screen.
     svg: |
       <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 180" font-size="13">
-      <path d="M90 15q32 75 0 150q-32-75 0-150z" fill="@blueWash" stroke="@blue"/><path d="M10 30H90L280 125M10 150H90L280 55" fill="none" stroke="@orange" stroke-width="1.7" stroke-dasharray="6 3"/><path d="M10 74H90L280 90M10 106H90L280 90" fill="none" stroke="@orange" stroke-width="2"/><path d="M280 35V145" stroke="@ink" stroke-width="3"/><circle cx="210" cy="90" r="3" fill="@ink"/><path d="M288 55h6v70h-6" fill="none" stroke="@muted"/>
-      <text x="10" y="22">Edge ray</text><text x="10" y="95">Central</text><text x="300" y="95">Blur</text><text x="259" y="26">Screen</text></svg>
+      <path d="M90 15q32 75 0 150q-32-75 0-150z" fill="@blueWash" stroke="@blue"/><path d="M70 12V86M70 94V168" stroke="@ink" stroke-width="4"/><path d="M10 30H68M10 150H68" fill="none" stroke="@muted" stroke-width="1.7" stroke-dasharray="6 3"/><path d="M10 90H70L280 55M70 90L280 125" fill="none" stroke="@orange" stroke-width="2"/><path d="M280 35V145" stroke="@ink" stroke-width="3"/><path d="M288 55h6v70h-6" fill="none" stroke="@muted"/>
+      <text x="6" y="22">Edge ray</text><text x="6" y="82">Central</text><text x="195" y="95">Diffraction</text><text x="300" y="95">Blur</text><text x="259" y="26">Screen</text></svg>
 passages:
   - id: cp-model-eye
     body: |
@@ -100,50 +100,60 @@ passages:
       - id: cp-model-eye-3
         topic: 4D
         skill: 1
-        stem: What are the wavelength and frequency of the light while it is inside the glass lens? (The speed of light in air is 3.0 × 10⁸ m/s.)
-        choices: { A: 400 nm and 7.5 × 10¹⁴ Hz, B: 400 nm and 5.0 × 10¹⁴ Hz, C: 900 nm and 3.3 × 10¹⁴ Hz, D: 900 nm and 5.0 × 10¹⁴ Hz }
+        stem: The students switch to a source whose radiation has the same wavelength inside the lens as the original light had in air. What are the wavelength and frequency of the new radiation in air? (The speed of light in air is 3.0 × 10⁸ m/s.)
+        choices:
+          A: 400 nm and 7.5 × 10¹⁴ Hz
+          B: 900 nm and 3.3 × 10¹⁴ Hz
+          C: 400 nm and 5.0 × 10¹⁴ Hz
+          D: 900 nm and 5.0 × 10¹⁴ Hz
         answer: B
         explanation:
-          takeaway: When light enters a new medium, its **frequency stays the same**. Its speed and wavelength are both divided by the refractive index.
+          takeaway: Light that leaves glass speeds up and **lengthens in wavelength** by the refractive index, while its **frequency stays the same**.
           reasoning: |
-            The frequency of a wave is set by its source. Crests cannot pile up or vanish at a boundary, so as many enter the glass each second as arrive from the air:
-
-            f = c/λ = (3.0 × 10⁸ m/s)/(6.0 × 10⁻⁷ m) = **5.0 × 10¹⁴ Hz**
-
-            A refractive index of 1.5 means that light travels at c/1.5 in the glass. Each crest covers less distance before the next follows it, so the wavelength shrinks by the same factor:
-
-            λ = (600 nm)/1.5 = **400 nm**
+            Inside a material of refractive index *n*, light travels at *c*/*n*. Crests cross the surface as often as they reach it, so the frequency is the same on both sides, and the wavelength in glass is the wavelength in air divided by *n*.
 
             ![](fig:wave)
 
-            On leaving the lens, the light returns to its original speed and wavelength.
+            The new radiation has a wavelength of 600 nm inside the lens. In air, its wavelength is therefore
+
+            λ = 1.5 × 600 nm = **900 nm**
+
+            Its frequency follows from the speed and wavelength in the same medium:
+
+            *f* = *c*/λ = (3.0 × 10⁸ m/s) ÷ (9.0 × 10⁻⁷ m) ≈ **3.3 × 10¹⁴ Hz**
+
+            The new source is infrared.
           wrong:
-            A: This divides the speed in air by the wavelength in glass. Both values must refer to the same medium.
-            C: This divides the frequency by the index and then finds a wavelength from the speed in air. The frequency is conserved.
-            D: This multiplies the wavelength by the index, which would require light to travel faster in glass than in air.
-          skill: Recall which property of a wave is unchanged at a boundary, and the others follow from v = fλ.
-          evidence: [a refractive index of 1.5, light with a single wavelength of 600 nm]
+            A: This divides by the refractive index, as if the radiation were entering the glass rather than leaving it.
+            C: These values describe the original light while it is inside the lens.
+            D: The wavelength is right, but this frequency pairs the speed in air with the wavelength in glass.
+          skill: In *v* = *f*λ, take the speed and the wavelength from the same medium.
+          evidence:
+            - a refractive index of 1.5
+            - light with a single wavelength of 600 nm
       - id: cp-model-eye-4
         topic: 4D
         skill: 1
-        stem: The opaque ring most likely sharpened the image by reducing which effect?
+        stem: Hoping for a still sharper image, the students narrow the ring's opening to 0.1 mm and brighten the lamp to compensate. The edges of the image become more blurred instead. Which effect is most likely responsible?
         choices:
           A: Chromatic aberration
-          B: Diffraction at the aperture
+          B: Spherical aberration
           C: Polarization at the surface
-          D: Spherical aberration
+          D: Diffraction at the aperture
         answer: D
         explanation:
-          takeaway: A lens with spherical surfaces focuses its outer rays closer than its central rays. A **smaller aperture** reduces this blur.
+          takeaway: Narrowing an aperture reduces spherical aberration but increases **diffraction**, so the sharpest image comes at an intermediate size.
           reasoning: |
-            The thin-lens equation assumes that all rays from one point of an object meet at one point of the image. For spherical surfaces, this is accurate only near the axis. Rays that strike near the rim are bent too strongly and cross the axis early, so no position of the screen catches every ray in focus. This is spherical aberration.
+            Two sources of blur respond in opposite ways to the size of the opening. Spherical aberration comes from rays that pass through the outer part of the lens. The 2 cm opening blocked many of them, and a smaller one blocks still more.
 
             ![](fig:aberration)
 
-            The ring blocks exactly those outer rays. Less light reaches the screen, but the light that remains comes to nearly a single focus. That accounts for both of the students' observations, a dimmer image and a sharper one.
+            The new blur must come from an effect that grows as the opening shrinks. Light passing through an opening of width *d* spreads by **diffraction** through an angle of roughly λ/*d*. Here that is (6 × 10⁻⁷ m) ÷ (1 × 10⁻⁴ m) = 0.006 radian, which smears each point over about a millimeter on a screen 20 cm away. The spread is 200 times that from the 2 cm opening.
           wrong:
-            A: Chromatic aberration blurs images formed with a mixture of wavelengths. The students used only one.
-            B: "Narrowing an opening increases diffraction, so this effect would make the image less sharp."
-            C: "An opaque ring does not select a direction of polarization, and ordinary glass focuses all polarizations alike."
-          skill: Match the observation to a named phenomenon, using details of the apparatus to rule out its neighbors.
-          evidence: [A thin glass lens with spherical surfaces, the image became dimmer but noticeably sharper]
+            A: Chromatic aberration requires a mixture of wavelengths, and the source emits only one.
+            B: Spherical aberration explains the blur with the lens uncovered. Narrowing the opening reduces it.
+            C: Polarization concerns the direction of the electric field. It can alter brightness but does not spread the rays.
+          skill: Ask how each candidate effect scales with the quantity that was changed.
+          evidence:
+            - light with a single wavelength of 600 nm
+            - leaving a central opening 2 cm wide

@@ -19,7 +19,7 @@ figures:
       <circle cx="312" cy="43" r="3" fill="@orange"/>
       </svg>
   amines:
-    caption: The only isomer with no hydrogen on nitrogen boils about 30°C lower than any of the others.
+    caption: The unbranched primary amine has the highest boiling point, so it has the lowest vapor pressure at a given temperature.
     alt: Trimethylamine boils at 3 degrees Celsius, isopropylamine at 32, ethylmethylamine at 36 and propylamine at 48.
     smiles:
     - smiles: CN(C)C
@@ -31,20 +31,17 @@ figures:
     - smiles: CCCN
       label: 'Two N–H: 48°C'
   vacuum:
-    caption: Estimated boiling points of the two liquids. Below about 0.1 atm both boil under 180°C, but they remain close together.
-    alt: Two nearby curves of boiling point fall from 240 and 255 degrees Celsius at 1 atmosphere to about 150 and 160 at 0.1 atmosphere.
+    caption: Estimated boiling point of a liquid that normally boils at 240°C. At 0.1 atm, it boils well below 180°C.
+    alt: A curve of boiling point falls from 240 degrees Celsius at 1 atmosphere to about 150 at 0.1 atmosphere.
     vegaLite:
-      data: {sequence: {start: 0.01, stop: 1.005, step: 0.01, as: x}}
+      data:
+        sequence: { start: 0.01, stop: 1.005, step: 0.01, as: x }
       transform:
-      - {calculate: 513/(1-log(datum.x)/10.6)-273, as: More volatile}
-      - {calculate: 528/(1-log(datum.x)/10.6)-273, as: Less volatile}
-      - {fold: [More volatile, Less volatile]}
+        - { calculate: 513/(1-log(datum.x)/10.6)-273, as: value }
       mark: line
       encoding:
-        x: {field: x, type: quantitative, title: Pressure (atm), scale: {domain: [0.01, 1], nice: false}}
-        y: {field: value, type: quantitative, title: Boiling point (°C)}
-        color: {field: key, type: nominal, title: null}
-        strokeDash: {field: key, type: nominal, title: null}
+        x: { field: x, type: quantitative, title: Pressure (atm), scale: { domain: [ 0.01, 1 ], nice: false } }
+        y: { field: value, type: quantitative, title: Boiling point (°C) }
   isomer-a:
     alt: A carbonyl carbon bonded to a methyl group and to an oxygen that bears an ethyl group.
     smiles: CCOC(C)=O
@@ -117,51 +114,51 @@ questions:
 - id: cp-organic-2
   topic: 5B
   skill: 1
-  stem: Each of the following amines has the formula C₃H₉N. Which has the lowest boiling point?
+  stem: Four liquid amines with the formula C₃H₉N are sealed in separate evacuated flasks at 0°C. If some liquid remains in each flask at equilibrium, which amine produces the lowest pressure?
   choices:
-    A: (CH₃)₃N
+    A: CH₃CH₂CH₂NH₂
     B: (CH₃)₂CHNH₂
     C: CH₃CH₂NHCH₃
-    D: CH₃CH₂CH₂NH₂
+    D: (CH₃)₃N
   answer: A
   explanation:
-    takeaway: A pure liquid forms hydrogen bonds only if its molecules have both a **lone pair and a hydrogen on N, O or F**.
+    takeaway: Stronger intermolecular forces mean a **lower vapor pressure** and a higher boiling point.
     reasoning: |
-      Isomers have the same mass and similar London forces, so a large difference between their boiling points usually comes from hydrogen bonding.
+      The pressure in each flask is the vapor pressure of the liquid. It is lowest for the liquid whose molecules hold one another most tightly. These isomers have the same mass, so the differences come from hydrogen bonding and shape.
 
-      Every one of these amines has a lone pair on nitrogen that can accept a hydrogen bond. The primary and secondary amines also have N–H bonds that can donate one. In the tertiary amine, **(CH₃)₃N**, every hydrogen is on carbon, so its molecules cannot form hydrogen bonds with each other.
+      A primary amine has two N–H bonds to donate to hydrogen bonds, a secondary amine has one, and a tertiary amine has none. Of the two primary amines, the unbranched one has more surface in contact with its neighbors and so has stronger dispersion forces.
 
       ![](fig:amines)
 
-      It therefore takes the least energy to vaporize. It still dissolves well in water, which supplies the missing donor.
+      **Propylamine**, CH₃CH₂CH₂NH₂, leads on both counts. It has the highest boiling point and the lowest vapor pressure.
     wrong:
-      B: Branching weakens London forces somewhat, but this primary amine still forms hydrogen bonds with itself.
-      C: A secondary amine has only one N–H bond, but one is enough to donate a hydrogen bond.
-      D: With two N–H bonds and an unbranched chain, this has the highest boiling point of the four.
-    skill: Identify the strongest intermolecular force available to each pure compound.
+      B: This is also a primary amine, but its compact, branched shape weakens its attraction to its neighbors.
+      C: This chain is unbranched, but it has only one N–H bond and forms fewer hydrogen bonds.
+      D: With no N–H bond, trimethylamine has the lowest boiling point, which means the highest vapor pressure.
+    skill: Translate the measurement into a strength of attraction, then compare hydrogen bonding and shape.
 - id: cp-organic-3
   topic: 5C
   skill: 1
-  stem: Two miscible liquids have estimated normal boiling points of 240°C and 255°C, but both begin to decompose at 180°C. Which kind of distillation is best suited to separating them?
+  stem: A liquid has an estimated normal boiling point of 240°C but begins to decompose at 180°C. Its only impurity is a dissolved polymer. Which kind of distillation would purify a small sample with the least loss?
   choices:
-    A: Fractional distillation at reduced pressure
+    A: Simple distillation at reduced pressure
     B: Fractional distillation at elevated pressure
-    C: Simple distillation at reduced pressure
+    C: Fractional distillation at reduced pressure
     D: Simple distillation at elevated pressure
   answer: A
   explanation:
-    takeaway: '**Reduced pressure** lowers boiling points, and a **fractionating column** separates boiling points that are close together.'
+    takeaway: '**Simple** distillation is enough when only one component is volatile, and **reduced pressure** lets it boil at a lower temperature.'
     reasoning: |
-      There are two problems to solve. First, the liquids would decompose before boiling at atmospheric pressure. A liquid boils when its vapor pressure equals the pressure above it, so **reducing the pressure** lets it boil at a safe temperature.
+      There are two separate decisions. The first is the pressure. A liquid boils when its vapor pressure equals the pressure above it, so **reducing the pressure** lets this one boil below 180°C, before it decomposes.
 
       ![](fig:vacuum)
 
-      Second, the boiling points are only 15°C apart, so the vapor is only slightly richer in the more volatile liquid. In **fractional distillation**, the vapor condenses and evaporates many times on its way up a column and is enriched each time. Simple distillation provides only one such step.
+      The second is whether to use a fractionating column. A column provides repeated cycles of condensation and evaporation, which are needed when two components both enter the vapor. A polymer has essentially no vapor pressure, so the first vapor is already pure. A column would add nothing, and part of a small sample would be left wetting its large surface. **Simple distillation** recovers more.
     wrong:
-      B: The column is needed, but a higher pressure would raise the boiling points still farther above 180°C.
-      C: This avoids decomposition, but one vaporization cannot separate liquids whose boiling points are so close.
-      D: This would both overheat the liquids and fail to separate them.
-    skill: Match each difficulty in the question with the feature of the technique that overcomes it.
+      B: Higher pressure raises the boiling point further above the temperature of decomposition, and the column is unnecessary.
+      C: A column is needed for liquids with similar boiling points. Here it would only retain some of the sample and prolong the heating.
+      D: No column is needed, but at elevated pressure the liquid would decompose before it boiled.
+    skill: Choose the pressure from the compound's stability and the apparatus from the volatility of the impurity.
 - id: cp-organic-4
   topic: 5D
   skill: 2

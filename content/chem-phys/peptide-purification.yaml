@@ -10,7 +10,7 @@ figures:
       <path d="M28 170c18 0 17-58 27-58s9 58 27 58M113 170c18 0 17-58 27-58s9 58 27 58M188 170c18 0 17-58 27-58s9 58 27 58M263 170c18 0 17-58 27-58s9 58 27 58" fill="@blueWash" stroke="@blue" stroke-width="2"/>
       <text x="55" y="103">X (−2)</text><text x="140" y="103">Z (+1)</text><text x="215" y="103">Y (+2)</text><text x="290" y="103">W (+3)</text><text x="172" y="191">Volume collected</text></svg>
   chromophores:
-    caption: The conjugated rings of tryptophan and tyrosine absorb at 280 nm. Saturated side chains, charged or not, do not.
+    caption: The rings of tryptophan and tyrosine absorb at 280 nm, so a peptide with either one gives a peak if it leaves the column.
     alt: Tryptophan and tyrosine have aromatic rings. Lysine and leucine have none.
     smiles:
       - { smiles: 'NC(Cc1c[nH]c2ccccc12)C(=O)O', label: Trp (strong) }
@@ -34,7 +34,7 @@ figures:
       <path d="M205 190V70m-5 8 5-8 5 8" fill="none" stroke="@blue" stroke-width="2"/><path d="M272 190V30m-5 8 5-8 5 8" fill="none" stroke="@ink" stroke-width="2"/><text x="212" y="135">6.0 cm</text><text x="279" y="115">8.0 cm</text>
       <g text-anchor="end"><text x="107" y="34">Front, 9.0 cm</text><text x="107" y="74">Leu, 7.0 cm</text><text x="107" y="154">Lys, 3.0 cm</text><text x="107" y="194">Origin, 1.0 cm</text></g></svg>
   disulfide:
-    caption: Two thiols lose two hydrogen atoms in all when they are oxidized to a disulfide. A reducing agent reverses the change.
+    caption: Two thiols lose two hydrogen atoms in all when they are oxidized to a disulfide.
     alt: Cysteine, with an SH group, and cystine, in which two cysteines are joined by a sulfur–sulfur bond.
     smiles:
       - { smiles: 'NC(CS)C(=O)O', label: Thiol (reduced) }
@@ -86,29 +86,29 @@ passages:
       - id: cp-peptides-2
         topic: 5C
         skill: 3
-        stem: Which change to the method would most likely allow the detector to show a peak for each of the four peptides?
+        stem: The chemists repeat the separation with Arg-Arg-Trp-Arg-Arg in place of Peptide Y. The detector shows three peaks, and analysis of all the collected liquid finds only three peptides. Which change would most likely allow the detector to show a peak for each of the four?
         choices:
-          A: Monitoring at 214 nm, where amide groups absorb
+          A: Ending with more NaCl, to free tightly bound cations
           B: Monitoring at 257 nm, where benzene rings absorb
-          C: "Adding NaCl more gradually, to resolve similar charges"
-          D: "Ending with more NaCl, to free tightly bound cations"
+          C: Adding NaCl more gradually, to resolve similar charges
+          D: Monitoring at 214 nm, where amide groups absorb
         answer: A
         explanation:
-          takeaway: Absorbance at 280 nm detects mainly **tryptophan and tyrosine**. A peptide without them must be detected through something else, such as its backbone.
+          takeaway: A missing peak may mean that a compound was **not detected**, **not resolved** or **not eluted**. An independent assay tells these apart.
           reasoning: |
-            A missing peak could mean that two compounds emerged together or that one was invisible to the detector. The chemical test found four well-separated peptides, so the fault lies in detection.
-
-            Light at 280 nm is absorbed by the conjugated rings of Trp and Tyr. W and Z contain Trp, and X contains Tyr. Peptide Y consists only of Leu and Lys, so it passes the detector unseen.
+            In the original run, four peptides were collected but only three were seen, so the fault lay in detection. The new result is different: the fourth peptide is absent from the collected liquid altogether. It must still be on the column.
 
             ![](fig:chromophores)
 
-            Every peptide has amide bonds in its backbone. Monitoring at a wavelength that these bonds absorb would reveal all four, whatever their side chains.
+            Its sequence agrees. The tryptophan would absorb at 280 nm if the peptide reached the detector. Its four arginines, however, give it a net charge of about +4 at pH 6.5, so it binds the sulfonate groups more tightly than any peptide in Table 1. **Ending with more NaCl** supplies enough Na⁺ to compete for those groups and release it.
           wrong:
-            B: This would help for a peptide that contains phenylalanine, but Y has no aromatic ring of any kind.
-            C: A shallower gradient separates overlapping peaks. These peptides were already well separated.
-            D: "This would help if a peptide had stayed on the column, but all four were collected."
-          skill: Work out whether a method failed at separation or at detection before choosing how to repair it.
-          evidence: [Table 1, a chemical test for amino groups found that four well-separated peptides had been collected]
+            B: The new peptide already absorbs at 280 nm through its tryptophan. It never reached the detector.
+            C: If two peptides had shared one peak, all four would have been found in the collected liquid.
+            D: This would reveal Peptide Y, which has no aromatic ring. No wavelength can reveal a peptide that stays on the column.
+          skill: Locate the missing material before choosing which step of a method to change.
+          evidence:
+            - Table 1
+            - a column of beads bearing sulfonate (–SO₃⁻) groups
       - id: cp-peptides-3
         topic: 5C
         skill: 1
@@ -160,22 +160,28 @@ passages:
       - id: cp-peptides-5
         topic: 5D
         skill: 2
-        stem: Which type of reagent would most likely regenerate Peptide Z from the compound that formed during storage?
-        choices: { A: An oxidizing agent, B: A reducing agent, C: A dehydrating agent, D: A hydrolyzing agent }
+        stem: The chemists want to prepare the 1440 Da compound from fresh Peptide Z in minutes rather than days. Which type of reagent should they add?
+        choices:
+          A: A reducing agent
+          B: An oxidizing agent
+          C: A dehydrating agent
+          D: A hydrolyzing agent
         answer: B
         explanation:
-          takeaway: Air oxidizes two cysteine thiols to a **disulfide**, with the loss of 2 Da. A reducing agent restores the thiols.
+          takeaway: Joining two thiols into a **disulfide** removes two hydrogen atoms and is an **oxidation**.
           reasoning: |
-            Two molecules of Z have a combined mass of 2 × 721 Da = 1442 Da. The new compound is 2 Da lighter, so it is a dimer that has lost two hydrogen atoms.
+            Start with the masses. Two molecules of Peptide Z total 2 × 721 = 1442 Da, so the 1440 Da compound is a dimer that has lost 2 Da, or two hydrogen atoms.
 
-            Z is the only one of the four peptides that contains cysteine. In a loosely capped tube, oxygen can convert two –SH groups to one –S–S– bond, removing exactly two hydrogens.
+            Peptide Z is the only one of the four that contains cysteine, and the only one that changed. Two cysteine thiols can each give up a hydrogen atom and join through a sulfur–sulfur bond.
 
             ![](fig:disulfide)
 
-            Forming the disulfide is an oxidation, so reversing it takes a **reducing agent**, such as dithiothreitol or 2-mercaptoethanol. These reagents leave the peptide bonds intact.
+            That loss of hydrogen is an oxidation. In the loosely capped tubes, oxygen from the air carried it out slowly. A mild **oxidizing agent**, such as iodine, forms the same disulfide much faster.
           wrong:
-            A: Oxidation is what joined the two peptides. Losing hydrogen atoms is oxidation, not reduction.
-            C: "This would reverse an addition of water, which raises the mass by 18 Da. It cannot split a dimer."
-            D: "Hydrolysis reverses a condensation, but a dimer formed by loss of water would have a mass of 1442 − 18 = 1424 Da."
-          skill: Identify a reaction from a small difference in mass and a unique residue, then choose its reverse.
-          evidence: [Table 1, most of Peptide Z had been converted to a compound with a mass of 1440 Da]
+            A: A reducing agent keeps cysteine in its thiol form and would split any dimer that had formed.
+            C: Joining two molecules by removing water would give 1442 − 18 = 1424 Da.
+            D: Hydrolysis cuts peptide bonds and would give fragments lighter than 721 Da.
+          skill: Use an exact difference in mass to identify a reaction, then classify it.
+          evidence:
+            - Table 1
+            - most of Peptide Z had been converted to a compound with a mass of 1440 Da

@@ -12,13 +12,13 @@ figures:
         x: { field: t, type: quantitative, title: Time (min), scale: { domain: [0, 240], nice: false }, axis: { values: [0, 40, 80, 120, 160, 200, 240], grid: true } }
         y: { field: A, type: quantitative, title: Activity (MBq) }
   nucleus:
-    caption: In positron emission one proton becomes a neutron. The element changes, but the total of 18 nucleons does not.
-    alt: Fluorine-18, with 9 protons and 9 neutrons, becomes oxygen-18, with 8 protons and 10 neutrons, and emits a positron and a neutrino.
+    caption: In positron emission, one proton becomes a neutron, so neon-18 becomes fluorine-18.
+    alt: Neon-18, with 10 protons and 8 neutrons, becomes fluorine-18, with 9 protons and 9 neutrons, and emits a positron and a neutrino.
     svg: |
       <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 150" font-size="13" text-anchor="middle">
       <circle cx="58" cy="65" r="48" fill="@blueWash" stroke="@blue"/><circle cx="204" cy="65" r="48" fill="@greenWash" stroke="@green"/><circle cx="305" cy="32" r="14" fill="@orangeWash" stroke="@orange"/>
       <path d="M113 65h35m-8-5 8 5-8 5M256 49l30-10m-9-2 9 2-6 7M256 82l30 10m-6-7 6 7-9 2" fill="none" stroke="@ink" stroke-width="1.5"/>
-      <text x="58" y="60">9 protons</text><text x="58" y="79">9 neutrons</text><text x="204" y="60">8 protons</text><text x="204" y="79">10 neutrons</text><text x="305" y="37">e⁺</text><text x="302" y="112">neutrino</text><text x="58" y="136">Fluorine-18</text><text x="204" y="136">Oxygen-18</text></svg>
+      <text x="58" y="60">10 protons</text><text x="58" y="79">8 neutrons</text><text x="204" y="60">9 protons</text><text x="204" y="79">9 neutrons</text><text x="305" y="37">e⁺</text><text x="302" y="112">neutrino</text><text x="58" y="136">Neon-18</text><text x="204" y="136">Fluorine-18</text></svg>
   halvings:
     caption: Each half-life of 110 minutes removes half of whatever activity remains.
     alt: Bars of 3200, 1600, 800 and 400 megabecquerels at 0, 110, 220 and 330 minutes.
@@ -64,25 +64,30 @@ passages:
       - id: cp-pet-tracer-1
         topic: 4E
         skill: 1
-        stem: The nucleus formed by the decay of fluorine-18 contains which particles? (The atomic number of fluorine is 9.)
-        choices: { A: 10 protons and 8 neutrons, B: 8 protons and 9 neutrons, C: 8 protons and 10 neutrons, D: 9 protons and 8 neutrons }
+        stem: A short-lived nucleus decays in the same way that fluorine-18 does, and the product of its decay is fluorine-18. This short-lived nucleus contains which particles? (The atomic number of fluorine is 9.)
+        choices:
+          A: 8 protons and 10 neutrons
+          B: 8 protons and 9 neutrons
+          C: 10 protons and 8 neutrons
+          D: 9 protons and 8 neutrons
         answer: C
         explanation:
-          takeaway: '**Positron emission** turns a proton into a neutron. The atomic number falls by one and the mass number stays the same.'
+          takeaway: '**Positron emission** turns a proton into a neutron, so the parent has one more proton and one fewer neutron than its product.'
           reasoning: |
-            Fluorine-18 has 9 protons and 18 − 9 = 9 neutrons. Every nuclear decay conserves both electric charge and the total number of nucleons.
-
-            A positron carries away one unit of positive charge, but it is not a nucleon. The nucleus must therefore lose one unit of charge while keeping all 18 nucleons, which it does by converting a proton into a neutron.
+            The passage says that fluorine-18 decays by emitting a positron. In that process, a proton becomes a neutron and the positron carries away one unit of positive charge. The atomic number falls by one, and the mass number does not change.
 
             ![](fig:nucleus)
 
-            The daughter has **8 protons and 10 neutrons** and is the stable isotope oxygen-18. This mode of decay is typical of nuclei that have too few neutrons for their number of protons.
+            Here fluorine-18 is the product, so work backward. It has 9 protons and 18 − 9 = 9 neutrons. Before the decay, one of those neutrons was a proton. The parent therefore had **10 protons and 8 neutrons**, which makes it neon-18.
+
+            As a check, charge is conserved (10 = 9 + 1), and there are 18 nucleons on each side.
           wrong:
-            A: This is the result of β⁻ decay, in which a neutron becomes a proton and an electron is emitted.
-            B: This removes a proton altogether. The proton is converted into a neutron, which stays in the nucleus.
-            D: "This removes a neutron. The emitted particle carries positive charge, so the number of protons must fall."
-          skill: Recall what the emitted particle carries, and let conservation of charge and nucleon number do the rest.
-          evidence: [A fluorine-18 nucleus decays by emitting a positron]
+            A: This is oxygen-18, which is formed by the decay of fluorine-18 rather than forming it.
+            B: This nucleus, oxygen-17, has only 17 nucleons. It would have to gain a proton to become fluorine-18.
+            D: This is fluorine-17. It would have to gain a neutron, but positron emission leaves the mass number unchanged.
+          skill: Note whether the known nucleus is the parent or the product before balancing a decay.
+          evidence:
+            - A fluorine-18 nucleus decays by emitting a positron
       - id: cp-pet-tracer-2
         topic: 4E
         skill: 4
@@ -132,24 +137,28 @@ passages:
       - id: cp-pet-tracer-4
         topic: 5D
         skill: 2
-        stem: To yield FDG, the sugar precursor must have the stereochemical configuration of which compound?
+        stem: To measure nonspecific uptake, researchers want the mirror image of FDG. If they make it by the method in the passage, the sugar precursor must have the stereochemical configuration of which compound?
         choices:
-          A: "D-Mannose, the C2 epimer of D-glucose"
-          B: "L-Mannose, the C2 epimer of L-glucose"
+          A: L-Mannose, the C2 epimer of L-glucose
+          B: D-Mannose, the C2 epimer of D-glucose
           C: L-Glucose, the enantiomer of D-glucose
           D: D-Glucose, the parent sugar of FDG
         answer: A
         explanation:
-          takeaway: An $\mathrm{S_N2}$ reaction **inverts** the carbon that is attacked and leaves every other stereocenter as it was.
+          takeaway: A concerted substitution **inverts only the carbon attacked**, whereas a mirror image differs at **every** stereocenter.
           reasoning: |
-            A displacement that occurs in one concerted step is an $\mathrm{S_N2}$ reaction. The nucleophile approaches from the side opposite the leaving group, so the new bond points the opposite way from the old one.
+            First identify the target. FDG has the configuration of D-glucose, so its mirror image has the configuration of L-glucose, with every stereocenter reversed.
+
+            Next, work backward through the synthesis. Fluoride displaces the leaving group in one concerted step, an $\text{S}_\text{N}2$ reaction. It attacks from the side opposite the leaving group and inverts carbon 2.
 
             ![](fig:inversion)
 
-            FDG has the same arrangement as D-glucose at every stereocenter. Work backward from it. Carbon 2 is inverted by the reaction, so in the precursor it must have the arrangement opposite to that in glucose. Carbons 3, 4 and 5 are untouched, so they must match glucose already. A sugar that differs from D-glucose at carbon 2 alone is its C2 epimer, **D-mannose**.
+            No bond to carbons 3 through 5 is broken, so those centers must already match L-glucose in the precursor, while carbon 2 must start out opposite. The sugar that differs from L-glucose only at carbon 2 is **L-mannose**.
           wrong:
-            B: This keeps carbon 2 as it is in FDG and inverts every other stereocenter. The reaction does the opposite.
-            C: This assumes that inversion reflects the whole molecule. Only the carbon under attack is inverted.
-            D: This assumes retention of configuration. Backside attack on a glucose precursor would give the mannose analogue.
-          skill: Infer a mechanism from its description and reason backward from the product to the starting material.
-          evidence: ['Fluoride displaces the leaving group in a single, concerted step', with no other change in structure or stereochemistry]
+            B: Inverting carbon 2 of D-mannose gives ordinary FDG, not its mirror image.
+            C: This is the configuration of the target. Starting from it would give an L-mannose analogue after inversion.
+            D: Inverting only carbon 2 of D-glucose gives an epimer of FDG. A mirror image differs at every stereocenter.
+          skill: Fix the configuration of the product, then undo each step that changes a stereocenter.
+          evidence:
+            - Fluoride displaces the leaving group in a single, concerted step
+            - with no other change in structure or stereochemistry

@@ -17,20 +17,20 @@ figures:
       <path d="M10 45h34v46H10z" fill="@blueWash" stroke="@blue"/><path d="M101 45H330v46H101z" fill="@grayWash" stroke="@muted"/><path d="M44 45h57v46H44z" fill="@orangeWash" stroke="@orange"/><path d="M10 39v-7H330v7M44 97v7H330v-7" fill="none" stroke="@muted"/>
       <text x="27" y="64">H₂O</text><text x="27" y="82">47</text><text x="72" y="64">O₂</text><text x="72" y="82">80</text><text x="215" y="64">Other gases</text><text x="215" y="82">320</text><text x="170" y="23">Total, 447 mmHg</text><text x="187" y="124">Dry gases, 400 mmHg</text></svg>
   cell:
-    caption: Electrons flow from the half-cell with the lower reduction potential to the one with the higher. The cell potential is the gap between them.
-    alt: On a scale of reduction potential, zinc is at minus 0.76 volt and silver at plus 0.80 volt. Electrons move from zinc to silver across 1.56 volts.
+    caption: During recharging, the supply pushes electrons from silver back to zinc across a gap of 1.56 V.
+    alt: On a scale of reduction potential, zinc is at minus 0.76 volt and silver at plus 0.80 volt. Electrons are driven from silver to zinc across 1.56 volts.
     svg: |
       <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 200" font-size="13">
-      <path d="M65 25V185" stroke="@ink"/><path d="M65 45H175" stroke="@blue" stroke-width="3"/><path d="M65 170H175" stroke="@orange" stroke-width="3"/><path d="M60 109H100" stroke="@muted" stroke-dasharray="4 3"/><path d="M125 166V50m-6 10 6-10 6 10" fill="none" stroke="@ink" stroke-width="2"/>
-      <text x="45" y="15">E° (V)</text><g text-anchor="end"><text x="56" y="50">+0.80</text><text x="56" y="114">0</text><text x="56" y="175">−0.76</text></g><text x="135" y="112">Electron flow, 1.56 V</text><text x="185" y="41">Cathode</text><text x="185" y="59">Ag⁺ + e⁻ → Ag</text><text x="185" y="166">Anode</text><text x="185" y="184">Zn → Zn²⁺ + 2e⁻</text></svg>
+      <path d="M65 25V185" stroke="@ink"/><path d="M65 45H175" stroke="@blue" stroke-width="3"/><path d="M65 170H175" stroke="@orange" stroke-width="3"/><path d="M60 109H100" stroke="@muted" stroke-dasharray="4 3"/><path d="M125 50V166m-6-10 6 10 6-10" fill="none" stroke="@ink" stroke-width="2"/>
+      <text x="45" y="15">E° (V)</text><g text-anchor="end"><text x="56" y="50">+0.80</text><text x="56" y="114">0</text><text x="56" y="175">−0.76</text></g><text x="135" y="112">Driven electron flow, 1.56 V</text><text x="185" y="41">Anode</text><text x="185" y="59">Ag → Ag⁺ + e⁻</text><text x="185" y="166">Cathode</text><text x="185" y="184">Zn²⁺ + 2e⁻ → Zn</text></svg>
   orbitals:
-    caption: Iron loses its two 4s electrons first, leaving all six 3d electrons in place.
-    alt: Orbital boxes show two 4s and six 3d electrons for iron, and an empty 4s with six 3d electrons for the iron(II) ion.
+    caption: Chromium and Fe²⁺ each have six electrons beyond the argon core. The neutral atom spreads them over all six orbitals.
+    alt: Orbital boxes show one 4s and five 3d electrons for chromium, and an empty 4s with six 3d electrons for the iron(II) ion.
     svg: |
       <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 140" font-size="14" text-anchor="middle">
       <path d="M70 30h38v34H70zM70 90h38v34H70z" fill="@orangeWash" stroke="@orange"/><path d="M135 30h190v34H135zM135 90h190v34H135z" fill="@blueWash" stroke="@blue"/><path d="M173 30v34m38-34v34m38-34v34m38-34v34M173 90v34m38-34v34m38-34v34m38-34v34" stroke="@blue"/>
-      <text x="89" y="20">4s</text><text x="230" y="20">3d</text><text x="32" y="52">Fe</text><text x="32" y="112">Fe²⁺</text>
-      <path d="M84 57V37l-5 7M94 37V57l5-7M149 57V37l-5 7M159 37V57l5-7M192 57V37l-5 7M230 57V37l-5 7M268 57V37l-5 7M306 57V37l-5 7M149 117V97l-5 7M159 97V117l5-7M192 117V97l-5 7M230 117V97l-5 7M268 117V97l-5 7M306 117V97l-5 7" fill="none" stroke="@ink" stroke-width="1.6"/></svg>
+      <text x="89" y="20">4s</text><text x="230" y="20">3d</text><text x="32" y="52">Cr</text><text x="32" y="112">Fe²⁺</text>
+      <path d="M89 57V37l-5 7M154 57V37l-5 7M192 57V37l-5 7M230 57V37l-5 7M268 57V37l-5 7M306 57V37l-5 7M149 117V97l-5 7M159 97V117l5-7M192 117V97l-5 7M230 117V97l-5 7M268 117V97l-5 7M306 117V97l-5 7" fill="none" stroke="@ink" stroke-width="1.6"/></svg>
   photoelectric:
     caption: The metal takes the same 2.0 eV from each photon. All of the added photon energy goes to the electron.
     alt: A 3 electronvolt photon is split into a work function of 2 and kinetic energy of 1. A 6 electronvolt photon is split into 2 and 4.
@@ -101,47 +101,57 @@ questions:
 
       Zn²⁺ + 2e⁻ → Zn, E° = −0.76 V
 
-      What is the cell potential, and which electrode gains mass as the cell discharges?
-    choices: { A: 1.56 V; the zinc electrode, B: 1.56 V; the silver electrode, C: 2.36 V; the zinc electrode, D: 2.36 V; the silver electrode }
+      A power supply is then connected to recharge the cell. What voltage must the supply exceed, and which electrode gains mass during recharging?
+    choices:
+      A: 1.56 V; the silver electrode
+      B: 1.56 V; the zinc electrode
+      C: 2.36 V; the zinc electrode
+      D: 2.36 V; the silver electrode
     answer: B
     explanation:
-      takeaway: In a galvanic cell, the half-reaction with the **higher reduction potential** runs at the cathode. Potentials are not multiplied by coefficients.
+      takeaway: Recharging **reverses** a cell's spontaneous reaction and requires a voltage greater than the cell's own potential.
       reasoning: |
-        A reduction potential measures how strongly a species attracts electrons. Silver ion has the higher value, so it is reduced, and solid silver builds up on the **silver electrode**, the cathode. Zinc supplies the electrons and dissolves at the anode.
-
-        ![](fig:cell)
-
-        The cell potential is the cathode's reduction potential minus the anode's:
+        Left to itself, the cell reduces the ion with the higher reduction potential, Ag⁺, and oxidizes zinc. Its potential is the difference between the two values:
 
         E° = 0.80 V − (−0.76 V) = **1.56 V**
 
-        The balanced reaction needs two Ag⁺ ions for each zinc atom, but a volt is energy per unit charge. Doubling a half-reaction doubles both the energy and the charge, leaving its potential unchanged.
+        Two silver ions react for each zinc atom, but a potential is energy per unit of charge and is not multiplied by a coefficient.
+
+        ![](fig:cell)
+
+        To recharge the cell, the supply must oppose this potential and exceed it, pushing electrons the other way:
+
+        2 Ag + Zn²⁺ → 2 Ag⁺ + Zn
+
+        Silver now dissolves, and Zn²⁺ is reduced to metal, so the **zinc electrode** gains mass.
       wrong:
-        A: The potential is right, but zinc is oxidized to soluble Zn²⁺, so that electrode loses mass.
-        C: This doubles the silver potential to balance electrons and also has metal depositing at the anode.
-        D: This is 2(0.80 V) + 0.76 V. Balancing the electrons does not scale a potential.
-      skill: This draws on two basic ideas, where reduction occurs and why potential is independent of amount.
+        A: The voltage is right, but silver is deposited during discharge. It dissolves during recharging.
+        C: The electrode is right, but this doubles the silver potential, which does not depend on the coefficient.
+        D: This doubles the silver potential and also follows the spontaneous direction of the reaction.
+      skill: Work out the spontaneous reaction first, then reverse it for a driven cell.
   - id: cp-physics-4
     topic: 4E
     skill: 1
-    stem: Dietary iron is absorbed as Fe²⁺. What is the ground-state electron configuration of an isolated Fe²⁺ ion? (The atomic number of iron is 26.)
-    choices: { A: '[Ar] 3d⁶', B: "[Ar] 4s¹ 3d⁵", C: '[Ar] 4s² 3d⁴', D: '[Ar] 4s² 3d⁸' }
+    stem: A neutral atom of a certain trace metal has the same number of electrons as an Fe²⁺ ion. What is the ground-state electron configuration of this atom? (The atomic number of iron is 26.)
+    choices:
+      A: '[Ar] 4s¹ 3d⁵'
+      B: '[Ar] 3d⁶'
+      C: '[Ar] 4s² 3d⁴'
+      D: '[Ar] 4s² 3d⁸'
     answer: A
     explanation:
-      takeaway: When a transition metal forms a cation, it loses its **outermost s electrons** before any d electrons.
+      takeaway: An atom and a transition-metal ion with the **same number of electrons** need not have the same configuration.
       reasoning: |
-        Start with the neutral atom. Iron has 26 electrons, of which 18 make up the argon core. The remaining eight give the configuration [Ar] 4s² 3d⁶.
-
-        A charge of 2+ means that two electrons have been removed. They come from the shell with the highest principal quantum number, which extends farthest from the nucleus. For iron that is 4s, even though 4s is filled before 3d as one moves across the periodic table.
+        An Fe²⁺ ion has 26 − 2 = 24 electrons. The neutral atom with 24 electrons is chromium, which has six beyond the argon core.
 
         ![](fig:orbitals)
 
-        The ion is therefore **[Ar] 3d⁶**. By Hund's rule, its six d electrons occupy all five orbitals, leaving four unpaired.
+        In a transition-metal cation, the 3d orbitals lie well below 4s, so Fe²⁺ keeps all six in 3d. In a neutral atom, the two subshells are close in energy and 4s is occupied. The usual filling order would predict 4s² 3d⁴, but chromium is an exception. Placing one electron in each of the six orbitals, with parallel spins, avoids pairing and lowers the total energy. Its ground state is **[Ar] 4s¹ 3d⁵**, with both subshells half filled.
       wrong:
-        B: "This is neutral chromium, which also has 24 electrons. In a cation of iron, 3d lies well below 4s and the 4s orbital is empty."
-        C: This removes the electrons that were added last, from 3d. The 4s electrons are lost first.
-        D: This adds two electrons to neutral iron. A positive ion has fewer electrons than the atom.
-      skill: Recall that the order in which electrons are removed is not simply the reverse of the filling order.
+        B: This is the configuration of Fe²⁺ itself. With two fewer protons, the neutral atom does not favor 3d so strongly.
+        C: This follows the usual filling order, but chromium is more stable with half-filled 4s and 3d subshells.
+        D: This has 28 electrons, the result of adding two to iron rather than removing two.
+      skill: Count electrons to identify the element, then check whether it is an exception to the filling order.
   - id: cp-physics-5
     topic: 4E
     skill: 2

@@ -2,15 +2,20 @@ format: 1
 section: ChemPhys
 figures:
   orders:
-    caption: Rate is proportional to hydroxide concentration, and doubling the ester concentration doubles the slope.
-    alt: Two straight lines through the origin. At 100 micromolar hydroxide the rate is 200 nanomolar per second with 1 millimolar ester and 400 with 2 millimolar.
+    caption: The rate is proportional to the ester concentration but curves upward with hydroxide, as a second-order dependence does.
+    alt: Two curves bend upward from the origin. At 100 micromolar hydroxide the rate is 500 nanomolar per second with 1 millimolar ester and 1000 with 2 millimolar.
     vegaLite:
-      data: { values: [{ x: 0, r: 0, e: 1.0 mM ester }, { x: 100, r: 200, e: 1.0 mM ester }, { x: 0, r: 0, e: 2.0 mM ester }, { x: 100, r: 400, e: 2.0 mM ester }] }
+      data:
+        sequence: { start: 0, stop: 101, step: 5, as: x }
       mark: line
       encoding:
         x: { field: x, type: quantitative, title: Hydroxide (µM) }
-        y: { field: r, type: quantitative, title: Initial rate (nM/s) }
-        color: { field: e, type: nominal, title: null }
+        y: { field: value, type: quantitative, title: Initial rate (nM/s) }
+        color: { field: key, type: nominal, title: null }
+      transform:
+        - { calculate: "0.05*pow(datum.x,2)", as: 1 mM ester }
+        - { calculate: "0.1*pow(datum.x,2)", as: 2 mM ester }
+        - { fold: [ 1 mM ester, 2 mM ester ] }
   acyl-groups:
     caption: Electron-withdrawing atoms make the carbonyl carbon more inviting to hydroxide. Alkyl branches and a resonance donor make it less so.
     alt: Four esters, labeled from the fastest, a difluoroacetate, through a propanoate and a branched ester to the slowest, a dimethylcarbamate.
@@ -52,7 +57,7 @@ figures:
       <path d="M240 125H295" stroke="@muted" stroke-dasharray="3 3"/><path d="M280 125V166m-5-8 5 8 5-8" fill="none" stroke="@ink"/><text x="290" y="150">ΔG°</text>
       <text x="8" y="15">Free energy</text><text x="185" y="42" fill="@orange">No enzyme</text><text x="128" y="128" fill="@blue">Enzyme</text><text x="26" y="143">Reactants</text><text x="262" y="184">Products</text><text x="115" y="208">Reaction progress</text></svg>
   plasma-control:
-    caption: Predicted results if an esterase is responsible. Blocking the enzyme, with all else in plasma unchanged, brings the rate back toward that in buffer.
+    caption: 'Predicted results when an inhibitor matches the catalyst: the rate in plasma falls toward that in buffer. For a metal ion, the matching inhibitor is a metal-binding reagent.'
     alt: Relative rates of 1 in buffer, 500 in plasma and nearly 1 in plasma with an inhibitor.
     vegaLite:
       data: { values: [{ c: Buffer, r: 1 }, { c: Plasma, r: 500 }, { c: + Inhibitor, r: 1 }] }
@@ -86,47 +91,55 @@ passages:
       - id: cp-prodrug-1
         topic: 5E
         skill: 4
-        stem: Which rate law is consistent with the data in Table 1?
-        choices: { A: 'Rate = k[ester][OH⁻]', B: 'Rate = k[ester][OH⁻]²', C: 'Rate = k[ester]²[OH⁻]', D: "Rate = k[ester]²[OH⁻]²" }
+        stem: Another ester is tested under the conditions of Trials 1, 2 and 3 in Table 1. Its initial rates are 5, 15 and 1000 nM/s, respectively. Which rate law is consistent with these results?
+        choices:
+          A: Rate = k[ester][OH⁻]²
+          B: Rate = k[ester][OH⁻]
+          C: Rate = k[ester]²[OH⁻]
+          D: Rate = k[ester]²[OH⁻]²
         answer: A
         explanation:
-          takeaway: A reaction is **first order** in a species if the rate changes by the same factor as its concentration. One pH unit is a factor of 10.
+          takeaway: Find one order at a time, and remember that **one pH unit is a tenfold change** in hydroxide concentration.
           reasoning: |
-            Trials 1 and 2 differ only in the ester. Tripling its concentration triples the rate, so the reaction is first order in ester.
+            Trials 1 and 2 share a pH. Tripling the ester concentration triples the rate, from 5 to 15 nM/s, so the reaction is **first order in ester**.
 
-            From Trial 1 to Trial 3, two things change and the rate rises 20-fold. Doubling the ester explains a factor of 2, which leaves a factor of 10. Raising the pH from 9.0 to 10.0 raises the hydroxide concentration from 10 µM to 100 µM, also a factor of 10. The reaction is therefore first order in hydroxide as well.
+            From Trial 1 to Trial 3, the ester concentration doubles, which alone would raise the rate to 10 nM/s. The observed rate is 1000 nM/s, another factor of 100. Going from pH 9.0 to pH 10.0 multiplies [OH⁻] by 10, and 100 = 10², so the reaction is **second order in hydroxide**.
 
             ![](fig:orders)
 
-            This fits a slow step in which one hydroxide ion attacks one ester molecule.
+            The acetate ester behaves differently. Once its concentration is allowed for, its rate rises only tenfold over the same change in pH.
           wrong:
-            B: Second order in hydroxide would make Trial 3 faster than Trial 1 by 2 × 10², or 200 times, instead of 20.
-            C: Second order in ester would make Trial 2 nine times as fast as Trial 1. It is three times as fast.
-            D: "This gives each reactant the overall order of 2. It predicts that Trial 3 would be 400 times as fast as Trial 1, instead of 20."
-          skill: When two variables change between trials, divide out the effect you already know to isolate the other.
-          evidence: [Table 1]
+            B: This fits the acetate ester. For the new ester it predicts only 5 × 2 × 10 = 100 nM/s in Trial 3.
+            C: Second order in ester would give 5 × 3² = 45 nM/s in Trial 2.
+            D: This predicts 45 nM/s in Trial 2 and 5 × 2² × 10² = 2000 nM/s in Trial 3.
+          skill: When two concentrations change together, divide out the known effect and assign what remains to the other.
+          evidence:
+            - Table 1
       - id: cp-prodrug-2
         topic: 5D
         skill: 2
-        stem: The compound with which R group would most likely release the drug fastest in buffer at pH 9.0?
-        choices: { A: –CHF₂, B: –CH₂CH₃, C: –C(CH₃)₃, D: –N(CH₃)₂ }
+        stem: One compound in the series is hydrolyzed at pH 9.0 far more slowly than the acetate ester, although its R group cannot donate electrons to the carbonyl group by resonance. Which R group does it most likely have?
+        choices:
+          A: –C(CH₃)₃
+          B: –CH₂CH₃
+          C: –CHF₂
+          D: –N(CH₃)₂
         answer: A
         explanation:
-          takeaway: A carbonyl reacts faster with nucleophiles when its neighbors **withdraw electrons** and leave it uncrowded.
+          takeaway: '**Bulky groups** beside a carbonyl slow nucleophilic attack by blocking the approach and crowding the tetrahedral intermediate.'
           reasoning: |
-            Basic hydrolysis begins when hydroxide attacks the partially positive carbonyl carbon, forming a negatively charged tetrahedral intermediate. Anything that makes that carbon more positive, or stabilizes the developing negative charge, lowers the barrier.
-
-            Fluorine is highly electronegative. In –CHF₂, two fluorine atoms pull electron density through the σ bonds and away from the carbonyl. They are also small enough not to block the approach of hydroxide.
+            Hydroxide attacks the carbonyl carbon to form a tetrahedral intermediate. An R group can slow this step in two main ways: by donating electrons, which makes the carbon less positive, or by getting in the way.
 
             ![](fig:acyl-groups)
 
-            Each of the other groups donates electron density, crowds the carbonyl, or does both. The leaving group is the same throughout the series, so it does not affect the comparison.
+            Strong donation requires resonance, as when the lone pair of an attached nitrogen spreads into the carbonyl group. The compound in question cannot do that, so a large drop in rate points to steric hindrance. In **–C(CH₃)₃**, three methyl groups surround the atom next to the carbonyl carbon. They obstruct the incoming hydroxide and become still more crowded as the bond angles close from 120° to about 109°.
           wrong:
-            B: An ethyl group causes little crowding, but it is weakly electron donating and does nothing to activate the carbonyl.
-            C: Branching speeds reactions that pass through a carbocation. None forms here, and the branches block the incoming hydroxide.
-            D: Nitrogen is electronegative, but when attached directly to a carbonyl it donates its lone pair by resonance, which greatly slows attack.
-          skill: Predict a trend in rate by asking how each substituent affects the slow step of a known mechanism.
-          evidence: [differed only in the group R attached to the carbonyl carbon]
+            B: An ethyl group is only a little larger than a methyl group and changes the rate only slightly.
+            C: Fluorine withdraws electrons and makes the carbonyl carbon more positive, so this ester reacts much faster than the acetate.
+            D: This group does slow hydrolysis greatly, but it does so by sharing the nitrogen's lone pair with the carbonyl group.
+          skill: Sort the effects of a substituent into inductive, resonance and steric, and see which the evidence leaves.
+          evidence:
+            - differed only in the group R attached to the carbonyl carbon
       - id: cp-prodrug-3
         topic: 5E
         skill: 1
@@ -154,26 +167,26 @@ passages:
       - id: cp-prodrug-4
         topic: 5E
         skill: 3
-        stem: Which result would best support the chemists' proposal over the colleague's alternatives?
+        stem: The colleague predicts that the catalyst in plasma works by accepting an electron pair from the ester's carbonyl oxygen, rather than by attacking its carbonyl carbon. Which result would best support this prediction?
         choices:
           A: Hydrolysis slows when the plasma is treated with a cysteine-blocking agent.
           B: Hydrolysis slows when the plasma is cooled from 37°C to room temperature.
-          C: Hydrolysis slows when the plasma is treated with a metal-binding reagent.
-          D: Hydrolysis slows when the plasma is treated with a serine-blocking agent.
+          C: Hydrolysis slows when the plasma is treated with a serine-blocking agent.
+          D: Hydrolysis slows when the plasma is treated with a metal-binding reagent.
         answer: D
         explanation:
-          takeaway: A result favors one hypothesis only if the **competing hypotheses predict something different**.
+          takeaway: To test a mechanism, **selectively remove** the one kind of catalyst that could act in that way.
           reasoning: |
-            Three explanations have been offered for the fast reaction in plasma: a serine esterase, metal ions, and small nucleophiles. A useful experiment disables one candidate while leaving the others in place.
-
-            An agent that blocks reactive serine side chains removes the nucleophile from the active site of the proposed enzyme. It does not remove metal ions or change the temperature or concentration of the plasma. If the rate then falls, the lost activity most likely belonged to the esterase.
+            A species that accepts an electron pair is a Lewis acid. Of the candidates in the passage, only the metal ions fit. A cation bound to the carbonyl oxygen draws electrons away from the carbon and makes it easier for water to attack. Serine side chains and small nucleophiles do the opposite: they donate a pair to the carbon.
 
             ![](fig:plasma-control)
 
-            Cooling would slow the reaction under all three explanations, so that result cannot choose among them.
+            A **metal-binding reagent** ties up the ions while leaving the nucleophiles free. If the colleague is right, it should bring the rate in plasma down toward that in buffer. If a nucleophile alone is responsible, it should have little effect. The two mechanisms thus predict different results.
           wrong:
-            A: This would point to a thiol, either in a different kind of enzyme or in a small nucleophile such as free cysteine.
-            B: Cooling slows nearly all reactions, whether or not an enzyme is involved.
-            C: This result would discriminate between the explanations, but in favor of the colleague's metal ions.
-          skill: For each result, ask whether the rival explanation would have predicted it too.
-          evidence: [an enzyme that uses a serine side chain as a nucleophile, plasma also contains metal ions and small nucleophilic molecules]
+            A: The thiol of cysteine is a nucleophile, so this result would point to attack on the carbonyl carbon.
+            B: Cooling slows nearly every reaction, whatever its mechanism.
+            C: This would support the chemists' proposal, in which serine attacks the carbonyl carbon as a nucleophile.
+          skill: Turn a proposed mechanism into a kind of chemical species, then find the treatment specific to it.
+          evidence:
+            - an enzyme that uses a serine side chain as a nucleophile
+            - plasma also contains metal ions and small nucleophilic molecules

@@ -16,7 +16,7 @@ figures:
       <path d="M73 60L56 32M73 82L56 110M92 71H138M157 60L174 32M157 82L174 110M187 132L205 162M235 65h24" stroke="@blue" stroke-width="3"/><path d="M94 63H136M194 128L212 158M180 136L198 166M235 95h24" stroke="@orange" stroke-width="3" stroke-dasharray="5 2"/>
       <text x="80" y="76">C</text><text x="150" y="76">C</text><text x="50" y="27">H</text><text x="50" y="126">H</text><text x="180" y="27">H</text><text x="180" y="126">C</text><text x="212" y="180">N</text><g font-size="13" text-anchor="start"><text x="266" y="70">6 σ bonds</text><text x="266" y="100">3 π bonds</text></g></svg>
   coordinate:
-    caption: Both electrons of the new bond come from nitrogen. The donor is the Lewis base, and the acceptor is the Lewis acid.
+    caption: The same kind of step at the enzyme's zinc ion. Both electrons of the new bond come from the Lewis base, here a nitrogen of histidine.
     alt: A curved arrow runs from the lone pair on a ring nitrogen of histidine to a zinc ion.
     svg: |
       <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 180" font-size="13" text-anchor="middle">
@@ -35,59 +35,59 @@ figures:
       - { smiles: 'CCC([O-])C(C)C=O', label: 3. Alkoxide results }
       - { smiles: 'CCC(O)C(C)C=O', label: 4. Water gives it H⁺ }
   funnel:
-    caption: Bicarbonate ionizes only the carboxylic acid. The ion moves into the water, while uncharged compounds stay in the ether.
-    alt: A separatory funnel. The upper ether layer holds the phenol, the amine and naphthalene. The lower aqueous layer holds benzoate ion.
+    caption: The second extraction. Benzoic acid has already been removed, and of the three compounds left, only the phenol is ionized by NaOH.
+    alt: A separatory funnel. The upper ether layer holds the amine and naphthalene. The lower aqueous layer holds the phenoxide ion.
     svg: |
       <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 200" font-size="13">
       <path d="M22 55H128L106 105H44z" fill="@orangeWash"/><path d="M44 105h62L80 163H70z" fill="@blueWash"/><path d="M65 8V22Q16 32 22 55L70 163V192M85 8V22Q134 32 128 55L80 163V192M58 172H94m0-7v14" fill="none" stroke="@ink" stroke-width="2"/><path d="M122 76H150M98 135H150" stroke="@muted"/>
-      <text x="156" y="44" font-weight="600">Ether layer</text><text x="156" y="62">4-Ethylphenol (ArOH)</text><text x="156" y="80">4-Ethylaniline (ArNH₂)</text><text x="156" y="98">Naphthalene</text><text x="156" y="139" font-weight="600">Aqueous layer, pH 8</text><text x="156" y="157">Benzoate (ArCOO⁻)</text></svg>
+      <text x="156" y="62" font-weight="600">Ether layer</text><text x="156" y="80">4-Ethylaniline (ArNH₂)</text><text x="156" y="98">Naphthalene</text><text x="156" y="139" font-weight="600">Aqueous layer, pH 13</text><text x="156" y="157">4-Ethylphenoxide (ArO⁻)</text></svg>
 questions:
   - id: cp-structure-1
     topic: 5B
     skill: 1
-    stem: 'Each of the following molecules has a permanent dipole moment EXCEPT:'
-    choices: { A: BF₃, B: NF₃, C: SO₂, D: CH₂F₂ }
+    stem: Which molecule has both a trigonal planar arrangement of electron domains around its central atom and a permanent dipole moment?
+    choices:
+      A: SO₂
+      B: NF₃
+      C: BF₃
+      D: CH₂F₂
     answer: A
     explanation:
-      takeaway: A molecule with polar bonds is nonpolar if its **shape** makes the bond dipoles cancel.
+      takeaway: '**Electron domains** include lone pairs. A lone pair in place of an atom keeps the remaining bond dipoles from canceling.'
       reasoning: |
-        A molecular dipole is the vector sum of the bond dipoles, so the geometry must be found first. Count the bonded atoms and lone pairs around each central atom.
-
-        Boron has three valence electrons and uses all of them in bonds. With no lone pair, **BF₃** is trigonal planar, and its three equal bond dipoles, 120° apart, add to zero.
+        Count the electron domains around each central atom, treating a multiple bond as one. Boron in BF₃ has three bonds. Sulfur in SO₂ has bonds to two oxygens and one lone pair. Both therefore have three domains in a trigonal planar arrangement. The central atoms of NF₃ and CH₂F₂ each have four domains, arranged tetrahedrally.
 
         ![](fig:dipoles)
 
-        A lone pair on the central atom makes NF₃ pyramidal and SO₂ bent, so their bond dipoles cannot cancel. CH₂F₂ is tetrahedral, but its four bonds are not equivalent, and its fluorine side is more negative.
+        Now add the bond dipoles as vectors. In BF₃, three equal dipoles 120° apart sum to zero. In **SO₂**, the lone pair takes one of the three positions and leaves the molecule bent, so its two bond dipoles add to a net dipole.
       wrong:
-        B: The formula resembles BF₃, but nitrogen's lone pair pushes all three bonds to one side.
-        C: The formula resembles linear CO₂, but sulfur has a lone pair that bends the molecule.
-        D: A flat drawing can put the two fluorine atoms opposite each other. In a tetrahedron, any two bonds are about 109° apart.
-      skill: Recall how lone pairs determine shape, and note that the question asks for the one molecule without a dipole.
+        B: NF₃ is polar, but its three bonds and one lone pair make four domains.
+        C: BF₃ has three domains, but its three equal bond dipoles cancel.
+        D: CH₂F₂ is polar, but its four bonds are arranged tetrahedrally.
+      skill: Find the arrangement of domains first, then use the positions of the atoms to judge polarity.
   - id: cp-structure-2
     topic: 5B
     skill: 1
-    stem: In the active site of carbonic anhydrase, Zn²⁺ is bound to nitrogen atoms of three histidine side chains. When each of these bonds forms, the zinc ion acts as which of the following?
+    stem: In the active site of carbonic anhydrase, a hydroxide ion held by Zn²⁺ combines with CO₂ to form HCO₃⁻. In this step, the hydroxide ion acts as which of the following?
     choices:
-      A: A Lewis base, by donating an electron pair
-      B: A Lewis acid, by accepting an electron pair
-      C: "A reducing agent, by giving up two electrons"
+      A: A Lewis acid, by accepting an electron pair
+      B: A Lewis base, by donating an electron pair
+      C: A reducing agent, by giving up two electrons
       D: An oxidizing agent, by removing two electrons
     answer: B
     explanation:
-      takeaway: In a **coordinate covalent bond**, a ligand (the Lewis base) supplies both electrons and a metal ion (the Lewis acid) accepts them.
+      takeaway: A **Lewis base** supplies both electrons of a new bond. Sharing a pair in this way does not change oxidation states.
       reasoning: |
-        In most covalent bonds, each atom contributes one electron. In a coordinate covalent bond, one partner provides the whole pair and the other provides an empty orbital.
-
-        A ring nitrogen of histidine has a lone pair that points outward from the ring. Zn²⁺ is positively charged and has empty valence orbitals, so it accepts a share of that pair. An electron-pair acceptor is, by definition, a **Lewis acid**.
+        The carbon of CO₂ is bonded to two electronegative oxygens and carries a partial positive charge. Hydroxide uses a lone pair to form a bond to that carbon, while one C=O π pair moves onto oxygen. The species that donates the pair is a **Lewis base**, and CO₂, which accepts it, is a Lewis acid. Histidine plays the same donor role when it binds the enzyme's zinc ion.
 
         ![](fig:coordinate)
 
-        The same property explains the enzyme's activity. Zinc also accepts a pair from a water molecule, making that water acidic enough to form the hydroxide that attacks CO₂.
+        To exclude a redox reaction, check the oxidation states. Carbon is +4 in both CO₂ and HCO₃⁻, and every oxygen stays at −2. The pair has been shared, but nothing has been oxidized or reduced.
       wrong:
-        A: This reverses the roles. The lone pair belongs to nitrogen, and the empty orbital to zinc.
-        C: "Zinc metal can give up two electrons, but Zn²⁺ has already lost them, and its oxidation state does not change on binding."
-        D: The pair is shared, not transferred. Zinc remains in the +2 oxidation state.
-      skill: This asks you to recognize a definition in a biological setting and to tell sharing electrons from transferring them.
+        A: This is the role of CO₂ in this step, and of Zn²⁺ toward the groups that bind it.
+        C: Hydroxide shares two electrons but does not give them up. Its oxygen remains at −2.
+        D: Hydroxide takes no electrons from CO₂, whose carbon is already at its highest oxidation state.
+      skill: Trace where the electrons of the new bond come from, then check whether any oxidation state changed.
   - id: cp-structure-3
     topic: 5D
     skill: 2
@@ -112,28 +112,26 @@ questions:
   - id: cp-structure-4
     topic: 5C
     skill: 1
-    stem: An ether solution of four compounds is shaken with excess aqueous sodium bicarbonate at pH 8. Which compound is extracted into the aqueous layer to the greatest extent?
+    stem: An ether solution of four compounds is extracted thoroughly with aqueous sodium bicarbonate at pH 8, and the aqueous layer is removed. The ether is then shaken with aqueous NaOH at pH 13. Which compound is found in the greatest amount, in its ionized form, in the NaOH layer?
     choices:
-      A: 4-Ethylphenol (pKₐ = 10)
+      A: Benzoic acid (pKₐ = 4)
       B: 4-Ethylaniline (conjugate acid pKₐ = 5)
-      C: Benzoic acid (pKₐ = 4)
+      C: 4-Ethylphenol (pKₐ = 10)
       D: Naphthalene (pKₐ above 40)
     answer: C
     explanation:
-      takeaway: An organic compound moves from ether into water when the pH of the water gives it a **charge**.
+      takeaway: Extracting with a **weak base and then a strong one** separates acids by strength, because each enters the water only when ionized.
       reasoning: |
-        All four compounds have aromatic rings and, while uncharged, dissolve better in ether than in water. An ion behaves in the opposite way, because water stabilizes it through strong ion–dipole attractions.
-
-        A group is mostly deprotonated when the pH is above its pKₐ. At pH 8, benzoic acid is four units above its pKₐ, so the negatively charged benzoate ion outnumbers the acid by about 10⁴ to 1. It passes into the aqueous layer.
+        An acid is mostly ionized when the pH is above its pKₐ, and ions favor water over ether. A pH of 8 is four units above the pKₐ of benzoic acid, so it leaves as benzoate in the bicarbonate layer. The phenol is only about 1% ionized and stays behind.
 
         ![](fig:funnel)
 
-        The other three compounds are almost entirely uncharged at this pH. The benzoic acid can be recovered by draining the aqueous layer and acidifying it.
+        The ether now holds the phenol, the amine and naphthalene. At pH 13, three units above its pKₐ, **4-ethylphenol** has a ratio of ion to neutral molecule of 10³ to 1, so it moves into the NaOH layer. The other two compounds remain uncharged and stay in the ether.
       wrong:
-        A: At two units below its pKₐ, the phenol is only about 1% ionized. Extracting it takes a stronger base, such as NaOH.
-        B: The amine is deprotonated at pH 8, but for an amine that is the uncharged form. Extracting it takes aqueous acid.
-        D: A very high pKₐ marks an extremely weak acid. This hydrocarbon stays uncharged, and in the ether, at any aqueous pH.
-      skill: Recall that extraction follows charge, and compare the pH with each pKₐ to see which compound has one.
+        A: Benzoic acid would be ionized at pH 13, but it has already been removed with the bicarbonate.
+        B: The amine is uncharged at both pH values. It would take an acidic wash, well below pH 5, to extract it.
+        D: Naphthalene is far too weak an acid to be ionized in water.
+      skill: Compare the pH with each pKₐ at every step, and keep track of what has already been removed.
   - id: cp-structure-5
     topic: 5B
     skill: 1

@@ -35,33 +35,35 @@ figures:
       <text x="290" y="150">2.0 L</text>
       </svg>
   bias:
-    caption: For a 74 kg person with 17% fat, each liter of unmeasured air lowers the apparent density enough to add almost 7 percentage points.
-    alt: Estimated fat rises in a straight line from 17 percent with no extra air to about 30 percent with 2 liters.
+    caption: For a 74 kg person with 17% fat, each extra liter of gas subtracted lowers the estimate by almost 7 percentage points.
+    alt: Estimated fat falls in a straight line from 17 percent with no extra air to about 4 percent with 2 liters.
     vegaLite:
-      data: {sequence: {start: 0, stop: 2.25, step: 0.5, as: x}}
+      data:
+        sequence: { start: 0, stop: 2.25, step: 0.5, as: x }
       transform:
-      - {calculate: 495*(70+datum.x)/74.2-450, as: value}
+        - { calculate: 495*(70-datum.x)/74.2-450, as: value }
       mark: line
       encoding:
-        x: {field: x, type: quantitative, title: Air held back (L), scale: {domain: [0, 2], nice: false}, axis: {values: [0, 0.5, 1, 1.5, 2], grid: true}}
-        y: {field: value, type: quantitative, title: Estimated fat (%)}
+        x: { field: x, type: quantitative, title: Air held back in helium test (L), scale: { domain: [ 0, 2 ], nice: false }, axis: { values: [ 0, 0.5, 1, 1.5, 2 ], grid: true } }
+        y: { field: value, type: quantitative, title: Estimated fat (%) }
   depth:
-    caption: For a block 0.2 m tall, the pressure below exceeds the pressure above by 2 kPa at either depth.
-    alt: A shallow block has 104 kilopascals above and 106 below. A deeper block has 109 above and 111 below.
+    caption: For a block 0.2 m tall, salt raises each pressure by only about 1%, but the difference between them grows from 2.0 to 2.2 kPa.
+    alt: In fresh water, a block has 109 kilopascals above and 111 below. At the same depth in salt water, it has 109.9 above and 112.1 below.
     svg: |
       <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 215" font-size="13" text-anchor="middle">
       <text x="170" y="15">Surface: 100 kPa</text>
-      <path d="M15 22h310v188h-310z" fill="@blueWash"/>
-      <path d="M45 78h50v28h-50z" fill="@paper" stroke="@ink" stroke-width="1"/>
-      <path d="M70 54L70 76M74 69L70 76L66 69" fill="none" stroke="@orange" stroke-width="2"/>
-      <path d="M70 134L70 108M66 115L70 108L74 115" fill="none" stroke="@blue" stroke-width="2"/>
-      <text x="82" y="66" text-anchor="start">104 kPa</text>
-      <text x="82" y="129" text-anchor="start">106 kPa</text>
+      <path d="M15 22h152v188h-152z" fill="@blueWash"/><path d="M173 22h152v188h-152z" fill="@greenWash"/>
+      <text x="91" y="48">Fresh water</text><text x="249" y="48">Salt water</text>
+      <path d="M45 146h50v28h-50z" fill="@paper" stroke="@ink" stroke-width="1"/>
+      <path d="M70 118L70 144M74 137L70 144L66 137" fill="none" stroke="@orange" stroke-width="2"/>
+      <path d="M70 206L70 176M66 183L70 176L74 183" fill="none" stroke="@blue" stroke-width="2"/>
+      <text x="82" y="134" text-anchor="start">109.0 kPa</text>
+      <text x="82" y="197" text-anchor="start">111.0 kPa</text>
       <path d="M200 146h50v28h-50z" fill="@paper" stroke="@ink" stroke-width="1"/>
       <path d="M225 118L225 144M229 137L225 144L221 137" fill="none" stroke="@orange" stroke-width="2"/>
       <path d="M225 206L225 176M221 183L225 176L229 183" fill="none" stroke="@blue" stroke-width="2"/>
-      <text x="237" y="134" text-anchor="start">109 kPa</text>
-      <text x="237" y="197" text-anchor="start">111 kPa</text>
+      <text x="237" y="134" text-anchor="start">109.9 kPa</text>
+      <text x="237" y="197" text-anchor="start">112.1 kPa</text>
       </svg>
 passages:
 - id: cp-body-density
@@ -147,54 +149,54 @@ passages:
   - id: cp-body-density-3
     topic: 4B
     skill: 3
-    stem: A volunteer exhales completely for the helium test but holds back some air while underwater. How will the calculated tissue density and percentage of fat be affected?
+    stem: A volunteer exhales completely while underwater but holds back some air just before breathing from the helium bag. How will the calculated tissue density and percentage of fat be affected?
     choices:
       A: Both the density and the percentage of fat will be too high.
-      B: The density will be too high, and the percentage of fat too low.
-      C: The density will be too low, and the percentage of fat too high.
+      B: The density will be too low, and the percentage of fat too high.
+      C: The density will be too high, and the percentage of fat too low.
       D: Both the density and the percentage of fat will be too low.
     answer: C
     explanation:
-      takeaway: A correction is valid only if it is measured under the **same conditions** as the quantity that it corrects.
+      takeaway: Subtracting **too much gas** makes the tissues seem smaller, and therefore **denser and leaner**, than they are.
       reasoning: |
-        Extra air expands the chest and displaces more water while adding almost no mass. The buoyant force rises, the scale reads less, and the total volume calculated for the body is larger.
+        Follow the error through the calculation. The helium mixes with all of the gas in the lungs, including the air held back, so the measured residual volume is too large. The underwater weighing was done properly and gives the correct total volume.
 
-        The helium test, performed after a full exhalation, does not include this extra air. It is therefore never subtracted and is counted as tissue. Dividing the true mass by too large a volume gives a **density that is too low**.
+        Tissue volume is the total volume minus the residual volume, so it comes out too small. The mass is unaffected, and dividing it by too small a volume gives a **density that is too high**.
 
         ![](fig:bias)
 
-        Fat is less dense than other tissue, so a low density is interpreted as a **higher percentage of fat** than the volunteer really has.
+        Fat is less dense than the other tissues. A higher density is therefore read as a leaner body, and the **percentage of fat is too low**.
       wrong:
-        A: This treats the extra air as added weight, and also pairs a higher density with more fat.
-        B: This would follow from the opposite error, holding back air during the helium test, which subtracts too much volume.
-        D: The density is right, but fat is the less dense component, so a lower density implies more of it.
-      skill: Follow a procedural error through each step, from the raw reading to the final estimate.
+        A: The density is too high, but fat is the less dense component, so a higher density implies less of it.
+        B: This would result from holding back air underwater, which leaves some gas counted as tissue.
+        D: Subtracting too much gas shrinks the calculated volume, which raises the density rather than lowering it.
+      skill: Identify which measurement is wrong and in which direction, then carry the error through each step.
       evidence:
-      - fat has a density of about 0.90 kg/L
-      - It was measured separately, outside the tank
+        - fat has a density of about 0.90 kg/L
+        - it must be subtracted from the body's total volume
   - id: cp-body-density-4
     topic: 4B
     skill: 1
-    stem: The fully submerged aluminum block is moved from a depth of 0.5 m to a depth of 1.0 m and held at rest. How do the absolute pressure on the block and the buoyant force on it change?
+    stem: The aluminum block is held at rest 1.0 m below the surface while enough salt is dissolved in the open tank to raise the water's density to 1.10 kg/L. How do the absolute pressure on the block and the buoyant force on it change?
     choices:
       A: The pressure doubles, and the buoyant force is unchanged.
       B: The pressure doubles, and the buoyant force increases.
-      C: The pressure rises slightly, and the buoyant force is unchanged.
-      D: The pressure rises slightly, and the buoyant force increases.
+      C: The pressure rises slightly, and the buoyant force increases.
+      D: The pressure rises slightly, and the buoyant force is unchanged.
     answer: C
     explanation:
-      takeaway: Pressure increases with depth, but the buoyant force on a rigid, submerged object **does not depend on depth**.
+      takeaway: Buoyant force is proportional to the **fluid's density**, but absolute pressure at shallow depths is mostly **atmospheric**.
       reasoning: |
-        Absolute pressure is atmospheric pressure plus ρgh. The atmosphere contributes about 100 kPa, and each half meter of water adds (1000 kg/m³)(10 m/s²)(0.5 m) = 5 kPa. The pressure therefore **rises slightly**, from about 105 kPa to 110 kPa.
+        Absolute pressure is *P* = *P*₀ + ρ*gh*, where atmospheric pressure, *P*₀, is about 100 kPa. In fresh water, ρ*gh* = (1000 kg/m³)(10 m/s²)(1.0 m) = 10 kPa. In the salt water it is 11 kPa. The total goes from 110 to 111 kPa, a **rise of about 1%**.
 
         ![](fig:depth)
 
-        Buoyancy arises because the water pushes harder on the bottom of an object than on its top. Lowering the block raises both pressures equally and leaves their difference alone. Equivalently, the block displaces the same volume of water at either depth, so the **buoyant force is unchanged**.
+        The buoyant force comes from the difference in pressure between the bottom and the top of the block, so the atmosphere's share cancels. What remains is ρ*Vg*, the weight of the displaced liquid. The block displaces the same volume of a liquid that is 10% denser, so the **buoyant force increases** by 10%.
       wrong:
-        A: Only the gauge pressure doubles. Absolute pressure includes the much larger pressure of the atmosphere.
-        B: This leaves out atmospheric pressure and ties buoyancy to the pressure instead of to a difference in pressure.
-        D: The push on the bottom of the block does rise, but the push on its top rises by just as much.
-      skill: Distinguish absolute from gauge pressure, and recall what determines a buoyant force.
+        A: Only the water's small share of the pressure grows, and the displaced liquid now weighs more.
+        B: The buoyant force does increase, but the pressure rises by only 1 kPa out of 110.
+        D: This would be true of moving the block a little deeper in the same liquid. A denser liquid gives more buoyancy.
+      skill: Write out each quantity and see which of its terms contain the variable that changed.
       evidence:
-      - a solid aluminum block of known volume
-      - 1.00 kg/L at all depths
+        - a solid aluminum block of known volume
+        - 1.00 kg/L at all depths

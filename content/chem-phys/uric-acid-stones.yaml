@@ -17,20 +17,21 @@ figures:
         color: {field: key, type: nominal, title: null}
         strokeDash: {field: key, type: nominal, title: null}
   plateau:
-    caption: Two possible time courses. Equal readings at 24 and 48 hours occur only if the plateau has been reached.
-    alt: A fast curve levels off before 24 hours. A slow curve is still rising between 24 and 48 hours.
+    caption: Equal readings at 24 and 48 hours show that a plateau has been reached, but not whether saturation or a lack of solid caused it.
+    alt: Two curves level off before 24 hours. With excess solid the plateau is the true solubility, and with too little solid it is lower.
     vegaLite:
-      data: {sequence: {start: 0, stop: 48.5, step: 1, as: x}}
+      data:
+        sequence: { start: 0, stop: 48.5, step: 1, as: x }
       transform:
-      - {calculate: 1-exp(-datum.x/4), as: Fast dissolving}
-      - {calculate: 1-exp(-datum.x/28), as: Slow dissolving}
-      - {fold: [Fast dissolving, Slow dissolving]}
+        - { calculate: 1-exp(-datum.x/4), as: Solid remains }
+        - { calculate: 0.6*(1-exp(-datum.x/4)), as: Solid runs out }
+        - { fold: [ Solid remains, Solid runs out ] }
       mark: line
       encoding:
-        x: {field: x, type: quantitative, title: Stirring time (h), scale: {domain: [0, 48], nice: false}, axis: {values: [0, 12, 24, 36, 48], grid: true}}
-        y: {field: value, type: quantitative, title: Fraction of true solubility}
-        color: {field: key, type: nominal, title: null}
-        strokeDash: {field: key, type: nominal, title: null}
+        x: { field: x, type: quantitative, title: Stirring time (h), scale: { domain: [ 0, 48 ], nice: false }, axis: { values: [ 0, 12, 24, 36, 48 ], grid: true } }
+        y: { field: value, type: quantitative, title: Fraction of true solubility }
+        color: { field: key, type: nominal, title: null }
+        strokeDash: { field: key, type: nominal, title: null }
   bases:
     caption: Only an anion whose conjugate acid has a pKₐ above 5.5 is mostly protonated when added to this urine. HSO₄⁻ is a weaker base than any shown.
     alt: The conjugate acids of sulfate, dihydrogen phosphate and hydrogen phosphate have pKa values of 2.0, 2.1 and 7.2.
@@ -145,28 +146,30 @@ passages:
   - id: cp-uric-acid-2
     topic: 5A
     skill: 3
-    stem: Which additional observation would best justify the researchers' assumption about the mixtures at 24 hours?
+    stem: A reviewer suggests that the value at pH 6.0 in Table 1 was limited by the amount of uric acid added, so that the true solubility is higher. Which observation would best answer this criticism?
     choices:
       A: Three flasks prepared in the same way give the same concentration.
-      B: A flask stirred for twice as long gives the same concentration.
-      C: Undissolved powder is still visible in each flask when it is filtered.
+      B: Undissolved powder is still visible in each flask when it is filtered.
+      C: A flask stirred for twice as long gives the same concentration.
       D: Absorbance is proportional to concentration over the range measured.
     answer: B
     explanation:
-      takeaway: The test of equilibrium is that concentrations **no longer change with time**.
+      takeaway: A measured concentration is a solubility only if **solid remains** in contact with the solution.
       reasoning: |
-        The researchers assumed that dissolution had reached equilibrium by 24 hours. A solid dissolves quickly at first and then more slowly as the solution approaches saturation. A sample taken too early would give a value below the true solubility, and nothing about that single value would reveal the error.
+        A dissolving solid can stop raising the concentration for two reasons: the solution has become saturated, or the solid has run out. The reviewer proposes the second, which is most plausible at pH 6.0, where the most uric acid dissolves.
 
         ![](fig:plateau)
 
-        The way to tell is to sample again later. If a flask **stirred for twice as long** has the same concentration, the solution was already on the plateau, where dissolving and crystallizing occur at equal rates. The other observations are useful checks, but each could be made on a mixture that was still changing.
+        Either cause produces a steady, repeatable reading, so neither longer stirring nor repetition can tell them apart. They differ in what is left in the flask. If the amount added had been the limit, all of the powder would have dissolved. Seeing **undissolved powder at the time of filtering** shows that more uric acid was available than the solution took up.
       wrong:
-        A: Agreement shows precision. Identical flasks could all be equally far from equilibrium.
-        C: Excess solid is necessary for saturation, but it would also be present if the powder were still dissolving.
-        D: This validates the way that concentration was measured, not whether it had stopped changing.
-      skill: Identify the assumption, then look for the observation that would turn out differently if it were false.
+        A: Flasks given the same insufficient amount of powder would also agree. Repetition shows only precision.
+        C: This shows that enough time was allowed, but the concentration would also stay constant if all of the powder had dissolved.
+        D: This validates the measurement of concentration but does not show what limited that concentration.
+      skill: Choose the observation that would come out differently if the criticism were correct.
       evidence:
-      - They assumed that each mixture had reached equilibrium by this time
+        - Researchers added an excess of powdered uric acid
+        - As long as solid is present
+        - Table 1
   - id: cp-uric-acid-3
     topic: 5A
     skill: 1
