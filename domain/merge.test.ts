@@ -1,6 +1,7 @@
 import { editSchema } from './changes';
 import { applyEdit, openSet, wasOverruled } from './merge';
 import { responseTo } from './sets';
+import { workOn } from './sitting';
 
 const fresh = openSet({
   id: 's',
@@ -71,4 +72,15 @@ test('a name keeps its emoji, and loses only what can’t be stored', () => {
   expect(editSchema.parse(at(1, 'name', { name: ' 🧬 a\0b\ud83e ' })).name).toBe(
     '🧬 a\uFFFDb\uFFFD',
   );
+});
+
+test('a device that ends a set keeps the server’s regrade, and draws the pick on the version it has', () => {
+  const regraded = applyEdit(fresh, pick(10, 0), () => ({
+    chosenIndex: 2,
+    isCorrect: true,
+    questionVersion: 2,
+  }));
+  const ended = applyEdit(applyEdit(regraded, at(20, 'reveal')), at(30, 'end'));
+  expect(workOn(ended, 'a', 2)).toMatchObject({ chosenIndex: 2, verdict: { isCorrect: true } });
+  expect(workOn(ended, 'a', 1)).toMatchObject({ chosenIndex: 0, verdict: { isCorrect: false } });
 });

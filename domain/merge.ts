@@ -10,8 +10,6 @@ const PICKS_KEPT = 20;
 /** Carries a pick to the question's current version and marks it. Only the server can. */
 export type Grader = (questionId: string, pick: Pick) => Omit<Pick, 'updatedAt'>;
 
-const asDeviceGraded: Grader = (_questionId, pick) => pick;
-
 const NO_PICK: Pick = { chosenIndex: null, isCorrect: null, questionVersion: 0, updatedAt: 0 };
 
 export function openSet(fields: NewSet): PracticeSet {
@@ -55,11 +53,7 @@ export function applyChange(set: PracticeSet | undefined, change: Change): Pract
   return change.entity === 'delete' ? { ...set, deleted: true } : applyEdit(set, change);
 }
 
-export function applyEdit(
-  set: PracticeSet,
-  edit: Edit,
-  grade: Grader = asDeviceGraded,
-): PracticeSet {
+export function applyEdit(set: PracticeSet, edit: Edit, grade?: Grader): PracticeSet {
   const next = { ...set, ...fieldsChangedBy(set, edit, grade) };
   next.updatedAt = Math.max(set.updatedAt, edit.updatedAt);
   if (next.completedAt !== null) next.status = 'completed';
@@ -67,7 +61,7 @@ export function applyEdit(
   return next;
 }
 
-function fieldsChangedBy(set: PracticeSet, edit: Edit, grade: Grader): Partial<PracticeSet> {
+function fieldsChangedBy(set: PracticeSet, edit: Edit, grade?: Grader): Partial<PracticeSet> {
   const at = edit.updatedAt;
   const afterEnd = set.completedAt !== null && at > set.completedAt;
   const settle = (response: Response): Response =>
@@ -182,7 +176,11 @@ function withPick(response: Response, pick: Pick): Pick[] {
  * The latest pick made before the set ended stands. One made later only fills a blank, and nothing
  * clears an answer that was revealed.
  */
-function withStandingPick(response: Response, completedAt: number | null, grade: Grader): Response {
+function withStandingPick(
+  response: Response,
+  completedAt: number | null,
+  grade?: Grader,
+): Response {
   const end = completedAt ?? Infinity;
   const isAnswer = (pick: Pick): boolean => pick.chosenIndex !== null;
   const picks = response.revealedAt === null ? response.picks : response.picks.filter(isAnswer);
@@ -190,8 +188,11 @@ function withStandingPick(response: Response, completedAt: number | null, grade:
   const late = picks.find((pick) => pick.updatedAt > end && isAnswer(pick));
   const standing = isAnswer(inTime) ? inTime : (late ?? inTime);
 
+  // On a device, a pick that already stood keeps what the server made of it.
+  const asKnown =
+    isAnswer(response) && standing.updatedAt === response.updatedAt ? response : standing;
   const { chosenIndex, isCorrect, questionVersion } = isAnswer(standing)
-    ? grade(response.questionId, standing)
+    ? (grade?.(response.questionId, standing) ?? asKnown)
     : { ...standing, isCorrect: null };
   return {
     ...response,

@@ -27,15 +27,23 @@ export interface Work extends Selection {
   verdict: { isCorrect: boolean | null; seconds: number; answeredVersion: number } | null;
 }
 
-export function workOn(set: PracticeSet, questionId: string): Work {
+/**
+ * A device can hear of a regrade before it has the corrected question. While it still shows the
+ * `version` that was answered, it shows the pick as it was made.
+ */
+export function workOn(set: PracticeSet, questionId: string, version?: number): Work {
   const response = responseTo(set, questionId);
+  const behind = response?.answeredVersion === version && response?.questionVersion !== version;
+  const pick = behind
+    ? response?.picks.findLast(({ updatedAt }) => updatedAt === response.updatedAt)
+    : response;
   const verdict = {
-    isCorrect: response?.isCorrect ?? null,
+    isCorrect: pick?.isCorrect ?? null,
     seconds: response?.timeSpentSec ?? 0,
     answeredVersion: response?.answeredVersion ?? 0,
   };
   return {
-    chosenIndex: response?.chosenIndex ?? null,
+    chosenIndex: pick?.chosenIndex ?? null,
     struck: response?.struck ?? [],
     verdict: settledAt(set, response) === null ? null : verdict,
   };

@@ -46,9 +46,10 @@ export function createCodeMailer(settings: Settings, logger: Logger): MailCode {
       if (code === null) await transport.verify();
       else await transport.sendMail({ from: settings.MAIL_FROM, to, ...codeEmail(code) });
     } catch (cause) {
-      // Only a real account's address can bounce, so that too is kept out of the reply.
-      if (cause instanceof Error && 'rejected' in cause) {
-        logger.warn('The mail server refused the recipient of a sign-in code');
+      // Only a real account's message can be refused, so that too is kept out of the reply.
+      const { code: stage, responseCode } = cause as { code?: string; responseCode?: number };
+      if (stage === 'EENVELOPE' || stage === 'EMESSAGE') {
+        logger.error({ stage, responseCode }, 'The mail server refused a sign-in code');
         return;
       }
       const message = 'We can’t send email right now. Try again in a few minutes.';

@@ -29,7 +29,10 @@ export async function regradeResponses(tx: Db, questionIds: readonly string[]): 
     .returning({ id: users.id, revision: users.revision });
 
   let changedGrades = 0;
-  function regrade(response: Response): Response {
+  const corrected = new Set(questionIds);
+  function regrade(stored: Response): Response {
+    // Strike-outs name places, which other choices may now hold.
+    const response = corrected.has(stored.questionId) ? { ...stored, struck: [] } : stored;
     const standing = response.picks.findLast(({ updatedAt }) => updatedAt === response.updatedAt);
     if (!standing || response.chosenIndex === null) return response;
     const graded = grade(response.questionId, standing);

@@ -128,7 +128,7 @@ export function openSitting(study: Study, opened: PracticeSet): Sitting {
 
   const select = (change: typeof afterChoosing) => (choice: number) =>
     act(({ id: questionId, correctIndex, version }) => {
-      const was = workOn(stored(), questionId);
+      const was = workOn(stored(), questionId, version);
       if (was.verdict) return;
       const { chosenIndex, struck } = change(was, choice);
       const drafts: Draft[] = [];

@@ -104,6 +104,7 @@ test('a change that can never be valid is set aside for good, and the queue goes
   await app.study().save(answer('s', 'q40', 0), answer('s', 'q2', 1));
   await app.study().sync();
   expect(chosen(server, 'q2')).toBe(1);
+  expect(app.state().alerts).toMatchObject([{ title: 'A change was not accepted' }]);
   expect((await device.launch()).state()).toMatchObject({
     pending: [],
     setAside: [{ refusal: 'That question is not in the set.' }],

@@ -8,6 +8,7 @@ import { useServices } from '../../hooks/useRuntime';
 import type { Sitting } from '../../services/sitting';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
+import { closeThen } from '../ui/Overlay';
 import { counted } from '../ui/wording';
 import { EndDialog } from './EndDialog';
 import { MoreMenu } from './MoreMenu';
@@ -50,7 +51,13 @@ export function PlayerSheets({ setId, questions, sitting, sheets }: Props): Reac
         questions={questions}
         cells={progress}
         current={index}
-        footer={<Button variant="secondary" label="End set" onPress={() => open('end')} />}
+        footer={
+          <Button
+            variant="secondary"
+            label="End set"
+            onPress={() => closeThen(close, () => open('end'))}
+          />
+        }
         onPick={goTo}
         onClose={close}
       />

@@ -48,7 +48,7 @@ export const SetPlayer = memo(function SetPlayer({
   const index = useStore(sitting.store, (state) => state.index);
   const paused = useStore(sitting.store, (state) => state.paused);
   const question = questions[index] as Question;
-  const work = useSetView(setId, (set) => workOn(set, question.id));
+  const work = useSetView(setId, (set) => workOn(set, question.id, question.version));
   const { name, mode, limitSec, flagged, unread } = useSetView(setId, (set, history) => ({
     name: set.name,
     mode: set.mode,

@@ -60,7 +60,7 @@ export function SetReview({ start, content }: Props): ReactElement {
   const question = questions[index] as Question;
   const flagged = progress[index]?.flagged ?? false;
   const name = useSetView(setId, (set) => set.name);
-  const stored = useSetView(setId, (set) => workOn(set, question.id));
+  const stored = useSetView(setId, (set) => workOn(set, question.id, question.version));
 
   const secondTry = useSecondTry(question, stored);
   const { hiding, work } = secondTry;

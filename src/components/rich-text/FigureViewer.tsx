@@ -10,6 +10,7 @@ import { themedStyles } from '../../hooks/useTheme';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
+import { TopLayerSlot } from '../ui/TopLayer';
 import { CaptionWords } from './CaptionWords';
 import { FigureImage } from './FigureImage';
 
@@ -81,6 +82,7 @@ export function FigureViewer({ figure, onClose }: Props): ReactElement {
         </View>
         {!landscape && <View style={styles.foot}>{caption}</View>}
       </GestureHandlerRootView>
+      <TopLayerSlot />
     </Modal>
   );
 }

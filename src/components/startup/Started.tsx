@@ -7,6 +7,7 @@ import type { Runtime } from '../../services/runtime';
 import { startAutoSync } from '../../services/sync/autoSync';
 import { StudyAlerts } from '../sync/StudyAlerts';
 import { SyncBanner, SyncBannerHost } from '../sync/SyncBanner';
+import { TopLayer, TopLayerSlot } from '../ui/TopLayer';
 
 export function Started({ runtime }: { runtime: Runtime }): ReactElement {
   const study = useStore(runtime.session, (session) => session.study);
@@ -17,8 +18,10 @@ export function Started({ runtime }: { runtime: Runtime }): ReactElement {
       <StudyContext value={study}>
         <SyncBannerHost>
           {study && <SyncBanner />}
-          <RootNavigator />
-          {study && <StudyAlerts />}
+          <TopLayer value={study && <StudyAlerts />}>
+            <RootNavigator />
+            <TopLayerSlot />
+          </TopLayer>
         </SyncBannerHost>
       </StudyContext>
     </RuntimeContext>

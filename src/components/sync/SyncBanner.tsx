@@ -6,6 +6,7 @@ import { useStudy } from '../../hooks/useStudy';
 import { useTheme } from '../../hooks/useTheme';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
+import { useSpaceAboveScreens } from '../ui/Screen';
 import { Text } from '../ui/Text';
 
 const HEIGHT = 30;
@@ -51,12 +52,18 @@ export function SyncBanner(): ReactElement | null {
   });
 
   useEffect(() => {
-    if (!message) return;
+    // The library fills `toast` in only after its children's first effects have run.
+    if (!message || !toast.show) return;
     const id = toast.show(message);
     AccessibilityInfo.announceForAccessibility(message);
     // The library adds a toast on the next frame, and can't hide it any sooner.
     return () => void requestAnimationFrame(() => requestAnimationFrame(() => toast.hide(id)));
   }, [toast, message]);
+
+  useEffect(() => {
+    useSpaceAboveScreens.setState(message ? HEIGHT : 0);
+    return () => useSpaceAboveScreens.setState(0);
+  }, [message]);
 
   if (!message) return null;
   // The screens below still keep clear of the status bar, so the strip takes only its own height.

@@ -11,6 +11,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '../../constants/theme';
 import { themedStyles } from '../../hooks/useTheme';
+import { TopLayerSlot } from './TopLayer';
 
 interface PanelProps {
   /** Rests on the bottom edge, instead of floating in the middle. */
@@ -26,6 +27,12 @@ interface Props extends PanelProps {
   label: string;
 }
 
+/** iOS won't present one modal while another is still on its way out. */
+export function closeThen(close: () => void, next: () => void): void {
+  close();
+  setTimeout(next, 50);
+}
+
 /** What a Sheet and a Dialog share: a panel over a scrim, closed by Back, Escape or a tap outside. */
 export function Overlay({ visible, label, ...panel }: Props): ReactElement | null {
   if (!visible) return null;
@@ -39,6 +46,7 @@ export function Overlay({ visible, label, ...panel }: Props): ReactElement | nul
       onRequestClose={panel.onClose}
     >
       <Panel {...panel} />
+      <TopLayerSlot />
     </Modal>
   );
 }
@@ -53,7 +61,11 @@ function Panel({ docked, sticky, style, children, onClose }: PanelProps): ReactE
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
       <View
-        style={[styles.stage, !docked && styles.centered, { paddingTop: insets.top + space.lg }]}
+        style={[
+          styles.stage,
+          !docked && styles.centered,
+          { paddingTop: insets.top + space.lg, marginLeft: insets.left, marginRight: insets.right },
+        ]}
       >
         <View
           aria-hidden

@@ -68,7 +68,12 @@ export function Screen({
   const pushedDown = useSpaceAboveScreens();
 
   return (
-    <KeyboardAvoidingView role="main" behavior="padding" keyboardVerticalOffset={pushedDown} style={styles.page}>
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      keyboardVerticalOffset={pushedDown}
+      style={styles.page}
+    >
       <View style={[styles.fill, sides, { paddingTop: insets.top + (wide ? space.lg : 0) }]}>
         {title !== undefined && (
           <View style={[column, styles.header, wide && styles.airy, short && styles.squeezed]}>

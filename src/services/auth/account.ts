@@ -18,6 +18,11 @@ export interface Account {
   removePasskey(id: string): Promise<void>;
 }
 
+const WORK_KEPT =
+  'Some of your work has not been sent yet. It stays on this device for you alone, until you sign in here again.';
+const COOKIE_KEPT =
+  'To finish signing this browser out, reload this page once you are back online.';
+
 type OptionsFor<Ceremony extends keyof Passkeys> = Parameters<Passkeys[Ceremony]>[0];
 
 /** A platform reports a dismissed prompt and a missing passkey alike, so one message covers both. */
@@ -64,18 +69,19 @@ export function createAccount(services: Services, session: SessionKeeper): Accou
       const { study } = session.store.getState();
       await study?.sync();
       const data = { refreshToken: (await services.tokens.load())?.refreshToken };
-      // Signing out must work offline too; the server's side of the session then runs out by itself.
-      await open
+      const told = await open
         .request({ method: 'POST', url: '/auth/signout', data, timeout: 5000 })
-        .catch(() => undefined);
-      if (study?.store.getState().pending.length) {
-        await session.end(
-          'keep',
-          'Some of your work has not been sent yet. It stays on this device for you alone, and syncs when you sign in here again.',
+        .then(
+          () => true,
+          () => false,
         );
-      } else {
-        await session.end('erase', null);
-      }
+      const { pending = [], setAside = [] } = study?.store.getState() ?? {};
+      const unsent = pending.length + setAside.length > 0;
+      const notices = [
+        unsent && WORK_KEPT,
+        !told && services.tokens.delivery === 'cookie' && COOKIE_KEPT,
+      ];
+      await session.end(unsent ? 'keep' : 'erase', notices.filter(Boolean).join(' ') || null);
     },
 
     async deleteAccount() {

@@ -68,6 +68,10 @@ export async function restoreSession(
 
   if (remembered && Date.parse(remembered.sessionEndsAt) < services.now()) await expire();
   else if (remembered) await open(remembered.user, await services.tokens.load());
+  else if (services.tokens.delivery === 'cookie') {
+    // Only the server can remove the cookie, so a sign-out made offline has left it behind.
+    services.http.post('/auth/signout', {}).catch(() => undefined);
+  }
 
   return {
     store,

@@ -46,6 +46,17 @@ export function createSetContentLoader({
     return { questions, ...(await byIds<Pick<Bundle, 'passages'>>('/passages', passageIds)) };
   }
 
+  /** The set's own download, or another that holds all its questions, as after "Redo misses". */
+  async function storedFor({ id, questionIds }: SetKey): Promise<Bundle | null> {
+    const { downloads, sets } = store.getState();
+    const holder = [...downloads.values()].find(
+      ({ setId, status }) =>
+        status === 'ready' &&
+        questionIds.every((each) => sets.get(setId)?.questionIds.includes(each)),
+    );
+    return (await downloaded(id)) ?? (holder ? downloaded(holder.setId) : null);
+  }
+
   return {
     peek,
 
@@ -55,7 +66,14 @@ export function createSetContentLoader({
       const newest = contentVersionOf(set.questionIds.map((id) => entries.get(id)));
       if (held && contentVersionOf(held.questions) >= newest) return held;
 
-      const source = (await downloaded(set.id)) ?? (await fetched(set));
+      const stored = await storedFor(set);
+      const current = stored?.questions.every(
+        ({ id, version }) => version >= (entries.get(id)?.version ?? 0),
+      );
+      const source =
+        stored && current
+          ? stored
+          : await fetched(set).catch((error: unknown) => stored ?? Promise.reject(error));
       const questions = set.questionIds.flatMap(
         (id) => source.questions.find((question) => question.id === id) ?? [],
       );

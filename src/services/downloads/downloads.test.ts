@@ -110,3 +110,22 @@ test('a lapse found at one sync is remembered offline', async () => {
   device.online = false;
   expect((await device.launch()).session.getState().user.subscriptionActive).toBe(false);
 });
+
+test('a set made offline from a downloaded set’s questions opens', async () => {
+  const { device, app } = await start();
+  await download(app);
+  device.online = false;
+  const { questions } = await app.study().content.load({ id: 'redo', questionIds: ['q2', 'q6'] });
+  expect(questions.map(({ id }) => id)).toEqual(['q2', 'q6']);
+});
+
+test('a download that could not be refreshed gives way to the corrected question', async () => {
+  const { api, device, app } = await start();
+  await download(app);
+  Object.assign(api.bank.questions[0], { version: 2, stem: 'Corrected' });
+  device.freeBytes = 0;
+  expect((await settle(app)).status).toBe('ready');
+  expect((await app.study().content.load(app.state().sets.get('s'))).questions[0].stem).toBe(
+    'Corrected',
+  );
+});

@@ -144,6 +144,13 @@ export async function openLedger({
           lastSyncAt: mark.lastSyncAt,
           setAside: refused.length > 0 ? [...was.setAside, ...refused] : was.setAside,
         });
+        if (refused.length > 0) {
+          raiseAlert(store, {
+            title: 'A change was not accepted',
+            message:
+              'The server refused some of your work. It is kept on this device, and Settings says why.',
+          });
+        }
         const touched = new Set([
           ...pulled.map((set) => set.id),
           ...sent.map(({ change }) => change.setId),
