@@ -1,4 +1,4 @@
-import type { Change } from '@stemlark/domain/changes';
+import type { Change, Draft } from '@stemlark/domain/changes';
 import type { Sql } from '../database';
 
 export interface PendingChange {
@@ -11,7 +11,7 @@ export interface PendingChange {
 }
 
 /** Changes that share a slot make each other redundant, so the queue keeps only the last. */
-export function slotOf(change: Change): string | null {
+export function slotOf(change: Draft): string | null {
   if (change.entity === 'position') return change.setId;
   return change.entity === 'time' ? `${change.setId} ${change.questionId}` : null;
 }

@@ -24,12 +24,14 @@ export async function exchange(context: StudyContext, ledger: Ledger): Promise<U
     const askedAt = services.now();
     reply = await api.request<PullReply>({
       url: '/sets',
-      params: { since: ledger.cursor() },
+      params: { since: ledger.mark().cursor },
       timeout: PULL_TIMEOUT_MS,
     });
     const lastSyncAt = services.now();
-    // Half the round trip, but no more: the app may have been suspended while it waited.
-    const clockOffset = reply.serverTime - askedAt - Math.min((lastSyncAt - askedAt) / 2, 1000);
+    // The server read its clock at some point in the round trip, which only bounds the offset.
+    // Moving no further than those bounds demand keeps a slow reply from spoiling a good offset.
+    const [least, most] = [reply.serverTime - lastSyncAt, reply.serverTime - askedAt];
+    const clockOffset = Math.min(Math.max(ledger.mark().clockOffset, least), most);
     // Sent changes stay on screen from the queue until the last page is sure to include them.
     await ledger.receive(reply.sets, reply.more ? [] : sent, {
       cursor: reply.cursor,

@@ -26,7 +26,7 @@ export interface SyncMark {
 }
 
 export interface Ledger {
-  cursor(): number;
+  mark(): SyncMark;
   /** The queue, once every save already asked for is in it. */
   queued(): Promise<readonly PendingChange[]>;
   /** Stores the changes, all or none, and only then shows them. */
@@ -98,7 +98,7 @@ export async function openLedger({
   }
 
   return {
-    cursor: () => mark.cursor,
+    mark: () => mark,
     queued: () => inTurn(async () => store.getState().pending),
 
     save: (drafts) =>
@@ -106,12 +106,14 @@ export async function openLedger({
         const { sets: shown, history, pending } = store.getState();
         const sets = new Map(shown);
         const added = drafts.map((draft): PendingChange => {
-          const updatedAt = stampFor(
-            draft,
-            sets.get(draft.setId),
-            history,
-            services.now() + mark.clockOffset,
-          );
+          // It replaces the queued reading, which must still count if the set has ended elsewhere since.
+          const reading =
+            draft.entity === 'time'
+              ? pending.find(({ change }) => slotOf(change) === slotOf(draft))
+              : undefined;
+          const updatedAt =
+            reading?.change.updatedAt ??
+            stampFor(draft, sets.get(draft.setId), history, services.now() + mark.clockOffset);
           const item = {
             writerId,
             clientSeq: ++clientSeq,
