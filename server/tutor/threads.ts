@@ -1,5 +1,5 @@
 import { subjectOf, type ThreadSummary, type TutorMessage } from '@stemlark/domain/tutor';
-import { and, desc, eq, isNull } from 'drizzle-orm';
+import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 import type { Db } from '../db/connection';
 import { questions } from '../db/schema/bank';
 import { tutorMessages } from '../db/schema/tutor';
@@ -60,7 +60,11 @@ export async function saveMessages(
   messages: readonly Pick<TutorMessage, 'role' | 'text' | 'math'>[],
 ): Promise<void> {
   const createdAt = Date.now();
-  await db
-    .insert(tutorMessages)
-    .values(messages.map((message) => ({ ...message, userId, questionId, createdAt })));
+  await db.transaction(async (tx) => {
+    // Inserts made side by side would interleave their ids, and part a question from its reply.
+    await tx.execute(sql`select pg_advisory_xact_lock(hashtext(${`tutor ${userId}`}))`);
+    await tx
+      .insert(tutorMessages)
+      .values(messages.map((message) => ({ ...message, userId, questionId, createdAt })));
+  });
 }
