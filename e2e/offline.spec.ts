@@ -78,7 +78,7 @@ test('acceptance 5: answers given offline outlive closing the app, and reach the
   }
 
   await setOffline(reopened, false);
-  // A page loaded in emulated airplane mode gets no online event, so this waits out the backoff.
+  // Long enough for the backoff, in case the reopened page gets no online event.
   await expect(reopened.getByText('Saved offline — will sync.')).toBeHidden({ timeout: 60_000 });
   await expect.poll(async () => (await pullSet(student, set.id))?.currentIndex).toBe(4);
   await desktop.goto(`/app/sets/${set.id}`);

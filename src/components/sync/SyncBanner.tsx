@@ -1,8 +1,8 @@
-import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { use, useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastProvider, useToast } from 'react-native-toast-notifications';
-import { useStudy } from '../../hooks/useStudy';
+import { StudyContext, useStudy } from '../../hooks/useStudy';
 import { useTheme } from '../../hooks/useTheme';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
@@ -10,6 +10,43 @@ import { useSpaceAboveScreens } from '../ui/Screen';
 import { Text } from '../ui/Text';
 
 const HEIGHT = 30;
+
+function useMessage(): string | null {
+  return useStudy(({ online, syncError, pending }) => {
+    if (syncError !== null && pending.length > 0) return 'Saved offline — will sync.';
+    return online ? null : 'You’re offline.';
+  });
+}
+
+function Words(): ReactElement | null {
+  const message = useMessage();
+  if (!message) return null;
+  return (
+    <Row role="alert" style={{ height: HEIGHT }}>
+      <Icon name="cloud-offline-outline" size={16} tone="warn" />
+      <Text
+        variant="small"
+        weight="semibold"
+        tone="warn"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+      >
+        {message}
+      </Text>
+    </Row>
+  );
+}
+
+/**
+ * The library loses a show or a hide that lands in the same frame as another. So one toast stays
+ * open for good, and is empty while there is nothing to say.
+ */
+function OpenToast(): null {
+  // This is undefined until the provider's own first effect has run.
+  const { show } = useToast();
+  useEffect(() => void show?.(''), [show]);
+  return null;
+}
 
 export function SyncBannerHost({ children }: PropsWithChildren): ReactElement {
   const insets = useSafeAreaInsets();
@@ -21,47 +58,28 @@ export function SyncBannerHost({ children }: PropsWithChildren): ReactElement {
       duration={0}
       animationDuration={0}
       swipeEnabled={false}
-      renderToast={({ message }) => (
-        <Row role="alert" style={{ height: HEIGHT }}>
-          <Icon name="cloud-offline-outline" size={16} tone="warn" />
-          <Text
-            variant="small"
-            weight="semibold"
-            tone="warn"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
-          >
-            {message}
-          </Text>
-        </Row>
-      )}
+      renderToast={() => <WordsIfSignedIn />}
     >
+      <OpenToast />
       {children}
     </ToastProvider>
   );
 }
 
+function WordsIfSignedIn(): ReactElement | null {
+  return use(StudyContext) && <Words />;
+}
+
 /** A toast floats, so this holds a strip of the page open under it, and no control is covered. */
 export function SyncBanner(): ReactElement | null {
-  const toast = useToast();
   const insets = useSafeAreaInsets();
   const { colors } = useTheme();
-  const message = useStudy(({ online, syncError, pending }) => {
-    if (syncError !== null && pending.length > 0) return 'Saved offline — will sync.';
-    return online ? null : 'You’re offline.';
-  });
+  const message = useMessage();
 
   useEffect(() => {
-    // The library fills `toast` in only after its children's first effects have run.
-    if (!message || !toast.show) return;
-    const id = toast.show(message);
+    if (!message) return;
     AccessibilityInfo.announceForAccessibility(message);
-    // The library adds a toast on the next frame, and can't hide it any sooner.
-    return () => void requestAnimationFrame(() => requestAnimationFrame(() => toast.hide(id)));
-  }, [toast, message]);
-
-  useEffect(() => {
-    useSpaceAboveScreens.setState(message ? HEIGHT : 0);
+    useSpaceAboveScreens.setState(HEIGHT);
     return () => useSpaceAboveScreens.setState(0);
   }, [message]);
 
