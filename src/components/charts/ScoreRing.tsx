@@ -27,7 +27,7 @@ export function ScoreRing({ percent, size }: { percent: number; size: number }):
       <Text
         weight="heavy"
         allowFontScaling={false}
-        style={{ fontSize: size * 0.25, lineHeight: size * 0.32 }}
+        style={{ fontSize: size * (percent < 100 ? 0.25 : 0.22), lineHeight: size * 0.32 }}
       >
         {percent}%
       </Text>
