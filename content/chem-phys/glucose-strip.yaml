@@ -9,23 +9,23 @@ figures:
       label: β-D-Glucose
     - smiles: OC[C@H]1OC(=O)[C@H](O)[C@@H](O)[C@@H]1O
       label: Compound 1
-  shuttle:
-    caption: Iron(II) gives up an electron at the working electrode, the anode. Iron(III) accepts one at the opposite electrode, the cathode.
-    alt: A cycle in which iron(III) gains an electron from the cathode to become iron(II), and iron(II) gives one to the anode.
+  electrodes:
+    caption: The electrons that ferrocyanide gives up at the anode pass through the meter and reduce the iron in the film on the cathode.
+    alt: Two electrodes face each other across the sample. At the working electrode, dissolved iron goes from +2 to +3. Electrons flow from it through the meter to the opposite electrode, where iron in a film goes from +3 to +2.
     svg: |
       <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 180" font-size="13" text-anchor="middle">
-      <path d="M85 10h170v34h-170z" fill="@orangeWash" stroke="@ink" stroke-width="1"/>
-      <text x="170" y="32">Ferricyanide: Fe is +3</text>
-      <path d="M85 136h170v34h-170z" fill="@blueWash" stroke="@ink" stroke-width="1"/>
-      <text x="170" y="158">Ferrocyanide: Fe is +2</text>
-      <path d="M125 48L125 131M129 124L125 131L121 124" fill="none" stroke="@blue" stroke-width="2"/>
-      <path d="M215 131L215 48M211 55L215 48L219 55" fill="none" stroke="@orange" stroke-width="2"/>
-      <text x="62" y="76">Cathode</text>
-      <text x="62" y="94">gives e⁻</text>
-      <text x="62" y="112">(reduction)</text>
-      <text x="278" y="76">Anode</text>
-      <text x="278" y="94">takes e⁻</text>
-      <text x="278" y="112">(oxidation)</text>
+      <path d="M10 72h245v68h-245z" fill="@orangeWash"/>
+      <path d="M10 40h245v32h-245z" fill="@blueWash" stroke="@blue" stroke-width="1"/>
+      <path d="M10 10h245v30h-245zM10 140h245v30h-245z" fill="@grayWash" stroke="@ink" stroke-width="1"/>
+      <text x="132" y="30">Opposite electrode: cathode</text>
+      <text x="132" y="61">Film: Fe +3 → +2 (reduction)</text>
+      <text x="132" y="128">Sample: Fe +2 → +3 (oxidation)</text>
+      <text x="132" y="160">Working electrode: anode</text>
+      <path d="M255 155H302V106M302 74V25H258M265 21L258 25L265 29M298 113L302 106L306 113" fill="none" stroke="@orange" stroke-width="2"/>
+      <path d="M274 75h56v30h-56z" fill="@paper" stroke="@ink" stroke-width="1"/>
+      <text x="302" y="95">Meter</text>
+      <text x="318" y="54">e⁻</text>
+      <text x="318" y="137">e⁻</text>
       </svg>
   calibration:
     caption: Read across from the measured charge and down to the concentration. The line starts above zero because of other substances in blood.
@@ -119,7 +119,7 @@ passages:
   - id: cp-glucose-strip-1
     topic: 4C
     skill: 1
-    stem: 'Suppose that the half-reaction that completes the circuit also interconverts the two iron complexes. During a measurement, the electrode opposite the working electrode acts as:'
+    stem: 'Suppose that the electrode opposite the working electrode carries an insoluble film of an iron compound, whose half-reaction completes the circuit. During a measurement, this coated electrode acts as:'
     choices:
       A: an anode, at which iron changes from +2 to +3.
       B: a cathode, at which iron changes from +2 to +3.
@@ -131,11 +131,13 @@ passages:
       reasoning: |
         Each cyanide ligand has a charge of −1. Iron is therefore +3 in ferricyanide, Fe(CN)₆³⁻, and +2 in ferrocyanide, Fe(CN)₆⁴⁻. The working electrode converts ferrocyanide to ferricyanide, taking one electron from each ion. That is an oxidation, which makes the working electrode the anode.
 
-        ![](fig:shuttle)
+        ![](fig:electrodes)
 
-        Those electrons pass through the meter to the opposite electrode, where something in the sample must accept them. Ferricyanide, which is present in large excess, does so, and its iron goes from **+3 to +2**. An electrode at which reduction occurs is a **cathode**, whether the cell runs spontaneously or is driven by a battery.
+        Those electrons pass through the meter to the opposite electrode, where the film must accept them, so its iron goes from **+3 to +2**. An electrode at which reduction occurs is a **cathode**, whether the cell runs spontaneously or is driven by a battery.
+
+        Because the film is insoluble, its reduced iron cannot cross the chamber and be oxidized again. The current therefore stops once the glucose is used up.
       wrong:
-        A: This describes the working electrode. Both electrodes cannot take electrons from the sample.
+        A: This describes the working electrode. The electrons released there must be accepted at the other electrode, so both cannot be anodes.
         B: The electrode is a cathode, but a change from +2 to +3 is an oxidation.
         C: The change in iron is right, but it is a reduction, which does not occur at an anode.
       skill: Settle what happens at the electrode that is described, then follow its electrons around the circuit.
