@@ -21,13 +21,16 @@ export interface Recommendation {
   reason: string;
 }
 
-interface Standing {
+/** First attempts whose key has been shown; an open Exam set gives nothing away. */
+interface Results {
+  answered: number;
+  correct: number;
+}
+
+interface Standing extends Results {
   section: Section;
   topic: string | null;
   pools: Record<Source, number>;
-  /** First attempts whose key has been shown; an open Exam set gives nothing away. */
-  answered: number;
-  correct: number;
 }
 
 function standingsBy(
@@ -85,27 +88,32 @@ function toRecommendation(standing: Standing): Recommendation {
   };
 }
 
-/** The miss rate, pulled toward the student's overall one, plus a bonus for little evidence. */
-function priorityOf(standing: Standing, overallRate: number): number {
-  const weight = standing.answered + 4;
-  return 1 - (standing.correct + 4 * overallRate) / weight + 0.5 / Math.sqrt(weight);
+/**
+ * The miss rate, pulled toward the student's overall one, plus a bonus for little evidence. The
+ * bonus fades as the whole record grows: early sets cover ground, and later ones follow results.
+ */
+function priorityOf(topic: Results, overall: Results): number {
+  const overallRate = (overall.correct + 6) / (overall.answered + 10);
+  const curiosity = 500 / (overall.answered + 500);
+  const weight = topic.answered + 4;
+  return 1 - (topic.correct + 4 * overallRate) / weight + curiosity / Math.sqrt(weight);
 }
 
 /** Best first: three topics, or one balanced set per section for a student with no results. */
 export function recommend(entries: readonly CatalogEntry[], history: History): Recommendation[] {
   const hasQuestions = (standing: Standing): boolean => standing.pools.all > 0;
   const topics = standingsBy('topic', entries, history);
-  const total = (field: 'answered' | 'correct'): number =>
+  const total = (field: keyof Results): number =>
     topics.reduce((sum, standing) => sum + standing[field], 0);
+  const overall = { answered: total('answered'), correct: total('correct') };
 
-  if (total('answered') === 0) {
+  if (overall.answered === 0) {
     return standingsBy('section', entries, history)
       .filter(hasQuestions)
       .sort((a, b) => SECTIONS.indexOf(a.section) - SECTIONS.indexOf(b.section))
       .map(toRecommendation);
   }
 
-  const overallRate = (total('correct') + 6) / (total('answered') + 10);
   const candidates = topics.filter(hasQuestions);
   const chosen: Standing[] = [];
   const exhausted = (standing: Standing): number => Number(sourceFor(standing) === 'all');
@@ -117,7 +125,7 @@ export function recommend(entries: readonly CatalogEntry[], history: History): R
     candidates.sort(
       (a, b) =>
         exhausted(a) - exhausted(b) ||
-        priorityOf(b, overallRate) - priorityOf(a, overallRate) ||
+        priorityOf(b, overall) - priorityOf(a, overall) ||
         repeats(a) - repeats(b) ||
         b.pools.unused - a.pools.unused,
     );
