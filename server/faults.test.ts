@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { it } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createDatabase } from '../dev/server/claimDatabase';
@@ -9,12 +9,16 @@ import { stockBank } from '../test/server/bank';
 import { createTestDatabase, scratchDatabase } from '../test/server/database';
 import { startRelease } from '../test/server/release';
 import { callerWithToken, enroll } from '../test/server/students';
-import { answer, newSet, push } from '../test/server/work';
+import { startTestServer } from '../test/server/testServer';
+import { answer, completeSet, newSet, nextStamp, push } from '../test/server/work';
 import { openDatabase } from './db/connection';
+import { isOutage } from './db/failures';
+import { loadPeerCounts, shiftPeerCounts } from './peers/counts';
+import { writeAsStudent } from './sync/locks';
 
 const STUDENTS = 200;
 const QUESTIONS = 20;
-const BATCH = 5;
+const BATCH = 11;
 
 function cutConnections(url) {
   return queryOnce(
@@ -45,10 +49,10 @@ it(
 
     // Faults come at counts of acknowledged requests, so they fall mid-run on any machine.
     const faults = new Map([
-      [350, () => cutConnections(url)],
-      [550, () => cutConnections(url)],
-      [800, () => doomed.process.kill('SIGKILL')],
-      [900, () => cutConnections(url)],
+      [450, () => cutConnections(url)],
+      [800, () => cutConnections(url)],
+      [1200, () => doomed.process.kill('SIGKILL')],
+      [1500, () => cutConnections(url)],
     ]);
     const statuses = new Set();
     let acknowledged = 0;
@@ -72,7 +76,9 @@ it(
 
     await Promise.all(
       students.map(async ({ sessionToken }, seat) => {
-        const device = { call: persistent(sessionToken, seat) };
+        const [device, echo] = [seat, seat + 1].map((first) => ({
+          call: persistent(sessionToken, first),
+        }));
         const ids = bank.questions.map(({ id }) => id);
         // Opposite orders are what would deadlock the shared peer counters.
         const set = newSet(seat % 3 ? ids : ids.reverse());
@@ -82,15 +88,30 @@ it(
             answer(set.id, questionId, seat % 4),
             { entity: 'reveal', setId: set.id, questionId },
           ])
-          .map((edit, index) => ({ ...edit, clientSeq: index + 1 }));
-        while (queue.length > 0) await push(device, queue.splice(0, 2 * BATCH), 'phone');
+          .concat(
+            // Unlike an answer, a report that was applied twice would be stored twice.
+            { entity: 'report', setId: set.id, questionId: 'q1', text: 'A typo' },
+            { entity: 'end', setId: set.id },
+          )
+          .map((edit, index) => ({ ...edit, clientSeq: index + 1, updatedAt: nextStamp() }));
+        while (queue.length > 0) {
+          const batch = queue.splice(0, BATCH);
+          // Each goes to both servers at once, as when a device gives up on a slow reply.
+          await Promise.all([device, echo].map((sender) => push(sender, batch, 'phone')));
+        }
       }),
     );
 
     // A deadlock would have come back as a 500.
-    assert.ok(
-      statuses.has(503) && statuses.has('no reply') && !statuses.has(500),
-      [...statuses].join(),
+    assert.deepEqual(statuses, new Set([200, 201, 409, 503, 'no reply']));
+    assert.equal(doomed.process.signalCode, 'SIGKILL');
+    assert.deepEqual(
+      await queryOnce(
+        url,
+        `select (select count(*)::int from reports) as reports, count(completed_at)::int as completed
+         from practice_sets`,
+      ),
+      [{ reports: STUDENTS, completed: STUDENTS }],
     );
     const stored = await queryOnce(
       url,
@@ -108,6 +129,32 @@ it(
     assert.equal((await students[0].call('GET', '/healthz')).status, 204);
     survivor.process.kill('SIGTERM');
     assert.deepEqual(await once(survivor.process, 'exit'), [0, null]);
+  },
+);
+
+it(
+  'carries on when a server falls silent while it holds the peer counters',
+  { timeout: 40_000 },
+  async (t) => {
+    const { db, student, stop } = await startTestServer();
+    const silence = new EventEmitter();
+    t.after(() => silence.emit('over'));
+    t.after(stop);
+    await stockBank(db, fakeBank());
+    const [first, second] = [await student(), await student()];
+
+    // A machine that loses power closes no socket, so PostgreSQL sees only an idle transaction.
+    const abandoned = writeAsStudent(db, first.user.id, async (tx) => {
+      const after = [{ questionId: 'q1', chosenIndex: 1, correct: false }];
+      await shiftPeerCounts(tx, { before: [], after });
+      silence.emit('begun');
+      await once(silence, 'over');
+    });
+    await once(silence, 'begun');
+    await completeSet(second, { q1: 0 });
+    silence.emit('over');
+    await assert.rejects(abandoned, isOutage);
+    assert.deepEqual((await loadPeerCounts(db, ['q1']))[0].picks, [1, 0, 0, 0]);
   },
 );
 

@@ -4,6 +4,7 @@ import { addMinutes } from 'date-fns';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import type { Db } from '../db/connection';
 import { signInCodes, users } from '../db/schema/accounts';
+import type { MailCode } from './mailer';
 import { keyedDigest } from './secrets';
 import { toUser } from './users';
 
@@ -13,11 +14,17 @@ function hashCode(secret: string, email: string, code: string): string {
   return keyedDigest(secret, `code:${email}:${code}`);
 }
 
-/** A new code, which replaces any earlier one; null if the address has no account. */
-export async function issueCode(db: Db, secret: string, email: string): Promise<string | null> {
+/** Mails a new code. It replaces the earlier one only once it has gone out. */
+export async function issueCode(
+  db: Db,
+  secret: string,
+  email: string,
+  mail: MailCode,
+): Promise<void> {
   const [user] = await db.select().from(users).where(eq(users.authSubject, email));
-  if (!user) return null;
+  if (!user) return mail(email, null);
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+  await mail(email, code);
   const fresh = {
     codeHash: hashCode(secret, email, code),
     tries: 0,
@@ -27,7 +34,6 @@ export async function issueCode(db: Db, secret: string, email: string): Promise<
     .insert(signInCodes)
     .values({ userId: user.id, ...fresh })
     .onConflictDoUpdate({ target: signInCodes.userId, set: fresh });
-  return code;
 }
 
 /** Spends a try before comparing, so that guesses sent at once get no more than guesses in turn. */

@@ -1,12 +1,8 @@
 import type { User } from '@stemlark/domain/auth';
 import type { RequestHandler, Response } from 'express';
 import type { Db } from '../db/connection';
-import { ApiError } from '../http/errors';
+import { ApiError, signedOutError } from '../http/errors';
 import { userOfToken } from './sessions';
-
-export function signedOutError(): ApiError {
-  return new ApiError('unauthorized', 'Your sign-in has ended. Sign in again to continue.');
-}
 
 export function requireUser(db: Db): RequestHandler {
   return async (req, res, next) => {

@@ -29,8 +29,13 @@ function codeEmail(code: string): { subject: string; text: string; html: string 
   };
 }
 
+function mailIsDown(cause?: unknown): ApiError {
+  const message = 'We can’t send email right now. Try again in a few minutes.';
+  return new ApiError('unavailable', message, { cause });
+}
+
 /** Mails a code. For an address without an account, the code is null and nothing is sent. */
-type MailCode = (to: string, code: string | null) => Promise<void>;
+export type MailCode = (to: string, code: string | null) => Promise<void>;
 
 export function createCodeMailer(settings: Settings, logger: Logger): MailCode {
   const transport = nodemailer.createTransport({
@@ -40,20 +45,29 @@ export function createCodeMailer(settings: Settings, logger: Logger): MailCode {
     socketTimeout: TIMEOUT_MS,
   });
 
-  return async (to, code) => {
+  let lastSendFailed = false;
+
+  async function send(to: string, code: string): Promise<void> {
     try {
-      // Either way the mail server is called, so its outage doesn't single out real accounts.
-      if (code === null) await transport.verify();
-      else await transport.sendMail({ from: settings.MAIL_FROM, to, ...codeEmail(code) });
+      await transport.sendMail({ from: settings.MAIL_FROM, to, ...codeEmail(code) });
+      lastSendFailed = false;
     } catch (cause) {
-      // Only a real account's message can be refused, so that too is kept out of the reply.
-      const { code: stage, responseCode } = cause as { code?: string; responseCode?: number };
-      if (stage === 'EENVELOPE' || stage === 'EMESSAGE') {
-        logger.error({ stage, responseCode }, 'The mail server refused a sign-in code');
-        return;
-      }
-      const message = 'We can’t send email right now. Try again in a few minutes.';
-      throw new ApiError('unavailable', message, { cause });
+      const { command, responseCode } = cause as { command?: string; responseCode?: number };
+      // To say that one address was refused would be to say that it has an account.
+      if (command === 'RCPT TO')
+        return logger.error({ responseCode }, 'The mail server refused a student’s address');
+      lastSendFailed = true;
+      throw mailIsDown(cause);
     }
-  };
+  }
+
+  /** Fares as a real message would, so that trouble with mail doesn't single out real accounts. */
+  async function sendNothing(): Promise<void> {
+    await transport.verify().catch((cause: unknown) => {
+      throw mailIsDown(cause);
+    });
+    if (lastSendFailed) throw mailIsDown();
+  }
+
+  return (to, code) => (code === null ? sendNothing() : send(to, code));
 }

@@ -63,15 +63,14 @@ export function refreshSession(
       .for('update', { of: sessions });
     if (!found) return null;
 
-    if (presented === found.session.refreshHash) {
-      await tx
-        .update(sessions)
-        .set({ refreshHash: digest(successor), previousRefreshHash: presented })
-        .where(inFamily);
-    } else if (presented !== found.session.previousRefreshHash) {
+    if (![found.session.refreshHash, found.session.previousRefreshHash].includes(presented)) {
       await endSession(tx, refreshToken);
       return null;
     }
+    await tx
+      .update(sessions)
+      .set({ refreshHash: digest(successor), previousRefreshHash: presented })
+      .where(inFamily);
     return issue(tx, toUser(found.user), successor, found.session.expiresAt);
   });
 }

@@ -1,10 +1,16 @@
 import assert from 'node:assert/strict';
+import { text } from 'node:stream/consumers';
 import { after, before, it } from 'node:test';
 import { eq } from 'drizzle-orm';
+import { SMTPServer } from 'smtp-server';
 import { caller } from '../../test/server/students';
 import { startTestServer } from '../../test/server/testServer';
 import { sessions, sessionTokens, signInCodes } from '../db/schema/accounts';
+import { listen } from '../http/listen';
+import { refreshSession } from './sessions';
 import { sweepExpired } from './sweep';
+
+const MAIL_IS_DOWN = [503, 'We can’t send email right now. Try again in a few minutes.'];
 
 let server;
 before(
@@ -111,11 +117,69 @@ it('says that mail is down, for any address', async (t) => {
   t.after(mailless.stop);
   for (const email of [(await mailless.student()).user.email, 'nobody@stemlark.test']) {
     const { status, body } = await askForCode(email, mailless.call);
-    assert.deepEqual(
-      [status, body.error.message],
-      [503, 'We can’t send email right now. Try again in a few minutes.'],
-    );
+    assert.deepEqual([status, body.error.message], MAIL_IS_DOWN);
   }
+});
+
+/** A server whose mail server refuses whichever command `mail.refuses` names. */
+async function withFussyMail(t) {
+  const mail = { refuses: null, code: null };
+  const verdict = (command) =>
+    mail.refuses === command ? Object.assign(new Error('Refused'), { responseCode: 554 }) : null;
+  const smtp = new SMTPServer({
+    authOptional: true,
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    onMailFrom: (_address, _session, done) => done(verdict('MAIL')),
+    onRcptTo: (_address, _session, done) => done(verdict('RCPT')),
+    async onData(stream, _session, done) {
+      [, mail.code] = /^Subject: (\d+)/m.exec(await text(stream));
+      done(verdict('DATA'));
+    },
+  });
+  const port = await listen(smtp.server, '127.0.0.1', 0);
+  const { call, student, stop } = await startTestServer({
+    env: { SMTP_URL: `smtp://127.0.0.1:${port}` },
+  });
+  t.after(() => stop().then(() => smtp.close()));
+  return { mail, call, email: (await student()).user.email };
+}
+
+for (const command of ['DATA', 'MAIL']) {
+  it(`says that mail is down, for any address, while messages are refused at ${command}`, async (t) => {
+    const { mail, call, email } = await withFussyMail(t);
+    const addresses = [email, 'nobody@stemlark.test'];
+    mail.refuses = command;
+    for (const address of addresses) {
+      const { status, body } = await askForCode(address, call);
+      assert.deepEqual([status, body.error?.message], MAIL_IS_DOWN);
+    }
+    mail.refuses = null;
+    for (const address of addresses) assert.equal((await askForCode(address, call)).status, 204);
+  });
+}
+
+it('doesn’t give away an account whose own address the mail server refuses', async (t) => {
+  const { mail, call, email } = await withFussyMail(t);
+  mail.refuses = 'RCPT';
+  assert.equal((await askForCode(email, call)).status, 204);
+});
+
+it('keeps the code that was mailed when a newer one can’t be', async (t) => {
+  const { mail, call, email } = await withFussyMail(t);
+  await askForCode(email, call);
+  const proof = { method: 'code', email, code: mail.code, delivery: 'body' };
+  mail.refuses = 'DATA';
+  await askForCode(email, call);
+  assert.equal((await call('POST', '/auth/signin', proof)).status, 200);
+});
+
+it('keeps a session whose refresh is repeated across a change of AUTH_SECRET', async () => {
+  const { user, refreshToken } = await server.student();
+  await refreshSession(server.db, 'old secret', refreshToken);
+  const repeated = await refreshSession(server.db, 'new secret', refreshToken);
+  const next = await refreshSession(server.db, 'new secret', repeated.refreshToken);
+  assert.deepEqual(next?.user, user);
 });
 
 it('keeps a browser’s refresh token in a cookie that scripts can’t read, and gives a phone none', async () => {

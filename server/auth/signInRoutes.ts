@@ -7,10 +7,9 @@ import {
 } from '@stemlark/domain/auth';
 import cookieParser from 'cookie-parser';
 import { Router, type CookieOptions, type Request, type Response } from 'express';
+import { ApiError, parseRequest, signedOutError } from '../http/errors';
 import type { Services } from '../services';
-import { ApiError, parseRequest } from '../http/errors';
 import { issueCode, redeemCode } from './codes';
-import { signedOutError } from './guards';
 import { createCodeMailer } from './mailer';
 import { requestOptions, userOfPasskey } from './passkeys';
 import { hourlyLimit } from './rateLimit';
@@ -66,7 +65,7 @@ export function signInRoutes({ database: { db, pool }, settings, logger }: Servi
   router.post('/auth/code', async (req, res) => {
     const { email } = parseRequest(codeRequestSchema, req.body);
     await limitEmail(email);
-    await mailCode(email, await issueCode(db, secret, email));
+    await issueCode(db, secret, email, mailCode);
     res.sendStatus(204);
   });
 

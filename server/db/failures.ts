@@ -1,5 +1,5 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import type pg from 'pg';
+import pg from 'pg';
 import { SetupError } from '../settings';
 
 /** What the driver threw. Drizzle's wrapper quotes a query's parameters, which no log may hold. */
@@ -11,10 +11,19 @@ export function driverError(error: unknown): Error & { code?: string } {
 /** Whether the database was out of reach, as opposed to refusing what it was asked. */
 export function isOutage(error: unknown): boolean {
   const { code, message } = driverError(error);
-  // SQLSTATE classes 08, 53 and 57P, and socket errors. The driver's own errors have no code.
+  // SQLSTATE classes 08, 53 and 57P, a transaction ended for idling, and socket errors. The
+  // driver's own errors have no code.
   return code
-    ? /^(08|53|57P|E(CONN|PIPE|TIMEDOUT|NOTFOUND|HOST|NET|AI_))/.test(code)
+    ? /^(08|53|57P|25P03|E(CONN|PIPE|TIMEDOUT|NOTFOUND|HOST|NET|AI_))/.test(code)
     : /connect|timeout/i.test(message);
+}
+
+/** Whether a row was refused because its owner's account has just been deleted. */
+export function isOwnerGone(error: unknown): boolean {
+  const failure = driverError(error);
+  return (
+    failure instanceof pg.DatabaseError && Boolean(failure.constraint?.endsWith('_users_id_fk'))
+  );
 }
 
 /** Says what to do about a first connection that failed. */

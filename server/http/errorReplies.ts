@@ -1,11 +1,12 @@
 import { ERROR_STATUS, type ErrorReply } from '@stemlark/domain/auth';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
-import { driverError, isOutage } from '../db/failures';
-import { ApiError } from './errors';
+import { driverError, isOutage, isOwnerGone } from '../db/failures';
+import { ApiError, signedOutError } from './errors';
 
 function asRefusal(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
+  if (isOwnerGone(error)) return signedOutError();
   // Express and its body parser mark what the client got wrong with a status.
   const status = error instanceof Error && 'status' in error ? Number(error.status) : 500;
   if (status === 413) return new ApiError('too_large', 'The request is too large.');

@@ -12,6 +12,10 @@ export class ApiError extends Error {
   }
 }
 
+export function signedOutError(): ApiError {
+  return new ApiError('unauthorized', 'Your sign-in has ended. Sign in again to continue.');
+}
+
 export function describeMismatch({ issues: [first] }: z.ZodError): string {
   return [first?.path.join('.'), first?.message].filter(Boolean).join(': ');
 }

@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
 import { after, before, it } from 'node:test';
+import { eq } from 'drizzle-orm';
 import { fakeBank } from '../../test/fake/fakeBank';
 import { stockBank } from '../../test/server/bank';
 import { startTestServer } from '../../test/server/testServer';
 import { answer, postSet, push } from '../../test/server/work';
+import { users } from '../db/schema/accounts';
+import { practiceSets } from '../db/schema/study';
 
 let server;
 before(async () => {
@@ -47,9 +50,29 @@ it('misses no set that is written while it pulls', async () => {
   assert.equal(seen.size, 80);
 });
 
-it('starts over for a device whose cursor is ahead of a restored database', async () => {
+/** A student with two sets, and the cursor of a device that saw two more before they were lost. */
+async function restoredFromBackup() {
   const student = await server.student();
   await postSets(student, 2);
-  const { sets, cursor } = await pull(student, 500);
-  assert.deepEqual([sets.length, cursor], [2, 2]);
+  const backup = await pull(student, 0);
+  const lost = await postSets(student, 2);
+  const { cursor } = await pull(student, 0);
+  for (const { id } of lost) await server.db.delete(practiceSets).where(eq(practiceSets.id, id));
+  await server.db
+    .update(users)
+    .set({ revision: backup.cursor })
+    .where(eq(users.id, student.user.id));
+  return { student, backup, cursor };
+}
+
+it('starts over for a device whose cursor is ahead of a restored database', async () => {
+  const { student, backup, cursor } = await restoredFromBackup();
+  const page = await pull(student, cursor);
+  assert.deepEqual([page.sets.length, page.cursor], [2, backup.cursor]);
+});
+
+it('gives such a device all the work that reached the restored database before it pulled', async () => {
+  const { student, cursor } = await restoredFromBackup();
+  await postSets(student, 3);
+  assert.equal((await pull(student, cursor)).sets.length, 3);
 });

@@ -19,7 +19,7 @@ export function pullSets(db: Db, user: User, since: number): Promise<PullReply> 
     // A cursor from the future means that the database was restored from a backup.
     const from = since > latest ? 0 : since;
     // "With ties" keeps the sets of one revision on one page, as the cursor needs.
-    const { rows } = await tx.execute<{ id: string; revision: number }>(sql`
+    const { rows } = await tx.execute<{ id: string; revision: string }>(sql`
       select id, revision from practice_sets where user_id = ${user.id} and revision > ${from}
       order by revision fetch first ${PAGE_SIZE} rows with ties`);
     const sets = await loadSets(
@@ -27,7 +27,7 @@ export function pullSets(db: Db, user: User, since: number): Promise<PullReply> 
       user.id,
       rows.map(({ id }) => id),
     );
-    const cursor = rows[PAGE_SIZE - 1]?.revision ?? latest;
+    const cursor = Number(rows[PAGE_SIZE - 1]?.revision ?? latest);
     return {
       sets: [...sets.values()],
       cursor,

@@ -1,13 +1,13 @@
 import { firstAttempts } from '@stemlark/domain/peers';
 import type { Response } from '@stemlark/domain/sets';
-import { inArray, sql } from 'drizzle-orm';
+import { inArray } from 'drizzle-orm';
 import { isAnyOf } from '../db/bulk';
 import type { Db } from '../db/connection';
 import { users } from '../db/schema/accounts';
 import { responses } from '../db/schema/study';
 import { shiftPeerCounts } from '../peers/counts';
 import { loadGrader } from './grader';
-import { pauseGrading } from './locks';
+import { NEXT_REVISION, pauseGrading } from './locks';
 import { loadHistorySets, saveSets } from './setStore';
 
 /**
@@ -24,7 +24,7 @@ export async function regradeResponses(tx: Db, questionIds: readonly string[]): 
     .where(isAnyOf(responses.questionId, questionIds));
   const students = await tx
     .update(users)
-    .set({ revision: sql`${users.revision} + 1` })
+    .set({ revision: NEXT_REVISION })
     .where(inArray(users.id, answerers))
     .returning({ id: users.id, revision: users.revision });
 

@@ -19,7 +19,7 @@ export const users = pgTable('users', {
   /** The plan is active until then. */
   subscriptionExpiresAt: timestamp('subscription_expires_at', instant),
   /** The pull cursor. Every write to the student's work raises it first, which also locks the row. */
-  revision: integer('revision').notNull().default(0),
+  revision: bigint('revision', { mode: 'number' }).notNull().default(0),
   createdAt: timestamp('created_at', instant).notNull().defaultNow(),
 });
 

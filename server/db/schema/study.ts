@@ -51,7 +51,7 @@ export const practiceSets = pgTable(
     stamps: jsonb('stamps').$type<PracticeSet['stamps']>().notNull(),
     erasedHighlightIds: jsonb('erased_highlight_ids').$type<string[]>().notNull(),
     /** The student's revision when the set, or anything in it, last changed. */
-    revision: integer('revision').notNull(),
+    revision: bigint('revision', { mode: 'number' }).notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.id] }),
