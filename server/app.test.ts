@@ -1,5 +1,8 @@
 /** What must hold of every route. They are read from the app, so a new one is covered at once. */
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { text as readText } from 'node:stream/consumers';
 import { after, before, it } from 'node:test';
 import fc from 'fast-check';
 import { fakeBank } from '../test/fake/fakeBank';
@@ -8,6 +11,7 @@ import { caller, callerWithToken } from '../test/server/students';
 import { startTestServer } from '../test/server/testServer';
 import { answer, newSet, postSet, push } from '../test/server/work';
 
+const DEEP = `${'{"a":'.repeat(20_000)}1${'}'.repeat(20_000)}`;
 const SET = newSet(['q1', 'q2'], { id: 'set' });
 const HIGHLIGHT = {
   id: 'h',
@@ -122,20 +126,33 @@ it('lets a second student read or change nothing of the first’s, even with the
   assert.deepEqual(await everything(), untouched);
 });
 
+/** Unlike fetch, this sends a body with GET too. */
+async function sendBody(route, token, body) {
+  const [method, path] = route.split(' ');
+  const headers = {
+    authorization: `Bearer ${token}`,
+    'content-type': 'application/json',
+    'content-length': Buffer.byteLength(body),
+  };
+  const url = `${server.url}${path.replace(':id', 'set')}?ids=q1`;
+  const [reply] = await once(request(url, { method, headers }).end(body), 'response');
+  return `${reply.statusCode} ${await readText(reply)}`;
+}
+
 it('answers unreadable, oversized and deeply nested bodies with a clear 4xx', async () => {
-  const { call } = await server.student();
+  const { sessionToken } = await server.student();
+  const cutShort = fc
+    .sample(fc.tuple(fc.json(), fc.nat()), { seed: 59, numRuns: 8 })
+    .map(([json, cut]) => `{"a":${json.slice(0, cut % json.length)}`);
   const cases = [
-    ['{"cut": "of', 400],
-    ['null', 400],
-    ['['.repeat(100_000) + ']'.repeat(100_000), 400],
-    [JSON.stringify({ text: 'x'.repeat(5_000_000) }), 413],
+    ...[...cutShort, 'null', '\0'].map((body) => [body, /^400 .*could not be read/]),
+    ['['.repeat(100_000) + ']'.repeat(100_000), /^400 .*nested too deeply/],
+    [DEEP, /^400 .*nested too deeply/],
+    [JSON.stringify({ text: 'x'.repeat(5_000_000) }), /^413 .*too large/],
   ];
-  for (const route of Object.keys(BODIES)) {
-    for (const [body, status] of cases) {
-      const reply = await visit(call, route, body);
-      assert.equal(reply.status, status, route);
-      assert.match(reply.body.error.message, /\w+ \w+/);
-    }
+  for (const route of routes) {
+    for (const [body, refusal] of cases)
+      assert.match(await sendBody(route, sessionToken, body), refusal, route);
   }
 });
 
@@ -158,7 +175,7 @@ it('never answers 500, whichever field of a body holds whatever', async () => {
         if (route === 'PUT /responses') await call('POST', '/sets', { ...SET, id: `set${turn}` });
         const text = JSON.stringify(body)
           .replace(/"(set|writer)"/g, `"$1${turn}"`)
-          .replace('"DEEP"', `${'{"a":'.repeat(20_000)}1${'}'.repeat(20_000)}`);
+          .replace('"DEEP"', DEEP);
         assert.ok((await visit(call, route, text)).status < 500, `${route} ${text.slice(0, 900)}`);
       }
     }

@@ -9,6 +9,7 @@ import { signInRoutes } from './auth/signInRoutes';
 import { bankRoutes } from './bank/routes';
 import { errorReplies } from './http/errorReplies';
 import { ApiError } from './http/errors';
+import { jsonBody } from './http/jsonBody';
 import { requestLog } from './http/requestLog';
 import { peerRoutes } from './peers/routes';
 import type { Services } from './services';
@@ -21,6 +22,8 @@ const BODY_LIMIT = '256kb';
 const BATCH_LIMIT = '4mb';
 const PREFLIGHT_CACHE_SECONDS = 7200;
 
+/** Elsewhere, a body is read only once its sender is known. */
+const OPEN_PATHS = ['/auth', '/healthz', '/.well-known'];
 /** A student's own work stays within reach after a plan lapses; these don't. */
 const PAID_PATHS = ['/questions', '/passages', '/figures', '/downloads', '/tutor'];
 
@@ -36,7 +39,7 @@ function securityHeaders(settings: Settings): RequestHandler {
 
 /** The API, after `siteRoutes`: whatever else the entry point serves without a sign-in. */
 export function createApp(services: Services, siteRoutes: readonly Router[]): Express {
-  const { settings, logger, tutorModel, database } = services;
+  const { settings, logger, database } = services;
   const { db } = database;
   const app = express();
   app.set('trust proxy', settings.TRUSTED_PROXIES);
@@ -47,6 +50,7 @@ export function createApp(services: Services, siteRoutes: readonly Router[]): Ex
     compression(),
   );
 
+  app.use(OPEN_PATHS, jsonBody(BODY_LIMIT));
   app.use(associationRoutes(settings), ...siteRoutes);
   app.use((_req, res, next) => {
     res.set('Cache-Control', 'no-store');
@@ -56,19 +60,18 @@ export function createApp(services: Services, siteRoutes: readonly Router[]): Ex
     await db.execute('select 1');
     res.sendStatus(204);
   });
-  app.use('/auth', express.json({ limit: BODY_LIMIT }));
   app.use(signInRoutes(services));
 
   app.use(requireUser(db));
   app.use(PAID_PATHS, requirePlan);
-  app.put('/responses', express.json({ limit: BATCH_LIMIT }));
-  app.use(express.json({ limit: BODY_LIMIT }));
+  app.put('/responses', jsonBody(BATCH_LIMIT));
+  app.use(jsonBody(BODY_LIMIT));
   app.use(
     accountRoutes(services),
     bankRoutes(db),
     syncRoutes(db),
     peerRoutes(db),
-    tutorRoutes(db, tutorModel),
+    tutorRoutes(services),
   );
 
   app.use(() => {

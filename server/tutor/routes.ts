@@ -1,3 +1,4 @@
+import type { MathTable } from '@stemlark/domain/richText/formula';
 import {
   TUTOR_NOTICES,
   tutorRequestSchema,
@@ -6,12 +7,12 @@ import {
 } from '@stemlark/domain/tutor';
 import { Router } from 'express';
 import { currentUser } from '../auth/guards';
-import type { Db } from '../db/connection';
 import { ApiError, parseRequest } from '../http/errors';
+import type { Services } from '../services';
 import { createTypesetter } from '../typeset/typesetter';
 import { loadAllowance, spendMessage } from './allowance';
 import { loadLesson } from './lesson';
-import type { Turn, TutorModel } from './model';
+import type { Turn } from './model';
 import { loadMessages, loadThreads, saveMessages } from './threads';
 
 const MESSAGES_SHOWN = 200;
@@ -26,9 +27,19 @@ function storable(text: string): string {
   return text.replaceAll('\0', '\uFFFD');
 }
 
-export function tutorRoutes(db: Db, model: TutorModel | null): Router {
+export function tutorRoutes({ database: { db }, tutorModel: model, logger }: Services): Router {
   const router = Router();
   const typesetter = createTypesetter();
+
+  /** A reply is worth having even if its formulas must be shown as their source. */
+  async function mathIn(text: string): Promise<MathTable> {
+    try {
+      return (await typesetter.typeset([text], AbortSignal.timeout(TYPESET_BUDGET_MS))).math;
+    } catch (error) {
+      logger.error(error, 'Could not typeset a tutor’s reply');
+      return {};
+    }
+  }
 
   router.get('/tutor/threads', async (_req, res) => {
     const userId = currentUser(res).id;
@@ -58,7 +69,7 @@ export function tutorRoutes(db: Db, model: TutorModel | null): Router {
       const text = await model.reply(lesson, turns).then(storable, (cause: unknown) => {
         throw new ApiError('timeout', TUTOR_NOTICES.busy, { cause });
       });
-      const { math } = await typesetter.typeset([text], AbortSignal.timeout(TYPESET_BUDGET_MS));
+      const math = await mathIn(text);
       await saveMessages(db, userId, questionId, [
         { ...asked, math: {} },
         { role: 'tutor', text, math },

@@ -179,6 +179,21 @@ for (const [name, failure] of Object.entries(failures)) {
   });
 }
 
+test('an account that is deleted while the model writes reads as signed out', async () => {
+  const student = await server.student();
+  respond = (res) => student.call('DELETE', '/me').then(() => saying('Because.')(res));
+  assert.equal((await ask(student, 'Why?')).status, 401);
+});
+
+test('a reply is delivered, with its formulas as source, when the typesetter can’t start', async (t) => {
+  const student = await secondServer(t, tutorModel, await server.student());
+  const { execPath } = process;
+  t.after(() => (process.execPath = execPath));
+  process.execPath = `${execPath}-missing`;
+  respond = saying('$x$');
+  assert.deepEqual((await ask(student, 'Why?')).body, { text: '$x$', math: {} });
+});
+
 test('a model that stalls, before or after its headers, is given up on', async () => {
   const lesson = { question: null, explanation };
   for (const stall of [() => {}, (res) => res.writeHead(200, JSON_TYPE).write('{')]) {
