@@ -10,13 +10,19 @@ import { checkBank } from '../import/checkBank';
 import { parseSection, readingFiles, showProgress } from '../import/commandLine';
 import type { ImportOptions } from '../import/importBank';
 import type { ReadOptions } from '../import/options';
-import { checkJson, counted, coverageLines, outcomeLines, problemLines } from '../import/printout';
+import {
+  checkJsonLines,
+  counted,
+  coverageLines,
+  outcomeLines,
+  problemLines,
+} from '../import/printout';
 import { hasErrors } from '../import/problems';
 import { readDatabaseUrl } from '../settings';
 import { exitWithError } from './exit';
 
-function finish(lines: readonly string[], failed = false): void {
-  console.log(lines.join('\n'));
+function finish(lines: Iterable<string>, failed = false): void {
+  for (const line of lines) console.log(line);
   process.exitCode = failed ? 1 : 0;
 }
 
@@ -50,7 +56,7 @@ readingFiles(program.command('check'))
     });
     const { questions, problems } = result;
     finish(
-      json ? [checkJson(result)] : [...coverageLines(questions), ...problemLines(problems)],
+      json ? checkJsonLines(result) : [...coverageLines(questions), ...problemLines(problems)],
       hasErrors(problems),
     );
   });

@@ -5,23 +5,21 @@ import path from 'node:path';
 import { CHOICE_LETTERS, type Section } from '@stemlark/domain/blueprint';
 import { figureHashes, type RichAssets } from '@stemlark/domain/content';
 import { and, eq } from 'drizzle-orm';
-import ExcelJS from 'exceljs';
 import { isAnyOf } from '../db/bulk';
-import type { Db } from '../db/connection';
+import { inSnapshot, type Db } from '../db/connection';
 import { figureFiles, passages, questions } from '../db/schema/bank';
 import { batches } from './collections';
-import { EXPORTED_MARKUP, guardCell } from './exportFormat';
+import { EXPORTED_MARKUP } from './exportFormat';
 import { InputError } from './problems';
+import { writeCsv, writeXlsx, type SheetRow } from './writeSheet';
 
 const FILES_PER_QUERY = 100;
-const COLUMN_WIDTHS = { narrowest: 9, widest: 48 };
+const QUESTIONS_PER_QUERY = 200;
 
 interface Entry {
   questions: typeof questions.$inferSelect;
   passages: typeof passages.$inferSelect | null;
 }
-
-type SheetRow = Record<string, string>;
 
 function figureData(figures: RichAssets['figures'] = {}, fileOf: (hash: string) => string): string {
   const entries = Object.entries(figures).map(([name, figure]) => [
@@ -63,77 +61,62 @@ function toRow(
   };
 }
 
-async function writeCsv(file: string, rows: readonly SheetRow[]): Promise<void> {
-  const workbook = new ExcelJS.Workbook();
-  workbook
-    .addWorksheet()
-    .addRows([Object.keys(rows[0] ?? {}), ...rows.map((row) => Object.values(row).map(guardCell))]);
-  await workbook.csv.writeFile(file, {
-    formatterOptions: { writeBOM: true, includeEndRowDelimiter: true },
-  });
+async function writeFigures(
+  db: Db,
+  hashes: readonly string[],
+  pathOf: (hash: string) => string,
+): Promise<void> {
+  for (const batch of batches(hashes, FILES_PER_QUERY)) {
+    const files = await db.select().from(figureFiles).where(isAnyOf(figureFiles.hash, batch));
+    for (const { hash, bytes } of files) {
+      await mkdir(path.dirname(pathOf(hash)), { recursive: true });
+      await writeFile(pathOf(hash), bytes);
+    }
+  }
 }
 
-/** Cells are formatted as text, so that none runs as a formula or turns into a date when edited. */
-async function writeXlsx(file: string, rows: readonly SheetRow[]): Promise<void> {
-  const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({
-    filename: file,
-    useStyles: true,
-    useSharedStrings: true,
-  });
-  const sheet = workbook.addWorksheet('Questions', {
-    views: [{ state: 'frozen', xSplit: 1, ySplit: 1 }],
-  });
-  sheet.columns = Object.keys(rows[0] ?? {}).map((key) => ({
-    key,
-    header: key,
-    width: Math.min(
-      COLUMN_WIDTHS.widest,
-      rows.reduce((width, row) => Math.max(width, row[key]?.length ?? 0), COLUMN_WIDTHS.narrowest) +
-        2,
-    ),
-    style: { numFmt: '@' },
-  }));
-  sheet.getRow(1).font = { bold: true };
-  for (const row of rows) sheet.addRow(row).commit();
-  await workbook.commit();
+/** The questions' rows, a batch at a time. Their figures are saved on the way. */
+async function* rowsOf(db: Db, ids: readonly string[], file: string): AsyncGenerator<SheetRow[]> {
+  const { dir, name } = path.parse(file);
+  const fileOf = (hash: string): string => `${name}-figures/${hash}.webp`;
+  let previous: Entry | undefined;
+  for (const batch of batches(ids, QUESTIONS_PER_QUERY)) {
+    const entries = await db
+      .select()
+      .from(questions)
+      .leftJoin(passages, eq(passages.id, questions.passageId))
+      .where(isAnyOf(questions.id, batch))
+      .orderBy(questions.position, questions.positionInPassage);
+    const hashes = figureHashes(
+      entries.flatMap((entry) => [entry.questions, entry.passages ?? []].flat()),
+    );
+    await writeFigures(db, hashes, (hash) => path.join(dir, fileOf(hash)));
+    yield entries.map((entry, index) =>
+      toRow(entry, entry.passages?.id !== (entries[index - 1] ?? previous)?.passages?.id, fileOf),
+    );
+    previous = entries.at(-1);
+  }
 }
 
 /** Figures go in a folder beside the sheet. Retired questions are left out. Returns the count. */
 export async function exportBank(db: Db, file: string, section?: Section): Promise<number> {
-  const { dir, name, ext } = path.parse(path.resolve(file));
-  const write = { '.csv': writeCsv, '.xlsx': writeXlsx }[ext.toLowerCase()];
+  const write = { '.csv': writeCsv, '.xlsx': writeXlsx }[path.extname(file).toLowerCase()];
   if (!write) throw new InputError('Name a file that ends in .xlsx or .csv.');
   if (existsSync(file))
     throw new InputError(
       `${file} already exists, and may hold corrections. Remove it or choose another name.`,
     );
 
-  const entries = await db
-    .select()
-    .from(questions)
-    .leftJoin(passages, eq(passages.id, questions.passageId))
-    .where(and(eq(questions.retired, false), section && eq(questions.section, section)))
-    .orderBy(questions.position, questions.positionInPassage);
-  if (entries.length === 0) throw new InputError('There are no questions to export.');
-
-  const fileOf = (hash: string): string => `${name}-figures/${hash}.webp`;
-  const hashes = figureHashes(
-    entries.flatMap((entry) => [entry.questions, entry.passages ?? []].flat()),
-  );
-  await mkdir(hashes.length > 0 ? path.join(dir, `${name}-figures`) : dir, { recursive: true });
-  for (const batch of batches(hashes, FILES_PER_QUERY)) {
-    for (const { hash, bytes } of await db
-      .select()
-      .from(figureFiles)
-      .where(isAnyOf(figureFiles.hash, batch))) {
-      await writeFile(path.join(dir, fileOf(hash)), bytes);
-    }
-  }
-  await write(
-    file,
-    entries.map((entry, index) =>
-      toRow(entry, entry.passages?.id !== entries[index - 1]?.passages?.id, fileOf),
-    ),
-  );
-  return entries.length;
+  return inSnapshot(db, async (tx) => {
+    const chosen = await tx
+      .select({ id: questions.id })
+      .from(questions)
+      .where(and(eq(questions.retired, false), section && eq(questions.section, section)))
+      .orderBy(questions.position, questions.positionInPassage);
+    const ids = chosen.map(({ id }) => id);
+    if (ids.length === 0) throw new InputError('There are no questions to export.');
+    await mkdir(path.dirname(file), { recursive: true });
+    await write(file, rowsOf(tx, ids, file));
+    return ids.length;
+  });
 }

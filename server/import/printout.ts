@@ -83,29 +83,42 @@ export function outcomeLines(result: ImportResult, dryRun = false): string[] {
   ].filter((line) => line !== false);
 }
 
-export function checkJson({ questions, problems }: CheckResult): string {
-  return JSON.stringify({
-    questions: questions.map((question) => {
-      const { id, section, topic, reasoningSkill, correctIndex } = question;
-      const explanation = explanationTexts(question.explanation);
-      return {
-        id,
-        section,
-        topic,
-        reasoningSkill,
-        passageId: question.passage?.id ?? null,
-        stem: plainText(question.stem),
-        choices: question.choices.map((choice) => plainText(choice)),
-        correctIndex,
-        explanation: explanation.map((part) => plainText(part)).join('\n\n'),
-        explanationImages: figureNames(explanation),
-      };
-    }),
-    passages: passagesOf(questions).map(({ id, section, body }) => ({
-      id,
-      section,
-      body: plainText(body),
-    })),
-    problems,
-  });
+function plainQuestion(question: DraftQuestion): object {
+  const { id, section, topic, reasoningSkill, correctIndex } = question;
+  const explanation = explanationTexts(question.explanation);
+  return {
+    id,
+    section,
+    topic,
+    reasoningSkill,
+    passageId: question.passage?.id ?? null,
+    stem: plainText(question.stem),
+    choices: question.choices.map((choice) => plainText(choice)),
+    correctIndex,
+    explanation: explanation.map((part) => plainText(part)).join('\n\n'),
+    explanationImages: figureNames(explanation),
+  };
+}
+
+function* itemLines<Item>(
+  items: readonly Item[],
+  shown: (item: Item) => object,
+): Generator<string> {
+  for (const [index, item] of items.entries())
+    yield JSON.stringify(shown(item)) + (index < items.length - 1 ? ',' : '');
+}
+
+/** One JSON object, a line at a time. As a single text, a large bank's would double the memory used. */
+export function* checkJsonLines({ questions, problems }: CheckResult): Generator<string> {
+  yield '{"questions":[';
+  yield* itemLines(questions, plainQuestion);
+  yield '],"passages":[';
+  yield* itemLines(passagesOf(questions), ({ id, section, body }) => ({
+    id,
+    section,
+    body: plainText(body),
+  }));
+  yield '],"problems":[';
+  yield* itemLines(problems, (problem) => problem);
+  yield ']}';
 }

@@ -28,7 +28,7 @@ async function readRecords(
   const bytes = await readBytes(file);
   // People also "convert" a workbook by renaming it to .csv.
   if (/xlsx$/i.test(file) || bytes.toString('latin1', 0, ZIP_MARK.length) === ZIP_MARK) {
-    const { readWorkbook } = await import('./outside/workbook');
+    const { readWorkbook } = await import('./outside/xlsx/workbook');
     return sheetRecords(file, await readWorkbook(bytes), options, log);
   }
   const text = decode(bytes, options.encoding);

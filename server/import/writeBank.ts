@@ -77,9 +77,8 @@ async function writeQuestions(
     const rows = batch.map(({ draft, ...positions }) => {
       const stored = bank.questions.get(draft.id);
       const version = (stored?.version ?? 0) + 1;
+      // Spreads come last: V8 gives an object that starts with one a hidden class of its own.
       return {
-        ...questionContent(draft, figures.get(draft)),
-        ...positions,
         contentHash: contentHash(draft, figures.get(draft)),
         math: math.get(draft) ?? {},
         version,
@@ -87,6 +86,8 @@ async function writeQuestions(
           stored && keyWasCorrected(stored, draft) ? version : (stored?.keyCorrectedIn ?? null),
         retired: stored?.retired ?? false,
         sourceFile: stored?.sourceFile ?? path.resolve(draft.place.file),
+        ...questionContent(draft, figures.get(draft)),
+        ...positions,
       };
     });
     await tx

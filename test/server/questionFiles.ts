@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { checkBank } from '../../server/import/checkBank';
 import type { ReadOptions } from '../../server/import/options';
-import { checkJson } from '../../server/import/printout';
+import { checkJsonLines } from '../../server/import/printout';
 
 const root = mkdtempSync(path.join(tmpdir(), 'stemlark-import-'));
 process.once('exit', () => rmSync(root, { recursive: true }));
@@ -42,7 +42,10 @@ export async function checked(file: string, options: ReadOptions = {}): Promise<
       .map(({ record, message }) => `${record ?? 'file'}: ${message}`)
       .join('\n');
   return {
-    ...(JSON.parse(checkJson(result)) as Pick<Checked, 'questions' | 'passages'>),
+    ...(JSON.parse([...checkJsonLines(result)].join('')) as Pick<
+      Checked,
+      'questions' | 'passages'
+    >),
     keys: result.questions.map(({ correctIndex }) => 'ABCD'[correctIndex]).join(''),
     errors: lines('error'),
     warnings: lines('warning'),

@@ -110,10 +110,8 @@ function choicesOf(
   const inColumns = choices.map((column) =>
     choiceOf(at(column), names[column ?? -1]?.replace(/^\s*\d\s*$/, '')),
   );
-  const all = (listed.length > 0 ? listed : inColumns).map((choice, index) => ({
-    ...choice,
-    note: choice.note || textOf(at(notes[index])),
-  }));
+  const all = listed.length > 0 ? listed : inColumns;
+  for (const [index, choice] of all.entries()) choice.note ||= textOf(at(notes[index]));
   return all.slice(0, all.findLastIndex(({ text }) => text) + 1);
 }
 
