@@ -1,20 +1,13 @@
 import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { it } from 'node:test';
 import { createTestDatabase } from '../../test/server/database';
+import { saved } from '../../test/server/questionFiles';
 
 it('creates accounts from a roster, grants and revokes, and changes nothing on a mistake', async (t) => {
   const { url, drop } = await createTestDatabase();
-  const folder = await mkdtemp(path.join(tmpdir(), 'roster-'));
-  t.after(() => Promise.all([drop(), rm(folder, { recursive: true })]));
-  const roster = path.join(folder, 'roster.csv');
-  await writeFile(
-    roster,
-    '\uFEFFEmail,Name\r\nAda@School.test ,"Okafor, Ada"\r\n,\r\nben@school.test\r\n',
-  );
+  t.after(drop);
+  const roster = saved('roster.csv', 'ada@school.test,"Okafor, Ada"\nben@school.test\n');
 
   function run(...args) {
     const options = { env: { ...process.env, DATABASE_URL: url }, encoding: 'utf8' };

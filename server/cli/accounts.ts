@@ -1,16 +1,13 @@
 /** `npm run accounts`: the operator's tool for accounts and plans. */
-import { readFile } from 'node:fs/promises';
-import { displayNameSchema, emailSchema, type User } from '@stemlark/domain/auth';
+import type { User } from '@stemlark/domain/auth';
 import { Command, InvalidArgumentError } from 'commander';
-import { parse } from 'csv-parse/sync';
 import { z } from 'zod';
 import { createAccounts, setPlanEnd, toUser, type NewAccount } from '../auth/users';
 import { openDatabase, type Db } from '../db/connection';
 import { users } from '../db/schema/accounts';
 import { readDatabaseUrl, SetupError } from '../settings';
 import { exitWithError } from './exit';
-
-const accountSchema = z.object({ email: emailSchema, displayName: displayNameSchema });
+import { namedAccounts } from './roster';
 
 function endOfDay(day: string): Date {
   if (!z.iso.date().safeParse(day).success)
@@ -18,38 +15,6 @@ function endOfDay(day: string): Date {
   const end = new Date(`${day}T23:59:59.999Z`);
   if (end < new Date()) throw new InvalidArgumentError('That day has passed.');
   return end;
-}
-
-async function readRoster(file: string): Promise<string[][]> {
-  try {
-    const rows = parse(await readFile(file), {
-      bom: true,
-      trim: true,
-      delimiter: [',', ';', '\t'],
-      relaxColumnCount: true,
-      skipRecordsWithEmptyValues: true,
-    });
-    return /^e-?mail[^@]*$/i.test(rows[0]?.[0] ?? '') ? rows.slice(1) : rows;
-  } catch (error) {
-    throw new SetupError(`Can't read ${file}: ${(error as Error).message}`);
-  }
-}
-
-async function namedAccounts(emails: string[], file: string | undefined): Promise<NewAccount[]> {
-  const rows = [...emails.map((email) => [email]), ...(file ? await readRoster(file) : [])];
-  if (rows.length === 0) throw new SetupError('Give at least one email address, or --file.');
-  const problems: string[] = [];
-  const accounts = new Map<string, NewAccount>();
-  for (const [email = '', name] of rows) {
-    const { data, error } = accountSchema.safeParse({
-      email,
-      displayName: name || email.split('@')[0],
-    });
-    if (data) accounts.set(data.email, data);
-    else problems.push(`"${email}": ${error.issues[0]?.message}`);
-  }
-  if (problems.length > 0) throw new SetupError([...problems, 'Nothing was changed.'].join('\n'));
-  return [...accounts.values()];
 }
 
 /** Runs in one transaction, so that a refusal changes nothing, and prints the accounts returned. */
