@@ -36,8 +36,8 @@ async function main(): Promise<void> {
 
   await stopped;
   clearInterval(sweeper);
+  // The database stays open: a tutor's reply that outlasts this must still be stored or refunded.
   await drain(server);
-  await database.close();
   logger.info('stopped');
 }
 

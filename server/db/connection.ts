@@ -45,7 +45,7 @@ export async function openDatabase(url: string): Promise<Database> {
     await migrate(drizzle(client), { migrationsFolder: MIGRATIONS });
   });
 
-  const pool = new pg.Pool(poolConfig(url));
+  const pool = new pg.Pool({ ...poolConfig(url), allowExitOnIdle: true });
   // A cut connection fails its own query and the pool replaces it. Unheard, the event would end
   // the process.
   pool.on('error', () => {});

@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { on, once } from 'node:events';
+import { createServer, request } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { after, beforeEach, test } from 'node:test';
 import { startDevApi } from '../../dev/server/api';
 import { fakeBank } from '../../test/fake/fakeBank';
 import { stockBank } from '../../test/server/bank';
+import { startRelease } from '../../test/server/release';
 import { callerWithToken } from '../../test/server/students';
 import { startTestServer } from '../../test/server/testServer';
 import { completeSet, postSet, push } from '../../test/server/work';
@@ -192,6 +193,29 @@ test('a reply is delivered, with its formulas as source, when the typesetter can
   process.execPath = `${execPath}-missing`;
   respond = saying('$x$');
   assert.deepEqual((await ask(student, 'Why?')).body, { text: '$x$', math: {} });
+});
+
+test('a stopping server still stores a reply that has outlasted its connection', async (t) => {
+  const student = await server.student();
+  const release = await startRelease(server.databaseUrl, {
+    TUTOR_BASE_URL: settings.baseUrl,
+    TUTOR_MODEL: settings.model,
+  });
+  t.after(() => release.process.kill('SIGKILL'));
+  const modelCalled = new Promise((resolve) => (respond = resolve));
+  const headers = { ...JSON_TYPE, authorization: `Bearer ${student.sessionToken}` };
+  const asking = request(`${release.url}/tutor`, { method: 'POST', headers });
+  asking.end(JSON.stringify({ text: 'Why?' }));
+  const unanswered = await modelCalled;
+  await once(asking.destroy(), 'error');
+
+  release.process.kill('SIGTERM');
+  for await (const [line] of on(release.process.stdout, 'data'))
+    if (line.includes('"stopped"')) break;
+  saying('Because.')(unanswered);
+  assert.deepEqual(await once(release.process, 'exit'), [0, null]);
+  const { allowance, threads } = await overview(student);
+  assert.deepEqual([allowance.remaining, threads.length], [99, 1]);
 });
 
 test('a model that stalls, before or after its headers, is given up on', async () => {

@@ -7,7 +7,10 @@ interface RunningRelease {
 }
 
 /** The release entry point in a process of its own, on a free port. Nothing here sends mail. */
-export function startRelease(databaseUrl: string): Promise<RunningRelease> {
+export function startRelease(
+  databaseUrl: string,
+  env: Record<string, string> = {},
+): Promise<RunningRelease> {
   const child = spawn(process.execPath, ['--import', 'tsx', 'server/main.ts'], {
     env: {
       ...process.env,
@@ -19,6 +22,7 @@ export function startRelease(databaseUrl: string): Promise<RunningRelease> {
       HOST: '127.0.0.1',
       PORT: '0',
       LOG_LEVEL: 'info',
+      ...env,
     },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
