@@ -6,6 +6,8 @@ import { listen } from '../../server/http/listen';
 
 const CODE = new RegExp(`\\b\\d{${CODE_LENGTH}}\\b`);
 
+type Command = 'MAIL' | 'RCPT' | 'DATA';
+
 interface MailedCode {
   to: string;
   code: string;
@@ -19,19 +21,23 @@ export interface Mailbox {
 }
 
 /** A real SMTP server on loopback that keeps the codes it is sent and delivers nothing. */
-export async function openMailbox(): Promise<Mailbox> {
+export async function openMailbox(refuses?: (command: Command) => boolean): Promise<Mailbox> {
   const received: MailedCode[] = [];
+  const verdict = (command: Command): Error | null =>
+    refuses?.(command) ? Object.assign(new Error('Refused'), { responseCode: 554 }) : null;
   const smtp = new SMTPServer({
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
+    onMailFrom: (_address, _session, done) => done(verdict('MAIL')),
+    onRcptTo: (_address, _session, done) => done(verdict('RCPT')),
     onData(stream, { envelope }, done) {
       buffer(stream)
         .then((raw) => PostalMime.parse(raw))
         .then(({ text }) => {
           const code = text?.match(CODE)?.[0];
           if (code) received.push(...envelope.rcptTo.map(({ address }) => ({ to: address, code })));
-          done();
+          done(verdict('DATA'));
         }, done);
     },
   });

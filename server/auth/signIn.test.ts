@@ -1,12 +1,10 @@
 import assert from 'node:assert/strict';
-import { text } from 'node:stream/consumers';
 import { after, before, it } from 'node:test';
 import { eq } from 'drizzle-orm';
-import { SMTPServer } from 'smtp-server';
+import { openMailbox } from '../../dev/server/mailbox';
 import { caller } from '../../test/server/students';
 import { startTestServer } from '../../test/server/testServer';
 import { sessions, sessionTokens, signInCodes } from '../db/schema/accounts';
-import { listen } from '../http/listen';
 import { refreshSession } from './sessions';
 import { sweepExpired } from './sweep';
 
@@ -123,25 +121,9 @@ it('says that mail is down, for any address', async (t) => {
 
 /** A server whose mail server refuses whichever command `mail.refuses` names. */
 async function withFussyMail(t) {
-  const mail = { refuses: null, code: null };
-  const verdict = (command) =>
-    mail.refuses === command ? Object.assign(new Error('Refused'), { responseCode: 554 }) : null;
-  const smtp = new SMTPServer({
-    authOptional: true,
-    disabledCommands: ['STARTTLS'],
-    disableReverseLookup: true,
-    onMailFrom: (_address, _session, done) => done(verdict('MAIL')),
-    onRcptTo: (_address, _session, done) => done(verdict('RCPT')),
-    async onData(stream, _session, done) {
-      [, mail.code] = /^Subject: (\d+)/m.exec(await text(stream));
-      done(verdict('DATA'));
-    },
-  });
-  const port = await listen(smtp.server, '127.0.0.1', 0);
-  const { call, student, stop } = await startTestServer({
-    env: { SMTP_URL: `smtp://127.0.0.1:${port}` },
-  });
-  t.after(() => stop().then(() => smtp.close()));
+  const mail = await openMailbox((command) => command === mail.refuses);
+  const { call, student, stop } = await startTestServer({ env: { SMTP_URL: mail.url } });
+  t.after(() => stop().then(mail.close));
   return { mail, call, email: (await student()).user.email };
 }
 
@@ -168,7 +150,7 @@ it('doesn’t give away an account whose own address the mail server refuses', a
 it('keeps the code that was mailed when a newer one can’t be', async (t) => {
   const { mail, call, email } = await withFussyMail(t);
   await askForCode(email, call);
-  const proof = { method: 'code', email, code: mail.code, delivery: 'body' };
+  const proof = { method: 'code', email, code: mail.latest().code, delivery: 'body' };
   mail.refuses = 'DATA';
   await askForCode(email, call);
   assert.equal((await call('POST', '/auth/signin', proof)).status, 200);
