@@ -16,7 +16,9 @@ Fields for --map:
   id, section, topic, skill, seconds, passageId, passage, passageImage, stem, image, imageAlt,
   A, B, C, D (or choices, for a list), key, takeaway, explanation, explanationImage,
   explanationImageAlt, whyNotA to whyNotD, skillNote, evidence.
+  Where a file has the right answer and three wrong ones: key, and wrong1 to wrong3.
   In a sheet without a header, the columns are column1, column2 and so on.
+  A field inside a JSON object is written as in meta.topic.
 
 Example:
   npm run bank -- check enzymes.xlsx --topic 1A --skill 2 --map stem=Item,key=Right

@@ -31,10 +31,12 @@ export function bareName(name: string): string {
 }
 
 const SECTION_SPELLINGS: Record<Section, RegExp> = {
-  ChemPhys: /^(cp|cpbs|chem(istry|ical)?(and)?phys.*|physics|(general|organic)?chemistry)$/,
+  ChemPhys:
+    /^(cp|cpbs|chem(istry|ical)?(and)?phys.*|phys(ics)?|(gen(eral)?|o(rganic)?)?chem(istry)?)$/,
   CARS: /^(cars|criticalanalysis.*)$/,
-  BioBiochem: /^(bb|bbls|bio(logy|logical)?(and)?biochem.*|biology|biochemistry)$/,
-  PsychSoc: /^(ps|psbb|psych(ology|ological)?(and)?soc.*|psychology|sociology)$/,
+  BioBiochem: /^(bb|bbls|bio(logy|logical)?(and)?biochem.*|bio(logy)?|biochem(istry)?)$/,
+  PsychSoc:
+    /^(ps|psbb|psych(ology|ological)?(and)?soc.*|psych(ology)?|soc(iology)?|behavioralsciences?)$/,
 };
 
 const SKILL_SPELLINGS: Record<SkillKey, RegExp> = {

@@ -14,6 +14,8 @@ import { validate } from './validate';
 import { readYamlFile } from './yamlFile';
 
 const ZIP_MARK = 'PK\x03\x04';
+/** Public sets also keep JSON in .txt files. */
+const JSON_OPENING = /^[\s[]*\{\s*"/;
 
 async function readRecords(
   file: string,
@@ -32,7 +34,8 @@ async function readRecords(
     return sheetRecords(file, await readWorkbook(bytes), options, log);
   }
   const text = decode(bytes, options.encoding);
-  if (/jsonl?$/i.test(file)) return jsonRecords(file, text, options, log);
+  if (/jsonl?$/i.test(file) || JSON_OPENING.test(text))
+    return jsonRecords(file, text, options, log);
   return sheetRecords(file, [readDelimited(text, options)], options, log);
 }
 

@@ -7,7 +7,7 @@ import { fingerprint } from './likeness';
 import { LIMITS } from './limits';
 import { quoted, type Place, type ProblemLog } from './problems';
 
-const ID = new RegExp(`^\\w[\\w.:-]{0,${LIMITS.idCharacters - 1}}$`);
+export const ID = new RegExp(`^\\w[\\w.:-]{0,${LIMITS.idCharacters - 1}}$`);
 /** PostgreSQL can store neither a null character nor half of a surrogate pair. */
 const UNSTORABLE = /[\0\p{Surrogate}]/u;
 

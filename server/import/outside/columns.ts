@@ -2,6 +2,15 @@
 import { bareName } from '../labels';
 import type { ReadOptions } from '../options';
 
+/** Such as "Correct option id" and "Answer text". */
+const COMPOUND_KEY_NAMES =
+  'correct correctanswer correctoption correctchoice correctresponse rightanswer rightoption answer'
+    .split(' ')
+    .flatMap((start) =>
+      ',key,letter,label,id,ids,index,idx,number,no,text'.split(',').map((end) => start + end),
+    )
+    .join(' ');
+
 /** Each field's names without case, spaces or punctuation. Where a file has several, the first wins. */
 const FIELD_NAMES = {
   id: 'id questionid qid itemid uid uuid questionnumber questionno qno number no sno srno slno',
@@ -10,16 +19,16 @@ const FIELD_NAMES = {
   skill: 'skill reasoningskill skillnumber sirs',
   seconds: 'seconds baseseconds',
   passageId: 'passageid passagenumber passageno',
-  passage: 'passage passagetext passagebody context article',
+  passage: 'passagetext passagebody passage context article stimulus vignette paragraph paragraphs',
   passageImage: 'passageimage passagefigure',
   stem: 'stem questionstem questiontext question mcq prompt questions questiontitle ques q text',
   image: 'image questionimage stemimage imagefile imagepath imageurl figure picture img',
   imageAlt: 'imagealt alt alttext',
-  choices: 'choices options answerchoices answeroptions answers alternatives',
+  choices: 'choices options answerchoices answeroptions answers alternatives opts',
   distractors: 'distractors incorrectanswers wronganswers',
-  key: 'key answerkey correctanswer correctoption correctchoice correctletter answerletter correctindex correctanswerindex correctoptionindex answerindex answeridx rightanswer correct answer ans correctans correctanswers label gold target',
+  key: `key answerkey correctanswer correctoption correctchoice correctletter answerletter correctindex correctanswerindex correctoptionindex answerindex answeridx rightanswer correct answer ans correctans correctanswers label gold target goldlabel cop ${COMPOUND_KEY_NAMES}`,
   explanation:
-    'explanation explanations answerexplanation explanationtext rationale reasoning solution feedback generalfeedback explain exp',
+    'explanation explanations answerexplanation explanationtext rationale reasoning solution feedback generalfeedback explain exp fullexplanation detailedexplanation support',
   explanationImage: 'explanationimage explanationimages explanationfigure',
   explanationImageAlt: 'explanationimagealt',
   takeaway: 'takeaway',
@@ -39,8 +48,10 @@ const FIELD_BY_NAME = new Map(
 );
 const CHOICE =
   /^((?:answer)?(?:option|choice)s?|opt?|answer|ans|alternative|response|)([a-j]|\d)(?:text)?$/;
-const NOTE = /^(whynot|explanation|rationale|feedback)([a-j]|\d)$/;
+const NOTE = /^(whynot|explanation|exp|rationale|reason|feedback)([a-j]|\d)$/;
 const DISTRACTOR = /^(distractor|(incorrect|wrong)(answer|option|choice)?)\d$/;
+/** As in "Correct answer (A-D)" and "Question - max 120 characters". */
+const HINT = /\(.*\)|\s[-–—]\s.*\w\s\w.*/gs;
 
 /** Positions in the list of names. `choices` and `notes` are in the order A, B, C and so on. */
 export interface Columns {
@@ -49,6 +60,8 @@ export interface Columns {
   choices: (number | undefined)[];
   notes: (number | undefined)[];
   distractors: number[];
+  /** Further columns that say which choice is right. */
+  otherKeys: number[];
   unread: number[];
 }
 
@@ -82,8 +95,8 @@ export function findColumns(names: readonly string[], map: ReadOptions['map'] = 
   const mapped = new Map(map.map(([field, column]) => [bareName(column), bareName(field)]));
   const taken = new Set(own.flatMap((name) => mapped.get(name) ?? []).map(meaning));
   const known = own.map((name, column) => {
-    // A hint such as "Correct answer (A-D)" is no part of the name.
-    const plain = isFieldName(name) ? name : bareName(names[column]?.replace(/\(.*\)/s, '') ?? '');
+    const unhinted = bareName(names[column]?.replace(HINT, '') ?? '');
+    const plain = isFieldName(name) || own.includes(unhinted) ? name : unhinted;
     return mapped.get(name) ?? (taken.has(meaning(plain)) ? '' : plain);
   });
 
@@ -92,20 +105,25 @@ export function findColumns(names: readonly string[], map: ReadOptions['map'] = 
   for (const [name, field] of FIELD_BY_NAME) {
     if (known.includes(name)) fields[field] ??= known.indexOf(name);
   }
-  // Beside a column for each choice, "answers" is the key and not a list of choices.
-  if (choices.length > 1 && fields.choices === known.indexOf('answers')) {
-    fields.key ??= fields.choices;
-    delete fields.choices;
-  }
+  if (choices.length > 1 && fields.choices === known.indexOf('answers')) delete fields.choices;
+  // Where other columns hold the choices, "Answers", or Moodle's "Answer 1" and "Answer 2", are keys.
+  const keys = known.flatMap((name, column) => {
+    const isSpare = column !== fields.choices && !choices.includes(column) && !taken.has('key');
+    return meaning(name) === 'key' || (isSpare && /^answer[s12]$/.test(name)) ? column : [];
+  });
+  if (keys.length > 0) fields.key ??= keys[0];
+  // A "text" that isn't the question, and comes before it, is what the question is about.
+  if (known.slice(0, fields.stem ?? 0).includes('text')) fields.passage ??= known.indexOf('text');
   const notes = series(known, NOTE);
   const distractors = known.flatMap((name, column) => (DISTRACTOR.test(name) ? column : []));
-  const read = new Set([...Object.values(fields), ...choices, ...notes, ...distractors]);
+  const read = new Set([...Object.values(fields), ...choices, ...notes, ...distractors, ...keys]);
   return {
     names,
     fields,
     choices,
     notes,
     distractors,
+    otherKeys: keys.filter((column) => column !== fields.key),
     unread: [...names.keys()].filter((column) => !read.has(column)),
   };
 }

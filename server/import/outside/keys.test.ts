@@ -61,3 +61,34 @@ it('strips letters from choices only when they run from A to D', async () => {
     assert.equal(await choicesOf(species), species);
   }
 });
+
+it('does not take a blood type for a letter', async () => {
+  const rows = ['B', 'C', 'D', 'B+', 'A-'].map((key) => `Which is ${key}?,B+,A-,O+,AB-,${key},Why`);
+  const { keys, errors } = await checked(
+    saved('q.csv', ['Question,A,B,C,D,Answer,Explanation', ...rows].join('\n')),
+  );
+  assert.equal(keys, 'BCD');
+  assert.match(errors, /^row 5: The key "B\+" names no choice.*\nrow 6: The key "A-"/);
+});
+
+for (const [columns, agreeing, clashing] of [
+  ['Correct option id,Answer text', 'B,green', 'B,blue'],
+  ['Answer 1,Answer 2', 'B,', 'B,C'],
+]) {
+  it(`refuses a row in which ${columns} name different choices`, async () => {
+    const rows = [agreeing, clashing].map(
+      (key, at) => `Which ${at}?,red,green,blue,gray,${key},Why`,
+    );
+    const file = saved('q.csv', [`Question,A,B,C,D,${columns},Explanation`, ...rows].join('\n'));
+    const { keys, errors } = await checked(file);
+    assert.equal(keys, 'B');
+    assert.match(errors, /^row 3: Both choice B and "\w+" are given as right.*--map key/);
+    assert.equal((await checked(file, { map: [['key', columns.split(',')[0]]] })).keys, 'BB');
+  });
+}
+
+it('refuses a flagged choice that is not the stated key', async () => {
+  const options = [...'wxyz'].map((text) => ({ text, correct: text === 'w' }));
+  const file = saved('q.json', JSON.stringify([{ question: 'Which?', options, answer: 'D' }]));
+  assert.match((await checked(file)).errors, /Both choice A and "D"/);
+});

@@ -1,4 +1,5 @@
 /** Reads answer keys. How they are spelled is decided once for a whole file, and never guessed. */
+import { CHOICE_LETTERS } from '@stemlark/domain/blueprint';
 import { bareName } from '../labels';
 import { evenSpaces } from '../likeness';
 import { KEY_SPELLINGS, type KeySpelling } from '../options';
@@ -6,7 +7,9 @@ import { InputError, quoted } from '../problems';
 import type { Choice, OutsideRecord } from './record';
 
 const LETTER = /^(?:(?:option|choice|answer|ans)[\s_.:-]*)?[([]?([a-j])[.):\]]?$/i;
-const PREFIXED = /^(?:\(([a-j])\)|([a-j])[.):])\s*(\S.*)$/is;
+const PREFIXED = /^(?:\(([a-j])\)|([a-j])(?: ?[.):．）：、]| [-–] ))\s*(\S.*)$/is;
+/** A sign makes a key a text rather than a label: "B+" is not choice B, nor "-1" choice 1. */
+const SIGNED = /^[-−.]|[-−]$|[^\p{L}\p{Nd}\s_.:()[\]-]/u;
 const NUMBER = /^(\d+)(?:\.0+)?$/;
 const SEVERAL = /^(?:[a-e\d](?:(?:[,;|/&+\s]|and|or)+[a-e\d])+|[a-e]{2,5})$/i;
 
@@ -34,7 +37,7 @@ function indexesWhere<Item>(
 }
 
 function byLetter(key: string, choices: readonly Choice[]): number[] {
-  const name = /^[-−.]/.test(key) ? key : bareName(key);
+  const name = SIGNED.test(key) ? key : bareName(key);
   const labeled = indexesWhere(choices, ({ label }) => !!label && bareName(label) === name);
   const [, letter] = LETTER.exec(key) ?? [];
   return labeled.length > 0 || !letter
@@ -69,6 +72,23 @@ function matchesOf({ fields, choices }: OutsideRecord, spelling: KeySpelling): n
   return READERS[spelling](evenSpaces(fields.key ?? ''), choices);
 }
 
+/** The choices that a key could name under any spelling. */
+function meaningsOf(key: string | undefined, choices: readonly Choice[]): number[] {
+  return key
+    ? KEY_SPELLINGS.flatMap((spelling) => READERS[spelling](evenSpaces(key), choices))
+    : [];
+}
+
+/** Where a file has several key columns, passes over those that name no choice in any record. */
+export function settleKeyColumn(records: readonly OutsideRecord[]): void {
+  while (
+    records.some(({ otherKeys }) => otherKeys.some(Boolean)) &&
+    records.every(({ fields, choices }) => meaningsOf(fields.key, choices).length === 0)
+  ) {
+    for (const { fields, otherKeys } of records) fields.key = otherKeys.shift() ?? '';
+  }
+}
+
 /** The spelling that fits the most keys. Stops where another fits as well and would give other keys. */
 export function decideSpelling(records: readonly OutsideRecord[]): KeySpelling {
   const keyed = records.filter(
@@ -93,7 +113,7 @@ export function decideSpelling(records: readonly OutsideRecord[]): KeySpelling {
   );
   if (best.spelling.endsWith('-based') && best.fits * 2 < single.length) {
     throw new InputError(
-      `Most keys name no choice. Say how they are written with --key ${KEY_SPELLINGS.join('|')}.`,
+      `Most keys name no choice. Say how they are written with --key ${KEY_SPELLINGS.join('|')}, or name their column with --map key=COLUMN.`,
     );
   }
   if (rivals.length === 0) return best.spelling;
@@ -105,6 +125,19 @@ export function decideSpelling(records: readonly OutsideRecord[]): KeySpelling {
   );
 }
 
+/** Where a record gives its key twice, such as by letter and by text, both must mean one choice. */
+function assertAgreed({ fields, choices, otherKeys }: OutsideRecord, index: number): void {
+  const isFlagged = choices.some(({ marked }) => marked);
+  for (const key of isFlagged ? [fields.key ?? '', ...otherKeys] : otherKeys) {
+    const meanings = meaningsOf(key, choices);
+    if (meanings.length > 0 && !meanings.includes(index)) {
+      throw new InputError(
+        `Both choice ${CHOICE_LETTERS[index]} and ${quoted(key)} are given as right. Keep one, or name the key's column with --map key=COLUMN.`,
+      );
+    }
+  }
+}
+
 export function readKey(record: OutsideRecord, spelling: KeySpelling): number {
   const { key } = record.fields;
   const marked = indexesWhere(record.choices, (choice) => !!choice.marked);
@@ -112,7 +145,10 @@ export function readKey(record: OutsideRecord, spelling: KeySpelling): number {
   if (another !== undefined || (index === undefined && SEVERAL.test(evenSpaces(key ?? '')))) {
     throw new InputError('Several choices are given as right. A question has exactly one key.');
   }
-  if (index !== undefined) return index;
+  if (index !== undefined) {
+    assertAgreed(record, index);
+    return index;
+  }
   if (!key)
     throw new InputError(
       'There is no key. Fill in the correct answer, or name its column with --map key=COLUMN.',

@@ -3,8 +3,11 @@ import { sha256, type DraftPassage } from '../drafts';
 import { evenSpaces } from '../likeness';
 import type { ReadOptions } from '../options';
 import { InputError, quoted, type ProblemLog } from '../problems';
+import { ID } from '../validate';
 import { TextReader } from './markup';
 import type { OutsideRecord } from './record';
+
+const HASH_LENGTH = 12;
 
 /** Every sheet has a row 1, so a bare number can't identify a record in the whole bank. */
 export function identify(
@@ -13,9 +16,11 @@ export function identify(
   prefix: string,
   hash: string,
 ): { id: string; hasOwnId: boolean } {
-  if (written && (reader.isExported || !/^#?[\d.,]+\)?$/.test(written)))
-    return { id: written.replace(/[\s/]+/g, '-'), hasOwnId: true };
-  return { id: `${prefix}-${hash.slice(0, 12)}`, hasOwnId: false };
+  if (!written || (!reader.isExported && /^#?[\d.,]+\)?$/.test(written)))
+    return { id: `${prefix}-${hash.slice(0, HASH_LENGTH)}`, hasOwnId: false };
+  // Another system's id may be too long, or hold other characters. Its hash identifies as well.
+  const id = written.replace(/[\s/]+/g, '-');
+  return { id: ID.test(id) ? id : `${prefix}-${sha256(id).slice(0, HASH_LENGTH)}`, hasOwnId: true };
 }
 
 export function gatherPassages(

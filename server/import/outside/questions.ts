@@ -5,7 +5,7 @@ import { readLabels } from '../labels';
 import { fingerprint } from '../likeness';
 import type { KeySpelling, ReadOptions } from '../options';
 import { InputError, type ProblemLog } from '../problems';
-import { choiceTexts, decideSpelling, readKey } from './keys';
+import { choiceTexts, decideSpelling, readKey, settleKeyColumn } from './keys';
 import { markupWarnings, TextReader } from './markup';
 import { gatherPassages, identify } from './passages';
 import { columnWarnings, type OutsideRecord } from './record';
@@ -60,7 +60,7 @@ function draftQuestion(
   const texts = reader.isExported ? choices.map(({ text }) => text) : choiceTexts(choices);
   const wording = {
     stem: reader.read(fields.stem, fields.image, fields.imageAlt),
-    choices: texts.map((text) => reader.read(text)),
+    choices: texts.map((text, index) => reader.read(text, choices[index]?.image)),
     correctIndex: readKey(record, spelling),
   };
   if (![wording.stem, ...wording.choices].every(Boolean)) {
@@ -91,6 +91,7 @@ export function draftQuestions(
     ...(options.markup ? [] : markupWarnings(records)),
   ];
   for (const warning of warnings) log.warn({ file, record: null }, warning);
+  settleKeyColumn(records);
   const spelling = options.key ?? decideSpelling(records);
   const passages = gatherPassages(records, options, log);
 

@@ -1,8 +1,8 @@
 /** A row of a sheet or an object of a JSON file, sorted into fields but not yet interpreted. */
-import { parseDocument } from 'yaml';
 import { bareName } from '../labels';
 import type { ReadOptions } from '../options';
 import { quoted, someOf, type Place } from '../problems';
+import { splitChoices } from './choiceList';
 import type { Columns, Field } from './columns';
 
 export interface Choice {
@@ -12,12 +12,15 @@ export interface Choice {
   /** The file flags this choice itself as right. */
   marked?: boolean;
   note?: string;
+  image?: string;
 }
 
 export interface OutsideRecord {
   place: Place;
   fields: Partial<Record<Field, string>>;
   choices: Choice[];
+  /** What further key columns say, such as the answer's text beside its letter. */
+  otherKeys: string[];
   columnNames: readonly string[];
   /** The columns in which it has something that no field takes. */
   unread: string[];
@@ -31,6 +34,7 @@ const TEXT_NAMES = [
   'text',
   'content',
   'body',
+  'paragraphs',
   'optiontext',
   'choicetext',
   'answertext',
@@ -39,6 +43,11 @@ const TEXT_NAMES = [
   'answer',
   'value',
 ];
+
+/** What people and programs write where a question has no passage or image. */
+const PLACEHOLDER = /^(n\/?a|none|null|nan|no|false|discrete|[-–—]+)$/i;
+const ATTACHMENT = /^(passage|passageId|\w*image)$/i;
+const PASSAGE_NAME = /^(passage )?[\w.:-]{1,40}$/i;
 
 function property(value: Record<string, unknown>, names: readonly string[]): unknown {
   const byName = new Map(Object.entries(value).map(([name, inner]) => [bareName(name), inner]));
@@ -67,19 +76,13 @@ function choiceOf(value: unknown, label?: string): Choice {
     label: label ?? textOf(property(value, ['key', 'letter', 'label', 'id'])),
     marked: /^(true|1|yes)$/i.test(textOf(property(value, ['correct', 'iscorrect', 'isanswer']))),
     note: textOf(property(value, ['explanation', 'rationale', 'feedback'])),
+    image: textOf(property(value, ['image', 'imageurl', 'img'])),
   };
 }
 
-/** A list that was written into one cell: in brackets, a choice to a line, or between bars. */
-function splitCell(cell: string): unknown[] {
-  const list = /^\[\s*["']/.test(cell) ? parseDocument(cell, { schema: 'failsafe' }) : null;
-  const items: unknown = list?.errors.length === 0 ? list.toJSON() : null;
-  return Array.isArray(items) ? items : cell.split(cell.includes('\n') ? /\n+/ : '|');
-}
-
-function listedChoices(value: unknown): Choice[] {
+function listedChoices(value: unknown, key = ''): Choice[] {
   if (Array.isArray(value)) return value.map((item) => choiceOf(item));
-  if (!isObject(value)) return textOf(value) ? listedChoices(splitCell(textOf(value))) : [];
+  if (!isObject(value)) return textOf(value) ? listedChoices(splitChoices(textOf(value), key)) : [];
   const { text, label } = value;
   if (Array.isArray(text) && Array.isArray(label))
     return text.map((item, at) => choiceOf(item, textOf(label[at])));
@@ -95,14 +98,14 @@ function choicesOf(
     ...listedChoices(at(fields.distractors)),
     ...distractors.map((column) => choiceOf(at(column))),
   ];
-  if (wrong.length > 0) {
+  const listed = listedChoices(at(fields.choices), textOf(at(fields.key)));
+  if (wrong.length > 0 && listed.length === 0 && choices.length < 2) {
     // The file gives no order, and the right answer first would give every key away.
     return [
       { text: textOf(at(fields.key)), marked: true },
       ...wrong.filter(({ text }) => text),
     ].sort((a, b) => a.text.localeCompare(b.text, 'en', { numeric: true }));
   }
-  const listed = listedChoices(at(fields.choices));
   if (listed.every(({ label }) => /^[a-z]$/i.test(label ?? ''))) {
     listed.sort((a, b) => String(a.label).localeCompare(String(b.label), 'en'));
   }
@@ -115,21 +118,38 @@ function choicesOf(
   return all.slice(0, all.findLastIndex(({ text }) => text) + 1);
 }
 
+function fieldsOf(values: readonly unknown[], columns: Columns): OutsideRecord['fields'] {
+  const texts = Object.entries(columns.fields).map(
+    ([field, column]) =>
+      [field, (field === 'explanation' ? partsOf : textOf)(values[column])] as const,
+  );
+  const fields: OutsideRecord['fields'] = Object.fromEntries(
+    texts.filter(([field, text]) => text && !(ATTACHMENT.test(field) && PLACEHOLDER.test(text))),
+  );
+  if (fields.passageId || !PASSAGE_NAME.test(fields.passage ?? '')) return fields;
+  const { passage, ...rest } = fields;
+  return { passageId: passage, ...rest };
+}
+
 export function toRecord(
   place: Place,
   values: readonly unknown[],
   columns: Columns,
 ): OutsideRecord {
-  const texts = Object.entries(columns.fields).map(
-    ([field, column]) =>
-      [field, (field === 'explanation' ? partsOf : textOf)(values[column])] as const,
+  const shapeless = Object.entries(columns.fields).flatMap(([field, column]) =>
+    ATTACHMENT.test(field) &&
+    [values[column]].flat().some(isObject) &&
+    !textOf(values[column]).trim()
+      ? column
+      : [],
   );
   return {
     place,
-    fields: Object.fromEntries(texts.filter(([, text]) => text)),
+    fields: fieldsOf(values, columns),
     choices: choicesOf(values, columns),
+    otherKeys: columns.otherKeys.map((column) => textOf(values[column])),
     columnNames: columns.names,
-    unread: columns.unread
+    unread: [...columns.unread, ...shapeless]
       .filter((column) => values[column])
       .map((column) => columns.names[column] || `column ${column + 1}`),
   };

@@ -201,3 +201,47 @@ it('makes one passage of a text repeated on its rows, and reads labels in words'
     ],
   );
 });
+
+it('reads a template with hints in its header and rows numbered in advance', async () => {
+  const answers = [1, 2, 3, 4].map((number) => `Answer ${number} - keep it short`);
+  const table = [
+    [
+      '',
+      'Question - one line only',
+      ...answers,
+      'Correct answer(s) - give its number',
+      'Explanation',
+    ],
+    ['1', 'Which?', ...'wxyz', '4', 'Why'],
+    ['2'],
+  ];
+  const { keys, errors } = await checked(saved('q.csv', joined(table)));
+  assert.deepEqual([keys, errors], ['D', '']);
+});
+
+it('does not take six columns under a header without choices for bare ones', async () => {
+  const file = saved('q.csv', 'Id,Question,Level,Answer,Topic,Set\n1,Why?,easy,Heat,1A,B');
+  assert.match((await checked(file)).errors, /^file: No header names a question column and its/);
+});
+
+it("does not take a passage's number, or a word for none, for its text", async () => {
+  const read = (columns, cells) =>
+    checked(
+      saved('q.csv', `${columns},Question,A,B,C,D,Key,Explanation\n${cells},Which?,w,x,y,z,A,Why`),
+    );
+  assert.equal(
+    (await read('Passage,Passage text', '1,A cart rolls.')).passages[0].body,
+    'A cart rolls.',
+  );
+  assert.match(
+    (await read('Passage', 'Passage 1')).errors,
+    /passage "Passage 1" is not in this file/,
+  );
+  const { errors, passages } = await read('Passage,Image', 'N/A,none');
+  assert.deepEqual([errors, passages], ['', []]);
+});
+
+it('prefers a column of the exact name to one with a hint', async () => {
+  const file = saved('q.csv', 'Question (French),Question,A,B,C,D,Key\nLequel?,Which?,w,x,y,z,A');
+  assert.equal((await checked(file)).questions[0].stem, 'Which?');
+});

@@ -53,12 +53,21 @@ function bareColumns(rows: readonly Row[], options: ReadOptions): Columns {
     .sort((a, b) => a - b);
   const names = Array.from({ length: widths.at(-1) ?? 0 }, (_, index) => `column ${index + 1}`);
   if (isHeader(names, options)) return findColumns(names, options.map);
-  if (widths[Math.floor(widths.length / 2)] === BARE_COLUMNS.length)
+  const firstCells = (rows.find(isWide) ?? rows[0])?.cells ?? [];
+  const { fields } = findColumns(firstCells);
+  const isHeaded = 'stem' in fields && 'key' in fields;
+  if (!isHeaded && widths[Math.floor(widths.length / 2)] === BARE_COLUMNS.length)
     return findColumns(BARE_COLUMNS);
-  const seen = (rows.find(isWide) ?? rows[0])?.cells.filter(Boolean).map(quoted) ?? [];
+  const seen = firstCells.filter(Boolean).map(quoted);
   throw new InputError(
     `No header names a question column and its choices; the columns begin ${someOf(seen, 12)}. Head them Question, A, B, C, D and Answer, or name them with --map stem=COLUMN,A=COLUMN and so on.`,
   );
+}
+
+/** Templates number their rows in advance. */
+function isOnlyNumbered({ cells, fault }: Row): boolean {
+  const [first = '', ...rest] = cells.filter((cell) => cell.trim());
+  return !fault && rest.length === 0 && /^\d+\.?$/.test(first);
 }
 
 function faultIn(row: Row, columns: Columns): string | undefined {
@@ -100,7 +109,7 @@ function readSheet(
   return rows.flatMap((row, index) => {
     const place = { file, record: `${name} row ${row.number}`.trim() };
     if (index < first && !header) log.warn(place, 'It was taken for a title and left out.');
-    if (index < first || row.cells.join() === headerText) return [];
+    if (index < first || row.cells.join() === headerText || isOnlyNumbered(row)) return [];
     const fault = row.fault ?? faultIn(row, columns);
     if (!fault) return toRecord(place, row.cells, columns);
     log.error(place, fault);
