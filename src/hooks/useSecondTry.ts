@@ -1,6 +1,7 @@
 import type { Question } from '@stemlark/domain/content';
 import { afterChoosing, afterStriking, type Work } from '@stemlark/domain/sitting';
 import { useState } from 'react';
+import { useLatestCallback } from './useLatestCallback';
 
 const UNTRIED: Work = { chosenIndex: null, struck: [], verdict: null };
 
@@ -8,6 +9,7 @@ interface SecondTry {
   hiding: boolean;
   /** The stored answer, or the second try while answers are hidden. */
   work: Work;
+  tryOn(question: Question): Work | undefined;
   toggle(): void;
   choose(choice: number): void;
   strike(choice: number): void;
@@ -17,7 +19,9 @@ interface SecondTry {
 /** Review's "Hide answers". A second try is kept in memory alone, so no score can change. */
 export function useSecondTry(question: Question, stored: Work): SecondTry {
   const [tries, setTries] = useState<ReadonlyMap<string, Work> | null>(null);
-  const work = tries ? (tries.get(question.id) ?? UNTRIED) : stored;
+  const tryOn = ({ id }: Question): Work | undefined =>
+    tries ? (tries.get(id) ?? UNTRIED) : undefined;
+  const work = tryOn(question) ?? stored;
 
   function update(change: Partial<Work>): void {
     if (tries && !work.verdict) setTries(new Map(tries).set(question.id, { ...work, ...change }));
@@ -26,9 +30,10 @@ export function useSecondTry(question: Question, stored: Work): SecondTry {
   return {
     hiding: tries !== null,
     work,
+    tryOn,
     toggle: () => setTries(tries ? null : new Map()),
-    choose: (choice) => update(afterChoosing(work, choice)),
-    strike: (choice) => update(afterStriking(work, choice)),
+    choose: useLatestCallback((choice) => update(afterChoosing(work, choice))),
+    strike: useLatestCallback((choice) => update(afterStriking(work, choice))),
     reveal() {
       if (work.chosenIndex === null) return;
       const isCorrect = work.chosenIndex === question.correctIndex;

@@ -1,6 +1,6 @@
 import { CHOICE_LETTERS } from '@stemlark/domain/blueprint';
 import type { Question } from '@stemlark/domain/content';
-import { createContext, memo, use, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { radius, size, space } from '../../constants/theme';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
@@ -16,6 +16,7 @@ import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 
 interface Props {
+  question: Question;
   index: number;
   chosen: boolean;
   struck: boolean;
@@ -28,34 +29,8 @@ interface Props {
   onStrike(index: number): void;
 }
 
-/** Hands each choice its words, so that a new question redraws them and not the card around them. */
-export const AskedContext = createContext<Question | null>(null);
-
-function Words({ index, struck }: Pick<Props, 'index' | 'struck'>): ReactElement | null {
-  const question = use(AskedContext);
-  return (
-    question && (
-      <RichText
-        text={question.choices[index] ?? ''}
-        assets={question}
-        variant="choice"
-        struck={struck}
-      />
-    )
-  );
-}
-
-function Enlarge({ index }: Pick<Props, 'index'>): ReactElement | null {
-  const question = use(AskedContext);
-  const letter = CHOICE_LETTERS[index] ?? '';
-  return (
-    question && (
-      <ChoiceFigureButton text={question.choices[index] ?? ''} assets={question} letter={letter} />
-    )
-  );
-}
-
 export const Choice = memo(function Choice({
+  question,
   index,
   chosen,
   struck,
@@ -67,6 +42,8 @@ export const Choice = memo(function Choice({
 }: Props): ReactElement {
   const styles = useStyles();
   const { tones } = useTheme();
+  const text = question.choices[index] ?? '';
+  const letter = CHOICE_LETTERS[index] ?? '';
   const chosenTone = revealed ? 'bad' : 'brand';
   const tone = isKey ? 'good' : chosen ? chosenTone : undefined;
 
@@ -90,7 +67,7 @@ export const Choice = memo(function Choice({
       >
         <LetterDisc index={index} tone={tone} />
         <View style={styles.words}>
-          <Words index={index} struck={struck && !isKey} />
+          <RichText text={text} assets={question} variant="choice" struck={struck && !isKey} />
           {revealed && tone && (
             <Row gap={space.xs}>
               <Icon name={isKey ? 'checkmark-circle' : 'close-circle'} size={16} tone={tone} />
@@ -115,12 +92,12 @@ export const Choice = memo(function Choice({
         {!revealed && (
           <IconButton
             icon={struck ? 'arrow-undo-outline' : 'remove-circle-outline'}
-            label={`${struck ? 'Restore' : 'Strike out'} ${CHOICE_LETTERS[index]}`}
+            label={`${struck ? 'Restore' : 'Strike out'} ${letter}`}
             color="inkMuted"
             onPress={() => onStrike(index)}
           />
         )}
-        <Enlarge index={index} />
+        <ChoiceFigureButton text={text} assets={question} letter={letter} />
       </View>
     </View>
   );

@@ -33,7 +33,7 @@ export function Frame({ position, total, actions, children, ...header }: Props):
         <View style={[styles.progress, { width: `${total && (100 * position) / total}%` }]} />
       </View>
       <View style={[styles.fill, sides, actionsInHeader && { paddingBottom: insets.bottom }]}>
-        {children}
+        <View style={styles.fill}>{children}</View>
       </View>
       {!actionsInHeader && actions && (
         <View style={[styles.bar, styles.footer, sides, { paddingBottom: insets.bottom }]}>

@@ -1,30 +1,30 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-/** Fills its parent. Hidden, it is out of sight and reach but still laid out, so nothing in it moves. */
-export function Layer({
-  hidden,
-  children,
-}: {
+interface Props {
   hidden: boolean;
+  style?: StyleProp<ViewStyle>;
   children: ReactNode;
-}): ReactElement {
+}
+
+/** Covers its parent. Hidden, it is out of sight and reach but still laid out, so nothing in it moves. */
+export function Layer({ hidden, style, children }: Props): ReactElement {
   return (
-    <View aria-hidden={hidden} collapsable={false} style={hidden ? styles.hidden : styles.shown}>
+    <View
+      aria-hidden={hidden}
+      collapsable={false}
+      style={[styles.layer, style, hidden && styles.hidden]}
+    >
       {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  shown: { flex: 1 },
-  hidden: {
-    position: 'absolute',
-    width: '100%',
-    height: '100%',
-    opacity: 0,
-    pointerEvents: 'none',
-    // Takes its controls out of a browser's tab order.
-    ...Platform.select<object>({ web: { visibility: 'hidden' } }),
-  },
+  layer: { position: 'absolute', width: '100%', height: '100%' },
+  hidden: Platform.select<object>({
+    // This also takes its controls out of a browser's tab order.
+    web: { visibility: 'hidden' },
+    default: { opacity: 0, pointerEvents: 'none' },
+  }),
 });

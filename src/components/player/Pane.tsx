@@ -1,11 +1,4 @@
-import {
-  useImperativeHandle,
-  useLayoutEffect,
-  useRef,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -30,14 +23,12 @@ export interface PaneHandle {
 
 interface Props {
   label: string;
-  /** What is being read. A new subject starts at its top. */
-  subject: string;
   ref: Ref<PaneHandle>;
   children: ReactNode;
 }
 
 /** A column of text that keeps the reading place when rotation or the font size reflows it. */
-export function Pane({ label, subject, ref, children }: Props): ReactElement {
+export function Pane({ label, ref, children }: Props): ReactElement {
   const { fontSize } = useReadingSize();
   const gutter = useLayout().wide ? space.xxl : space.lg;
   const animated = !useReducedMotion();
@@ -70,12 +61,6 @@ export function Pane({ label, subject, ref, children }: Props): ReactElement {
     if (measured && Math.abs(contentOffset.y - kept) > SLACK)
       place.current = { ...content.current, y: contentOffset.y, reflowed: false };
   }
-
-  useLayoutEffect(() => {
-    if (place.current.y === 0) return;
-    place.current.y = 0;
-    scroller.current?.scrollTo({ y: 0, animated: false });
-  }, [subject]);
 
   useImperativeHandle(ref, () => {
     const scrollTo = (y: number): void =>

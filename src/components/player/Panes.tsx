@@ -1,8 +1,7 @@
 import type { Question } from '@stemlark/domain/content';
 import type { HighlightTool } from '@stemlark/domain/richText/highlights';
-import { parseRichText } from '@stemlark/domain/richText/parse';
-import { isInRun, runsOf, type Work } from '@stemlark/domain/sitting';
-import { memo, useEffect, useState, type ReactElement } from 'react';
+import { isInRun, runsOf, type Run, type Work } from '@stemlark/domain/sitting';
+import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { space } from '../../constants/theme';
 import { useSetPeers } from '../../hooks/useSetPeers';
@@ -16,9 +15,6 @@ import { PassagePane } from './PassagePane';
 import { QuestionPane } from './QuestionPane';
 import type { Visit } from './useVisit';
 
-/** Long enough for the question on screen to be painted first. */
-const READ_AHEAD_MS = 50;
-
 const TABS = [
   { value: 'passage', label: 'Passage' },
   { value: 'question', label: 'Question' },
@@ -27,10 +23,14 @@ const TABS = [
 interface Props {
   setId: string;
   content: SetContent;
-  question: Question;
+  /** The open question's place in the set. */
+  index: number;
+  /** The places that Previous and Next go through, where those are not all of them. */
+  route?: readonly number[];
   /** A line above the stem. */
-  title?: string;
-  work: Work;
+  titleOf?: (index: number) => string;
+  /** Shown in place of the stored answer. */
+  tryOn?: (question: Question) => Work | undefined;
   visit: Visit;
   tool?: HighlightTool | null;
   onChoose(choice: number): void;
@@ -51,65 +51,85 @@ const Tabs = memo(function Tabs({ tab, openTab }: Pick<Visit, 'tab' | 'openTab'>
   );
 });
 
-/** Whether this subject has been in view yet. A pane is drawn no sooner, and then stays. */
-function useSeen(subject: string | null, visible: boolean): boolean {
-  const [seen, setSeen] = useState(visible ? subject : null);
-  if (visible && seen !== subject) setSeen(subject);
-  return seen === subject;
+/** The open place and its neighbors. They follow a move only after it has been drawn. */
+function useNearby(index: number, route: Props['route']): number[] {
+  const places = useMemo(() => {
+    const step = route?.indexOf(index) ?? index;
+    return [step - 1, step, step + 1].map((each) => (route ? (route[each] ?? index) : each));
+  }, [index, route]);
+  return useDeferredValue(places, []);
 }
 
-/** Parses the next question while this one is read. The parser keeps its results. */
-function useReadAhead({ questions, passages }: SetContent, index: number): void {
-  useEffect(() => {
-    const next = questions[index + 1];
-    if (!next) return;
-    const texts = [passages.get(next.passageId ?? '')?.body ?? '', next.stem, ...next.choices];
-    const timer = setTimeout(() => texts.forEach((text) => parseRichText(text)), READ_AHEAD_MS);
-    return () => clearTimeout(timer);
-  }, [questions, passages, index]);
-}
-
-/** The passage and the question: side by side or as tabs, in one tree, so that rotating loses nothing. */
-export function Panes({ content, visit, title, tool = null, ...asked }: Props): ReactElement {
+/**
+ * The passage and the question: side by side or as tabs, in one tree, so that rotating loses nothing.
+ * Whatever is one move away is drawn out of sight while the student reads, so a move only uncovers it.
+ */
+export function Panes({
+  setId,
+  content: { questions, passages },
+  index,
+  route,
+  titleOf,
+  tryOn,
+  visit,
+  tool = null,
+  ...handlers
+}: Props): ReactElement {
   const styles = useStyles();
-  const { setId, question } = asked;
   const { peers } = useSetPeers(setId);
-  const passage = content.passages.get(question.passageId ?? '');
-  const index = content.questions.indexOf(question);
-  const run = runsOf(content.questions).find((each) => isInRun(each, index));
-  const passageHidden = visit.tabbed && !visit.questionHidden;
-  const passageSeen = useSeen(question.passageId, !passageHidden);
-  const questionSeen = useSeen(question.passageId ?? setId, !visit.questionHidden);
-  useReadAhead(content, index);
+  const runs = useMemo(() => runsOf(questions), [questions]);
+  const near = useNearby(index, route);
+
+  function passageLayer(run: Run): ReactElement | null {
+    const passage = passages.get(questions[run.first]?.passageId ?? '');
+    const open = isInRun(run, index);
+    const shown = open && (!visit.tabbed || visit.questionHidden);
+    if (!passage || !(shown || near.some((place) => isInRun(run, place)))) return null;
+    return (
+      <Layer key={run.first} hidden={!shown} style={visit.sideBySide && styles.left}>
+        <PassagePane
+          setId={setId}
+          passage={passage}
+          title={runTitle(run)}
+          tool={open ? tool : null}
+          evidence={open ? visit.evidence : undefined}
+        />
+      </Layer>
+    );
+  }
+
+  function questionLayer(question: Question, place: number): ReactElement | null {
+    const open = place === index;
+    const shown = open && !visit.questionHidden;
+    if (!shown && !near.includes(place)) return null;
+    const hasPassage = question.passageId !== null;
+    return (
+      <Layer
+        key={question.id}
+        hidden={!shown}
+        style={visit.sideBySide && hasPassage && styles.right}
+      >
+        <QuestionPane
+          {...handlers}
+          setId={setId}
+          question={question}
+          title={titleOf?.(place)}
+          secondTry={tryOn?.(question)}
+          tool={open ? tool : null}
+          peerStat={peers?.stats.find((stat) => stat.questionId === question.id)}
+          justRevealed={open && visit.justRevealed}
+          onShowEvidence={hasPassage ? visit.showEvidence : undefined}
+        />
+      </Layer>
+    );
+  }
 
   return (
     <>
       {visit.tabbed && <Tabs tab={visit.tab} openTab={visit.openTab} />}
       <View style={styles.panes}>
-        {passage && run && passageSeen && (
-          <Layer hidden={passageHidden}>
-            <PassagePane
-              setId={setId}
-              passage={passage}
-              title={runTitle(run)}
-              tool={tool}
-              evidence={visit.evidence}
-            />
-          </Layer>
-        )}
-        {passage && !visit.tabbed && <View style={styles.divider} />}
-        {questionSeen && (
-          <Layer hidden={visit.questionHidden}>
-            <QuestionPane
-              {...asked}
-              title={title}
-              tool={tool}
-              peerStat={peers?.stats.find((stat) => stat.questionId === question.id)}
-              justRevealed={visit.justRevealed}
-              onShowEvidence={passage && visit.showEvidence}
-            />
-          </Layer>
-        )}
+        {runs.map(passageLayer)}
+        {questions.map(questionLayer)}
       </View>
     </>
   );
@@ -117,6 +137,7 @@ export function Panes({ content, visit, title, tool = null, ...asked }: Props): 
 
 const useStyles = themedStyles(({ colors }) => ({
   tabs: { ...pageColumn(), paddingTop: space.sm, paddingBottom: space.xs },
-  panes: { flex: 1, flexDirection: 'row' },
-  divider: { width: 1, backgroundColor: colors.hairline },
+  panes: { flex: 1 },
+  left: { width: '50%', borderRightWidth: 1, borderColor: colors.hairline },
+  right: { width: '50%', right: 0 },
 }));

@@ -39,7 +39,7 @@ export const PassagePane = memo(function PassagePane({
   }, [evidence, scrollToEvidence]);
 
   return (
-    <Pane ref={pane} label="Passage" subject={passage.id}>
+    <Pane ref={pane} label="Passage">
       <Text variant="label" level={2}>
         {title}
       </Text>

@@ -1,13 +1,14 @@
 import type { Question } from '@stemlark/domain/content';
 import type { HighlightTool } from '@stemlark/domain/richText/highlights';
-import type { Work } from '@stemlark/domain/sitting';
+import { workOn, type Work } from '@stemlark/domain/sitting';
 import type { PeerStat } from '@stemlark/domain/sync';
 import { memo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
+import { useSetView } from '../../hooks/useOpenSet';
 import { RichText } from '../rich-text/RichText';
 import { Text } from '../ui/Text';
-import { AskedContext, Choice } from './Choice';
+import { Choice } from './Choice';
 import { Pane, type PaneHandle } from './Pane';
 import { Reveal } from './Reveal';
 import { useMarks } from './useMarks';
@@ -19,20 +20,20 @@ interface Props {
   setId: string;
   question: Question;
   title: string | undefined;
-  work: Work;
+  secondTry: Work | undefined;
   peerStat: PeerStat | undefined;
   justRevealed: boolean;
   tool: HighlightTool | null;
   onChoose(choice: number): void;
   onStrike(choice: number): void;
-  onShowEvidence: (() => void) | undefined;
+  onShowEvidence: ((quotes: readonly string[]) => void) | undefined;
 }
 
 export const QuestionPane = memo(function QuestionPane({
   setId,
   question,
   title,
-  work: { chosenIndex, struck, verdict },
+  secondTry,
   peerStat,
   justRevealed,
   tool,
@@ -40,11 +41,13 @@ export const QuestionPane = memo(function QuestionPane({
   onStrike,
   onShowEvidence,
 }: Props): ReactElement {
+  const stored = useSetView(setId, (set) => workOn(set, question.id, question.version));
+  const { chosenIndex, struck, verdict } = secondTry ?? stored;
   const marks = useMarks(setId, question.id);
   const pane = useRef<PaneHandle>(null);
 
   return (
-    <Pane ref={pane} label="Question" subject={question.id}>
+    <Pane ref={pane} label="Question">
       {title !== undefined && (
         <Text variant="label" level={2}>
           {title}
@@ -52,25 +55,23 @@ export const QuestionPane = memo(function QuestionPane({
       )}
       <RichText {...marks} text={question.stem} assets={question} variant="stem" tool={tool} />
       <View role="radiogroup" aria-label="Choices" style={styles.choices}>
-        <AskedContext value={question}>
-          {question.choices.map((_, index) => (
-            <Choice
-              key={index}
-              index={index}
-              chosen={index === chosenIndex}
-              struck={struck.includes(index)}
-              revealed={verdict !== null}
-              isKey={verdict !== null && index === question.correctIndex}
-              pickRate={verdict ? peerStat?.pickRates[index] : undefined}
-              onChoose={onChoose}
-              onStrike={onStrike}
-            />
-          ))}
-        </AskedContext>
+        {question.choices.map((_, index) => (
+          <Choice
+            key={index}
+            question={question}
+            index={index}
+            chosen={index === chosenIndex}
+            struck={struck.includes(index)}
+            revealed={verdict !== null}
+            isKey={verdict !== null && index === question.correctIndex}
+            pickRate={verdict ? peerStat?.pickRates[index] : undefined}
+            onChoose={onChoose}
+            onStrike={onStrike}
+          />
+        ))}
       </View>
       {verdict && (
         <Reveal
-          key={question.id}
           setId={setId}
           question={question}
           chosenIndex={chosenIndex}
@@ -78,7 +79,7 @@ export const QuestionPane = memo(function QuestionPane({
           peerPercent={peerStat?.percentCorrect}
           fresh={justRevealed}
           onPlaced={(y) => pane.current?.bringIntoView(y, VERDICT_HEIGHT)}
-          onShowEvidence={onShowEvidence}
+          onShowEvidence={onShowEvidence && (() => onShowEvidence(question.explanation.evidence))}
         />
       )}
     </Pane>

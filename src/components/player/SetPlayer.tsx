@@ -128,9 +128,8 @@ export const SetPlayer = memo(function SetPlayer({
         <Panes
           setId={setId}
           content={content}
-          question={question}
-          title={wide ? `Question ${index + 1}` : undefined}
-          work={work}
+          index={index}
+          titleOf={wide ? (place) => `Question ${place + 1}` : undefined}
           visit={visit}
           tool={armed ? tool : null}
           onChoose={sitting.choose}

@@ -120,9 +120,10 @@ export function SetReview({ start, content }: Props): ReactElement {
         <Panes
           setId={setId}
           content={content}
-          question={question}
-          title={`Question ${index + 1}${hiding ? ' · Second try, not scored' : ''}`}
-          work={work}
+          index={index}
+          route={shown}
+          titleOf={(place) => `Question ${place + 1}${hiding ? ' · Second try, not scored' : ''}`}
+          tryOn={secondTry.tryOn}
           visit={hiding ? visit : { ...visit, justRevealed: false }}
           onChoose={secondTry.choose}
           onStrike={secondTry.strike}

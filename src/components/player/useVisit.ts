@@ -19,17 +19,20 @@ interface State {
 }
 
 export interface Visit extends State {
-  /** The passage and the question take turns, for want of room to stand side by side. */
+  /** There is room for a passage beside its question. */
+  sideBySide: boolean;
+  /** For want of that room, the passage and the question take turns. */
   tabbed: boolean;
   questionHidden: boolean;
   openTab(tab: Tab): void;
-  showEvidence(): void;
+  showEvidence(quotes: readonly string[]): void;
 }
 
 /** What is in view while one question is open. A passage that is still `unread` comes first. */
 export function useVisit(question: Question, revealed: boolean, unread: boolean): Visit {
-  const { id: questionId, passageId, explanation } = question;
-  const tabbed = !useLayout().landscape && passageId !== null;
+  const { id: questionId, passageId } = question;
+  const sideBySide = useLayout().landscape;
+  const tabbed = !sideBySide && passageId !== null;
 
   const arrival = (newPassage: boolean): State => ({
     questionId,
@@ -52,12 +55,13 @@ export function useVisit(question: Question, revealed: boolean, unread: boolean)
 
   return {
     ...state,
+    sideBySide,
     tabbed,
     questionHidden: tabbed && state.tab === 'passage',
     openTab: useCallback((tab) => setState((was) => ({ ...was, tab, evidence: undefined })), []),
     showEvidence: useCallback(
-      () => setState((was) => ({ ...was, tab: 'passage', evidence: [...explanation.evidence] })),
-      [explanation],
+      (quotes) => setState((was) => ({ ...was, tab: 'passage', evidence: [...quotes] })),
+      [],
     ),
   };
 }

@@ -38,7 +38,7 @@ export function WordRow({
     const onPress = onWordPress && (() => onWordPress(word));
     const parts: ReactElement[][] = [[]];
     for (const span of word.spans) {
-      const look = { ...style, ...spanStyle(span) };
+      const look = spanStyle(span);
       const pieces = piecesOf(span.tex, math);
       if (!pieces) {
         const shown = { ...span, text: span.text.replaceAll('\n', ' ') };
@@ -49,7 +49,7 @@ export function WordRow({
               key={span.start}
               span={shown}
               math={math}
-              style={[styles.fit, look]}
+              style={[styles.fit, style, look]}
               onPress={onPress}
             />,
           );
@@ -63,7 +63,7 @@ export function WordRow({
             <FormulaDrawing
               key={`${span.start}:${index}`}
               piece={piece}
-              look={look}
+              look={{ ...style, ...look }}
               offset={span.start}
               label={label}
               onPress={onPress}

@@ -7,7 +7,8 @@ import {
   type Mark,
 } from '@stemlark/domain/richText/highlights';
 import type { Wash } from '@stemlark/domain/richText/spans';
-import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
+import { useLatestCallback } from '../../hooks/useLatestCallback';
 
 interface Highlighter {
   washes: Wash[];
@@ -41,11 +42,7 @@ export function useHighlighter(
   }
 
   // One identity for the handler, so that a tap redraws only the paragraphs that it changes.
-  const latestPress = useRef(press);
-  useLayoutEffect(() => {
-    latestPress.current = press;
-  });
-  const onWordPress = useCallback((word: TextRange) => latestPress.current(word), []);
+  const onWordPress = useLatestCallback(press);
 
   const washes = useMemo<Wash[]>(
     () => (anchor ? [...marks, { ...anchor, color: 'anchor' }] : marks),
