@@ -1,3 +1,4 @@
+import { SECTIONS, type Section } from '@stemlark/domain/blueprint';
 import { standingOf, type Standing } from '@stemlark/domain/performance';
 import type { OverallPeerReply } from '@stemlark/domain/sync';
 import { useEffect, useMemo, useState } from 'react';
@@ -10,6 +11,19 @@ export function useStanding(): Standing | null {
   const catalog = useStudy((state) => state.catalog);
   const history = useStudy((state) => state.history);
   return useMemo(() => catalog && standingOf(catalog.entries, history), [catalog, history]);
+}
+
+export function useSectionCounts(): (Standing['counts'] & { section: Section })[] {
+  const catalog = useStudy((state) => state.catalog);
+  const history = useStudy((state) => state.history);
+  return useMemo(
+    () =>
+      SECTIONS.map((section) => {
+        const entries = catalog?.entries.filter((entry) => entry.section === section) ?? [];
+        return { section, ...standingOf(entries, history).counts };
+      }),
+    [catalog, history],
+  );
 }
 
 /** Asked for again after each sync. Offline, it is the figure last seen. */

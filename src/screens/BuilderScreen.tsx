@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { CreateBar } from '../components/builder/CreateBar';
 import { FilterFields, SittingFields } from '../components/builder/PlanFields';
-import { Presets } from '../components/builder/Presets';
+import { Presets, PresetsButton } from '../components/builder/Presets';
 import { SetOutline } from '../components/builder/SetOutline';
 import { FirstSync } from '../components/sets/FirstSync';
 import { Card } from '../components/ui/Card';
@@ -29,7 +29,6 @@ export function BuilderScreen({ navigation, route }: RootScreenProps<'Builder'>)
     );
   }
 
-  const sitting = <SittingFields builder={builder} />;
   const create = (
     <CreateBar builder={builder} onCreated={(setId) => navigation.replace('Player', { setId })} />
   );
@@ -42,20 +41,31 @@ export function BuilderScreen({ navigation, route }: RootScreenProps<'Builder'>)
     </Group>
   );
 
-  // A wide window has every field on the left, and keeps Create near them instead of at its foot.
+  // A wide window keeps Create under the last field, instead of at its foot.
   return (
-    <Screen {...frame} action={<Presets builder={builder} />} footer={!wide && create}>
+    <Screen
+      {...frame}
+      action={!wide && <PresetsButton builder={builder} />}
+      footer={!wide && create}
+    >
       <Columns
         gap={wide ? space.xl : space.lg}
         left={
           <>
             <FilterFields builder={builder} />
-            {wide && sitting}
+            {wide && (
+              <Group label="Or start from a preset">
+                <Card>
+                  <Presets builder={builder} />
+                </Card>
+              </Group>
+            )}
           </>
         }
         right={
           <>
-            {wide ? summary : sitting}
+            <SittingFields builder={builder} />
+            {wide && summary}
             {builder.drawn.length > 0 && (
               <Group label="In this set">
                 <SetOutline drawn={builder.drawn} />

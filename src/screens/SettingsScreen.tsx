@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { LeaveCard } from '../components/account/LeaveCard';
 import { AboutCard } from '../components/settings/AboutCard';
 import { AccountCard } from '../components/settings/AccountCard';
-import { AppearanceCard } from '../components/settings/AppearanceCard';
+import { AppearanceFields } from '../components/settings/AppearanceFields';
 import { DefaultsCard } from '../components/settings/DefaultsCard';
 import { PasskeysCard } from '../components/settings/PasskeysCard';
 import { StorageCard } from '../components/settings/StorageCard';
 import { SyncCard } from '../components/settings/SyncCard';
+import { Card } from '../components/ui/Card';
 import { Columns } from '../components/ui/Columns';
 import { Screen } from '../components/ui/Screen';
 import { useServices, useSession } from '../hooks/useRuntime';
@@ -20,7 +21,9 @@ export function SettingsScreen(): ReactElement {
         left={
           <>
             {user && <AccountCard user={user} />}
-            <AppearanceCard />
+            <Card label="Appearance">
+              <AppearanceFields />
+            </Card>
             <DefaultsCard />
           </>
         }

@@ -11,7 +11,7 @@ import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
-import { counted } from '../ui/wording';
+import { counted, formatCount } from '../ui/wording';
 
 interface Props {
   builder: Builder;
@@ -64,7 +64,7 @@ function Preview({ builder: { plan, available, drawn } }: { builder: Builder }):
   return (
     <>
       <Row spread wrap style={styles.facts}>
-        <Text variant="strong">{available} available</Text>
+        <Text variant="strong">{formatCount(available)} available</Text>
         <Text variant="small">
           {parts.filter(Boolean).join(' + ')} · {limit === null ? 'Untimed' : formatClock(limit)}
         </Text>
@@ -90,7 +90,7 @@ function NoMatch({ builder: { plan, pool, change } }: { builder: Builder }): Rea
           role="button"
           selected
           icon="arrow-forward"
-          label={`${wayOut.label} (${wayOut.available})`}
+          label={`${wayOut.label} (${formatCount(wayOut.available)})`}
           onPress={() => change(wayOut.change)}
         />
       )}

@@ -6,34 +6,39 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Builder } from '../../hooks/useBuilder';
 import { Chip } from '../ui/Chip';
+import { Columns } from '../ui/Columns';
 import { Group } from '../ui/Group';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
 import { counted } from '../ui/wording';
 import { SECTION_ICONS } from './labels';
 
-export function Presets({ builder }: { builder: Builder }): ReactElement {
+/** The presets behind a button, for want of room to list them. */
+export function PresetsButton({ builder }: { builder: Builder }): ReactElement {
   const [open, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
   return (
     <>
       <Chip label="Presets" icon="flash-outline" onPress={() => setOpen(true)} />
-      {open && <PresetSheet builder={builder} onClose={() => setOpen(false)} />}
+      <Sheet visible={open} title="Presets" onClose={close}>
+        <Presets builder={builder} onPicked={close} />
+      </Sheet>
     </>
   );
 }
 
-function PresetSheet({
+export function Presets({
   builder: { plan, pool, change },
-  onClose,
+  onPicked,
 }: {
   builder: Builder;
-  onClose: () => void;
+  onPicked?: () => void;
 }): ReactElement {
   const offer = (preset: Plan): { disabled: boolean; onPress: () => void } => ({
     disabled: availableCount(pool, preset) === 0,
     onPress: () => {
       change(preset);
-      onClose();
+      onPicked?.();
     },
   });
   const misses = redoMisses(pool, plan);
@@ -44,56 +49,55 @@ function PresetSheet({
       ? chosen.map((section) => SECTION_FACTS[section].name).join(', ')
       : 'every section';
 
-  return (
-    <Sheet visible title="Presets" onClose={onClose}>
-      <Group label={`From ${scope}`}>
-        <View>
-          <ListRow
-            icon="flash-outline"
-            label="Quick 10"
-            detail="Ten questions for a short break"
-            {...offer(quickTen(pool, plan))}
-          />
-          <ListRow
-            icon="refresh-outline"
-            label="Redo my misses"
-            detail={
-              missed > 0
-                ? `${counted(missed, 'question')} you last got wrong`
-                : 'Nothing to redo yet'
-            }
-            {...offer(misses)}
-          />
-          <ListRow
-            icon="document-text-outline"
-            label="One passage"
-            detail="A single passage with its questions"
-            {...offer(onePassage(pool, plan))}
-          />
-        </View>
-      </Group>
-      <Group label="Full section, as on test day">
-        <View>
-          {SECTIONS.map((section) => {
-            const full = fullSection(pool, section);
-            const held = availableCount(pool, full);
-            return (
-              <ListRow
-                key={section}
-                icon={SECTION_ICONS[section]}
-                iconTone={section}
-                label={`Full ${SECTION_FACTS[section].name}`}
-                detail={
-                  held < full.count
-                    ? `${held} of the exam’s ${full.count} questions available`
-                    : `${full.count} questions at exam pace`
-                }
-                {...offer(full)}
-              />
-            );
-          })}
-        </View>
-      </Group>
-    </Sheet>
+  const quick = (
+    <Group label={`From ${scope}`}>
+      <View>
+        <ListRow
+          icon="flash-outline"
+          label="Quick 10"
+          detail="Ten questions for a short break"
+          {...offer(quickTen(pool, plan))}
+        />
+        <ListRow
+          icon="refresh-outline"
+          label="Redo my misses"
+          detail={
+            missed > 0 ? `${counted(missed, 'question')} you last got wrong` : 'Nothing to redo yet'
+          }
+          {...offer(misses)}
+        />
+        <ListRow
+          icon="document-text-outline"
+          label="One passage"
+          detail="A single passage with its questions"
+          {...offer(onePassage(pool, plan))}
+        />
+      </View>
+    </Group>
   );
+  const fullLength = (
+    <Group label="As on test day">
+      <View>
+        {SECTIONS.map((section) => {
+          const full = fullSection(pool, section);
+          const held = availableCount(pool, full);
+          return (
+            <ListRow
+              key={section}
+              icon={SECTION_ICONS[section]}
+              iconTone={section}
+              label={`Full ${SECTION_FACTS[section].name}`}
+              detail={
+                held < full.count
+                  ? `${held} of the exam’s ${full.count} questions available`
+                  : `${full.count} questions at exam pace`
+              }
+              {...offer(full)}
+            />
+          );
+        })}
+      </View>
+    </Group>
+  );
+  return <Columns left={quick} right={fullLength} />;
 }

@@ -7,6 +7,7 @@ import { space } from '../../constants/theme';
 import type { Builder } from '../../hooks/useBuilder';
 import { Group } from '../ui/Group';
 import { Segmented } from '../ui/Segmented';
+import { formatCount } from '../ui/wording';
 import { CheckRow } from './CheckRow';
 import { countInSource } from './labels';
 
@@ -26,7 +27,7 @@ export function SkillList({ builder: { plan, pool, change } }: { builder: Builde
           options={FORMATS.map((format) => ({
             value: format,
             label: FORMAT_NAMES[format],
-            detail: String(availableCount(pool, { ...plan, format })),
+            detail: formatCount(availableCount(pool, { ...plan, format })),
           }))}
           value={plan.format}
           onChange={(format) => change({ format })}

@@ -3,6 +3,7 @@ import { SOURCES, type Source } from '@stemlark/domain/builder/plan';
 import type { ReactElement } from 'react';
 import type { Builder } from '../../hooks/useBuilder';
 import { Segmented } from '../ui/Segmented';
+import { formatCount } from '../ui/wording';
 
 const NAMES: Record<Source, string> = {
   unused: 'Unused',
@@ -22,7 +23,7 @@ export function SourcePicker({
       options={SOURCES.map((source) => ({
         value: source,
         label: NAMES[source],
-        detail: String(availableCount(pool, { ...plan, source })),
+        detail: formatCount(availableCount(pool, { ...plan, source })),
       }))}
       value={plan.source}
       onChange={(source) => change({ source })}

@@ -14,6 +14,7 @@ import type { Builder } from '../../hooks/useBuilder';
 import { Row } from '../ui/Row';
 import { EmptyState } from '../ui/States';
 import { Text } from '../ui/Text';
+import { outOf } from '../ui/wording';
 import { CheckRow } from './CheckRow';
 import { countInSource } from './labels';
 
@@ -46,7 +47,7 @@ export function TopicList({
       <CheckRow
         key={code}
         label={name}
-        detail={record ? `${record.correct} of ${record.total} correct` : 'Not tried yet'}
+        detail={record ? `${outOf(record.correct, record.total)} correct` : 'Not tried yet'}
         count={countInSource(available, plan.source)}
         tone={section}
         checked={plan.topics.includes(code)}

@@ -9,6 +9,7 @@ import { Segmented } from '../ui/Segmented';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
+import { formatCount } from '../ui/wording';
 import { SkillList } from './SkillList';
 import { TopicList } from './TopicList';
 
@@ -54,7 +55,7 @@ export function TopicSheet({ builder, onClose }: Props): ReactElement {
       footer={
         <Row>
           <Text variant="strong" aria-live="polite" style={styles.count}>
-            {builder.available} available
+            {formatCount(builder.available)} available
           </Text>
           <Button
             label="Clear"

@@ -1,7 +1,7 @@
 import type { Section } from '@stemlark/domain/blueprint';
 import type { Source } from '@stemlark/domain/builder/plan';
 import type { IconName } from '../ui/Icon';
-import { counted } from '../ui/wording';
+import { counted, formatCount } from '../ui/wording';
 
 export const SECTION_ICONS: Record<Section, IconName> = {
   ChemPhys: 'flask-outline',
@@ -12,5 +12,5 @@ export const SECTION_ICONS: Record<Section, IconName> = {
 
 /** "96 unused", "2 flagged" or "140 questions". */
 export function countInSource(count: number, source: Source): string {
-  return source === 'all' ? counted(count, 'question') : `${count} ${source}`;
+  return source === 'all' ? counted(count, 'question') : `${formatCount(count)} ${source}`;
 }

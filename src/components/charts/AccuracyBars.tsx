@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { percentOf, type Group } from '@stemlark/domain/breakdown';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,26 +9,24 @@ import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
+import { outOf } from '../ui/wording';
 
 const BAR = { height: 6, rx: 3 };
 
-interface Props {
-  groups: readonly Group[];
-  onPractice: (group: Group) => void;
-}
-
-export function AccuracyBars({ groups, onPractice }: Props): ReactElement {
+/** Each bar opens the builder on more of the same. */
+export function AccuracyBars({ groups }: { groups: readonly Group[] }): ReactElement {
+  const navigation = useNavigation();
   const { colors, tones } = useTheme();
   return (
     <View>
       {groups.map((group) => {
-        const [count, percent] = [`${group.correct} of ${group.total}`, `${percentOf(group)}%`];
+        const [count, percent] = [outOf(group.correct, group.total), `${percentOf(group)}%`];
         return (
           <Tappable
             key={group.key}
             aria-label={`${group.name}, ${count}, ${percent}. Practice`}
             activeColor={colors.raised}
-            onPress={() => onPractice(group)}
+            onPress={() => navigation.navigate('Builder', group.prefill)}
             style={styles.row}
           >
             <Row>

@@ -4,6 +4,7 @@ import { radius, space, type Tone } from '../../constants/theme';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
+import { formatCount } from '../ui/wording';
 
 interface Tile {
   label: string;
@@ -27,7 +28,7 @@ export function CountTiles({ tiles }: { tiles: readonly Tile[] }): ReactElement 
             style={styles.tile}
           >
             <Text variant="numeral" tone={tone}>
-              {count}
+              {formatCount(count)}
             </Text>
             <Text variant="small">{label}</Text>
           </Card>

@@ -9,6 +9,7 @@ import { Card } from '../ui/Card';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
+import { outOf } from '../ui/wording';
 import { SkillGuideSheet } from './SkillGuideSheet';
 
 export interface SkillRecord {
@@ -37,7 +38,7 @@ export function SkillCard({ question, record, onPractice }: Props): ReactElement
       {record.total > 0 ? (
         <Row>
           <ProgressBar value={record.correct / record.total} style={styles.grow} />
-          <Text variant="small" tabular>{`You: ${record.correct} of ${record.total}`}</Text>
+          <Text variant="small" tabular>{`You: ${outOf(record.correct, record.total)}`}</Text>
         </Row>
       ) : (
         <Text variant="small">You have no record on this skill yet.</Text>

@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
+import { useLayout } from '../../hooks/useLayout';
 import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 
 /** Stands where Resume and the last score will be, until the student has begun a set. */
 export function FirstSteps(): ReactElement {
+  const { twoColumns } = useLayout();
   return (
-    <Card tone="brand" label="How it works" style={{ gap: space.xs, paddingBottom: space.sm }}>
-      <View>
+    <Card tone="brand" label="How it works" style={[styles.card, twoColumns && styles.tall]}>
+      <View style={styles.steps}>
         <ListRow
           icon="options-outline"
           iconTone="brand"
@@ -31,3 +33,9 @@ export function FirstSteps(): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: space.xs, paddingBottom: space.sm },
+  tall: { flexGrow: 1 },
+  steps: { flexGrow: 1, justifyContent: 'space-evenly' },
+});

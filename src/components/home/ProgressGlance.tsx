@@ -1,16 +1,21 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { useStanding } from '../../hooks/usePerformance';
 import { TrendCard } from '../performance/TrendCard';
+import { SectionShelf } from './SectionShelf';
 
-/** A wide window has room for the trend on Home too. */
-export function ProgressGlance(): ReactElement | null {
-  const standing = useStanding();
-  if (!standing?.firstTries.length) return null;
+/** A wide window has room for the bank and the trend on Home too. */
+export function ProgressGlance(): ReactElement {
+  const firstTries = useStanding()?.firstTries ?? [];
   return (
-    <View style={{ marginTop: space.md }}>
-      <TrendCard firstTries={standing.firstTries} />
+    <View style={styles.glance}>
+      <SectionShelf />
+      {firstTries.length > 0 && <TrendCard firstTries={firstTries} />}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  glance: { marginTop: space.sm, gap: space.lg },
+});

@@ -5,6 +5,7 @@ import { CountTiles } from '../charts/CountTiles';
 import { Card } from '../ui/Card';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
+import { outOf } from '../ui/wording';
 
 export function BankCounts({ counts }: Pick<Standing, 'counts'>): ReactElement {
   const navigation = useNavigation();
@@ -30,11 +31,7 @@ export function BankCounts({ counts }: Pick<Standing, 'counts'>): ReactElement {
       />
       <Card
         label="Question bank"
-        aside={
-          <Text variant="small">
-            {inBank - used} of {inBank} left
-          </Text>
-        }
+        aside={<Text variant="small">{outOf(inBank - used, inBank)} left</Text>}
       >
         <ProgressBar value={used / inBank} />
       </Card>

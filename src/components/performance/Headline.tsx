@@ -7,7 +7,7 @@ import { themedStyles } from '../../hooks/useTheme';
 import { NO_PEER_DATA, ordinal } from '../charts/peerWording';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
-import { counted } from '../ui/wording';
+import { counted, outOf } from '../ui/wording';
 
 export function Headline({ score }: { score: Tally }): ReactElement {
   const styles = useStyles();
@@ -20,9 +20,7 @@ export function Headline({ score }: { score: Tally }): ReactElement {
       <View accessible style={styles.half}>
         <Text variant="label">First-try score</Text>
         <Text variant="title">{percentOf(score)}%</Text>
-        <Text variant="small">
-          {score.correct} of {score.total}
-        </Text>
+        <Text variant="small">{outOf(score.correct, score.total)}</Text>
       </View>
       <View style={styles.rule} />
       <View accessible style={styles.half}>

@@ -7,12 +7,18 @@ import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { Menu } from '../ui/Menu';
 import { Text } from '../ui/Text';
+import { outOf } from '../ui/wording';
 import { TrendChart } from './TrendChart';
 
 const nameOf = (section: Section | null): string =>
   section ? SECTION_FACTS[section].name : 'All sections';
 
-export function TrendCard({ firstTries }: { firstTries: readonly FirstTry[] }): ReactElement {
+interface Props {
+  firstTries: readonly FirstTry[];
+  tall?: boolean;
+}
+
+export function TrendCard({ firstTries, tall }: Props): ReactElement {
   const [section, setSection] = useState<Section | null>(null);
   const [choosing, setChoosing] = useState(false);
   const { points, setsPerPoint } = useMemo(
@@ -29,10 +35,11 @@ export function TrendCard({ firstTries }: { firstTries: readonly FirstTry[] }): 
     >
       {latest ? (
         <>
-          <TrendChart points={points} tone={section ?? 'brand'} />
+          <TrendChart points={points} tone={section ?? 'brand'} height={tall ? 282 : 150} />
           <Text variant="caption">
             First tries, {setsPerPoint === 1 ? 'set by set' : `${setsPerPoint} sets to a point`}.
-            Latest: {percentOf(latest)}% ({latest.correct} of {latest.total}).
+            Latest: {percentOf(latest)}% ({outOf(latest.correct, latest.total)}).
+            {points.length === 1 && ' Your next set starts the line.'}
           </Text>
         </>
       ) : (

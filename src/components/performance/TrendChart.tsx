@@ -1,39 +1,43 @@
 import { percentOf } from '@stemlark/domain/breakdown';
 import type { TrendPoint } from '@stemlark/domain/performance';
-import { format } from 'date-fns';
 import type { ReactElement } from 'react';
 import { Circle, Polyline } from 'react-native-svg';
 import type { Tone } from '../../constants/theme';
+import { useServices } from '../../hooks/useRuntime';
 import { useTheme } from '../../hooks/useTheme';
 import { Plot } from '../charts/Plot';
+import { outOf } from '../ui/wording';
+import { trendDates } from './trendDates';
 
 const TICKS = [0, 25, 50, 75, 100];
-
-const dayOf = ({ at }: TrendPoint): string => format(at, 'MMM d');
-const timeOf = ({ at }: TrendPoint): string => format(at, 'p');
 
 export function TrendChart({
   points,
   tone,
+  height,
 }: {
   points: readonly TrendPoint[];
   tone: Tone;
+  height: number;
 }): ReactElement {
   const { ink } = useTheme().tones[tone];
+  const { now } = useServices();
   const lowest = Math.min(50, ...points.map(percentOf));
   const last = points.length - 1;
   const shareOf = (index: number): number => (last === 0 ? 0.5 : index / last);
-  const oneDay = last > 0 && new Set(points.map(dayOf)).size === 1;
-  const labelOf = oneDay ? timeOf : dayOf;
+  const dateOf = trendDates(
+    points.map(({ at }) => at),
+    now(),
+  );
 
   return (
     <Plot
-      height={150}
-      summary={`Score trend. ${points.map((point) => `${dayOf(point)}: ${percentOf(point)}%, ${point.correct} of ${point.total}.`).join(' ')}`}
+      height={height}
+      summary={`Score trend. ${points.map((point) => `${dateOf(point.at)}: ${percentOf(point)}%, ${outOf(point.correct, point.total)}.`).join(' ')}`}
       ticks={TICKS.filter((tick) => tick > lowest - 25)}
       formatTick={(tick) => `${tick}%`}
       xLabels={points.flatMap((point, index) =>
-        index === 0 || index === last ? { share: shareOf(index), text: labelOf(point) } : [],
+        index === 0 || index === last ? { share: shareOf(index), text: dateOf(point.at) } : [],
       )}
     >
       {({ x, y }) => {
@@ -51,7 +55,7 @@ export function TrendChart({
               strokeLinejoin="round"
             />
             {dots.map((dot) => (
-              <Circle key={dot.cx} {...dot} r={3.5} fill={ink} />
+              <Circle key={dot.cx} {...dot} r={last === 0 ? 5 : 3.5} fill={ink} />
             ))}
           </>
         );

@@ -3,6 +3,7 @@ import { isInRun, runsOf, type Progress } from '@stemlark/domain/sitting';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import { radius, size, space, type Tone } from '../../constants/theme';
+import { useLayout } from '../../hooks/useLayout';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { Badge } from '../ui/Badge';
 import { Icon, type IconName } from '../ui/Icon';
@@ -43,6 +44,7 @@ export function NavigatorSheet({
 }: Props): ReactElement {
   const styles = useStyles();
   const { tones } = useTheme();
+  const { twoColumns } = useLayout();
   const [runTop, setRunTop] = useState(0);
   const [cellTop, setCellTop] = useState(0);
   const measureRun = (event: LayoutChangeEvent): void => setRunTop(event.nativeEvent.layout.y);
@@ -90,34 +92,39 @@ export function NavigatorSheet({
     <Sheet
       visible
       title="Questions"
+      maxWidth={twoColumns ? size.readingWidth : undefined}
       header={<Row wrap>{legend}</Row>}
       footer={footer}
       scrollTo={Math.max(0, runTop + cellTop - LEAD_IN)}
       onClose={onClose}
     >
-      {runsOf(questions).map((run) => {
-        const own = cells.filter(({ index }) => isInRun(run, index));
-        return (
-          own.length > 0 && (
-            <View
-              key={run.first}
-              style={styles.run}
-              onLayout={isInRun(run, current) ? measureRun : undefined}
-            >
-              <Text variant="label" level={3}>
-                {runTitle(run)}
-              </Text>
-              <Row wrap>{own.map(cellFor)}</Row>
-            </View>
-          )
-        );
-      })}
+      <Row wrap gap={space.md} style={styles.runs}>
+        {runsOf(questions).map((run) => {
+          const own = cells.filter(({ index }) => isInRun(run, index));
+          return (
+            own.length > 0 && (
+              <View
+                key={run.first}
+                style={[styles.run, twoColumns && styles.halfRun]}
+                onLayout={isInRun(run, current) ? measureRun : undefined}
+              >
+                <Text variant="label" level={3}>
+                  {runTitle(run)}
+                </Text>
+                <Row wrap>{own.map(cellFor)}</Row>
+              </View>
+            )
+          );
+        })}
+      </Row>
     </Sheet>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  run: { gap: space.sm, paddingTop: space.xs },
+  runs: { alignItems: 'flex-start' },
+  run: { minWidth: '100%', maxWidth: '100%', gap: space.sm, paddingTop: space.xs },
+  halfRun: { minWidth: '49%' },
   cell: {
     minWidth: size.button,
     minHeight: size.button,

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { size } from '../../constants/theme';
-import { AppearanceCard } from '../settings/AppearanceCard';
+import { AppearanceFields } from '../settings/AppearanceFields';
 import { Sheet } from '../ui/Sheet';
 
 export function ReadingSheet({ onClose }: { onClose(): void }): ReactElement {
   return (
     <Sheet visible title="Text size and theme" maxWidth={size.formWidth} onClose={onClose}>
-      <AppearanceCard />
+      <AppearanceFields />
     </Sheet>
   );
 }

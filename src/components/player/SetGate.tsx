@@ -70,7 +70,11 @@ export function SetGate({ setId, needs, children }: Props): ReactElement {
   }
 
   return (
-    <Screen title={needs === 'open' ? 'Practice' : 'Review'} onClose={navigation.goBack}>
+    <Screen
+      title={needs === 'open' ? 'Practice' : 'Review'}
+      width="wide"
+      onClose={navigation.goBack}
+    >
       {obstacle()}
     </Screen>
   );

@@ -97,6 +97,14 @@ export const SetPlayer = memo(function SetPlayer({
   const tools = useMemo(
     () => (
       <>
+        {wide && (
+          <Tool
+            icon="pause-outline"
+            label="Pause"
+            disabled={paused}
+            onPress={() => sitting.setPaused(true)}
+          />
+        )}
         <Tool
           icon={armed ? 'brush' : 'brush-outline'}
           label="Highlighter"
@@ -109,7 +117,7 @@ export const SetPlayer = memo(function SetPlayer({
         <Tool icon="ellipsis-vertical" label="More" onPress={sheets.openMenu} />
       </>
     ),
-    [armed, paused, flagged, sitting, sheets.openMenu],
+    [wide, armed, paused, flagged, sitting, sheets.openMenu],
   );
 
   return (

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { Question } from '@stemlark/domain/content';
 import { workOn, type Progress } from '@stemlark/domain/sitting';
 import type { ReactElement } from 'react';
-import { useLayout } from '../../hooks/useLayout';
 import { useSetView } from '../../hooks/useOpenSet';
 import { useReview } from '../../hooks/useReview';
 import { useSecondTry } from '../../hooks/useSecondTry';
@@ -11,6 +10,7 @@ import { useStudyActions } from '../../hooks/useStudy';
 import type { RootParams } from '../../navigation/routes';
 import type { SetContent } from '../../services/content/setContent';
 import { EmptyState } from '../ui/States';
+import { Text } from '../ui/Text';
 import { Actions } from './Actions';
 import { Frame } from './Frame';
 import { MoreMenu } from './MoreMenu';
@@ -20,6 +20,7 @@ import { Panes } from './Panes';
 import { ReviewFilters } from './ReviewFilters';
 import type { KeyList } from './ShortcutsSheet';
 import { FlagTool, Tool } from './Tool';
+import { useChrome } from './useChrome';
 import { useSheets } from './useSheets';
 import { useVisit } from './useVisit';
 
@@ -49,7 +50,7 @@ const ungraded = (cell: Progress): Progress =>
 export function SetReview({ start, content }: Props): ReactElement {
   const navigation = useNavigation();
   const { save } = useStudyActions();
-  const { wide } = useLayout();
+  const { wide, actionsInHeader, tight } = useChrome();
   const { setId } = start;
   const { questions } = content;
 
@@ -83,6 +84,12 @@ export function SetReview({ start, content }: Props): ReactElement {
   );
 
   const filters = <ReviewFilters review={review} />;
+  const oneLine = wide || (actionsInHeader && !tight);
+  const heading = (empty || !tight) && (
+    <Text variant="strong" level={1} numberOfLines={1}>
+      Review
+    </Text>
+  );
   const cells = progress.filter((cell) => shown.includes(cell.index));
   const tools = (
     <>
@@ -106,8 +113,8 @@ export function SetReview({ start, content }: Props): ReactElement {
       position={position + 1}
       total={shown.length}
       onOpenNavigator={sheets.openNavigator}
-      status={wide && filters}
-      subheader={!wide && filters}
+      status={oneLine ? filters : heading}
+      subheader={!oneLine && filters}
       tools={!empty && tools}
       actions={!empty && <Actions turn={turn} />}
     >

@@ -6,7 +6,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { useRedoMisses, useResults } from '../../hooks/useResults';
 import { useTask } from '../../hooks/useTask';
 import type { RootScreenProps } from '../../navigation/routes';
-import { BreakdownCard } from '../charts/BreakdownCard';
+import { BreakdownCard, GroupingCard } from '../charts/BreakdownCard';
 import { CountTiles } from '../charts/CountTiles';
 import { Button } from '../ui/Button';
 import { Columns } from '../ui/Columns';
@@ -66,7 +66,10 @@ export function SetResults({ set, navigation }: Props): ReactElement {
           <>
             <ScoreCard set={set} />
             <CountTiles tiles={tiles} />
-            {wide && <BreakdownCard label="Breakdown" breakdown={breakdown} />}
+            {wide &&
+              Object.entries(breakdown).map(([grouping, groups]) => (
+                <GroupingCard key={grouping} label={`By ${grouping}`} groups={groups} />
+              ))}
           </>
         }
         right={

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '../../constants/theme';
+import { useLayout } from '../../hooks/useLayout';
 import { useServices } from '../../hooks/useRuntime';
 import type { SetFilter } from '../../hooks/useSetList';
 import { Chip } from '../ui/Chip';
@@ -16,6 +17,7 @@ interface Props {
 
 export function SetFilterBar({ filter, onChange }: Props): ReactElement {
   const { surface } = useServices();
+  const { twoColumns } = useLayout();
   return (
     <ScrollView
       horizontal
@@ -26,7 +28,7 @@ export function SetFilterBar({ filter, onChange }: Props): ReactElement {
       {surface === 'mobile' && (
         <Chip
           label="Downloaded"
-          hideLabel={!filter.downloaded}
+          hideLabel={!filter.downloaded && !twoColumns}
           icon="arrow-down-circle"
           selected={filter.downloaded}
           onPress={() => onChange({ ...filter, downloaded: !filter.downloaded })}

@@ -4,6 +4,7 @@ import { MAX_SET_NAME_LENGTH, type PracticeSet } from '@stemlark/domain/sets';
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
+import { useLayout } from '../../hooks/useLayout';
 import { useOfflineCopy, useSetEntries } from '../../hooks/useSetList';
 import { useStudyActions } from '../../hooks/useStudy';
 import { Dialog } from '../ui/Dialog';
@@ -26,6 +27,8 @@ export const SetRow = memo(function SetRow({ set, locked }: Props): ReactElement
   const { save, downloads } = useStudyActions();
   const entries = useSetEntries(set);
   const copy = useOfflineCopy(set.id);
+  // A failed download keeps the taller row, which has room for its retry button.
+  const flat = useLayout().twoColumns && copy.state !== 'failed';
   const [showing, setShowing] = useState<'menu' | 'rename' | 'delete' | null>(null);
   const close = (): void => setShowing(null);
   const setId = set.id;
@@ -70,13 +73,14 @@ export const SetRow = memo(function SetRow({ set, locked }: Props): ReactElement
               set={set}
               sections={sectionsOf(entries)}
               copy={copy}
+              flat={flat}
               onPress={() => !swiped && open()}
             />
             <IconButton
               icon="ellipsis-vertical"
               label={`More for ${set.name}`}
               onPress={() => !swiped && setShowing('menu')}
-              style={styles.more}
+              style={[styles.more, flat && styles.centered]}
             />
             {copy.state === 'failed' && start && (
               <IconButton
@@ -122,5 +126,6 @@ export const SetRow = memo(function SetRow({ set, locked }: Props): ReactElement
 
 const styles = StyleSheet.create({
   more: { position: 'absolute', top: space.xs, right: 0 },
+  centered: { top: space.md },
   retry: { position: 'absolute', bottom: 0, right: 0 },
 });

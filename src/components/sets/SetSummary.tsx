@@ -17,30 +17,55 @@ interface Props {
   set: PracticeSet;
   sections: readonly Section[];
   copy: OfflineCopy;
+  /** Everything on one line, like a table's row. */
+  flat: boolean;
   onPress: () => void;
 }
 
-export function SetSummary({ set, sections, copy, onPress }: Props): ReactElement {
+export function SetSummary({ set, sections, copy, flat, onPress }: Props): ReactElement {
   const tone = (sections.length === 1 && sections[0]) || 'brand';
   const score = scoreOf(set);
+  const words = (
+    <View style={styles.words}>
+      <Text variant="strong" numberOfLines={2}>
+        {set.name}
+      </Text>
+      <Text variant="small">{describeSet(set, sections)}</Text>
+    </View>
+  );
+  const percent = set.status === 'completed' && <Text variant="numeral">{percentOf(score)}%</Text>;
+  const progress = set.status === 'in_progress' && (
+    <ProgressBar
+      value={answeredCount(set) / score.total}
+      tone={tone}
+      style={flat ? styles.across : styles.below}
+    />
+  );
+  const badges = (
+    <Row wrap gap={6} style={!flat && [styles.below, styles.clearOfButtons]}>
+      <Badge {...STATUS_BADGES[set.status]} />
+      <DownloadBadge copy={copy} />
+    </Row>
+  );
+
   return (
     <StripedRow tone={tone} onPress={onPress} trailing={null} style={styles.row}>
-      <Row style={[styles.head, styles.clearOfButtons]}>
-        <View style={styles.words}>
-          <Text variant="strong" numberOfLines={2}>
-            {set.name}
-          </Text>
-          <Text variant="small">{describeSet(set, sections)}</Text>
-        </View>
-        {set.status === 'completed' && <Text variant="numeral">{percentOf(score)}%</Text>}
-      </Row>
-      {set.status === 'in_progress' && (
-        <ProgressBar value={answeredCount(set) / score.total} tone={tone} style={styles.below} />
+      {flat ? (
+        <Row gap={space.lg} style={styles.columns}>
+          {words}
+          {badges}
+          <View style={styles.result}>{percent || progress}</View>
+        </Row>
+      ) : (
+        <>
+          <Row style={[styles.head, styles.clearOfButtons]}>
+            {words}
+            {percent}
+          </Row>
+          {progress}
+          {badges}
+        </>
       )}
-      <Row wrap gap={6} style={[styles.below, styles.clearOfButtons]}>
-        <Badge {...STATUS_BADGES[set.status]} />
-        <DownloadBadge copy={copy} />
-      </Row>
     </StripedRow>
   );
 }
@@ -52,4 +77,7 @@ const styles = StyleSheet.create({
   head: { alignItems: 'flex-start' },
   words: { flex: 1 },
   below: { marginTop: 6 },
+  columns: { paddingRight: space.xxl + space.sm },
+  result: { width: 72, alignItems: 'flex-end' },
+  across: { alignSelf: 'stretch' },
 });

@@ -23,6 +23,6 @@ export function Columns({ left, right, gap = space.md }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xl },
+  row: { flexDirection: 'row', gap: space.xl },
   half: { flex: 1 },
 });

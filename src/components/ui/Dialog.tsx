@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { size, space } from '../../constants/theme';
+import { useLayout } from '../../hooks/useLayout';
 import { Button, type ButtonVariant } from './Button';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
@@ -35,6 +36,8 @@ export function Dialog({
   sticky,
   onClose,
 }: Props): ReactElement {
+  const { short, twoColumns } = useLayout();
+  const flat = short && twoColumns;
   return (
     <Overlay
       visible={visible}
@@ -42,7 +45,7 @@ export function Dialog({
       onClose={onClose}
       docked={false}
       sticky={sticky}
-      style={styles.panel}
+      style={flat ? styles.flatPanel : styles.panel}
     >
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
         <Text variant="numeral" level={2}>
@@ -51,10 +54,15 @@ export function Dialog({
         {message !== undefined && <Text color="inkSoft">{message}</Text>}
         {children}
         {/* Cancel is drawn last but comes first, so a stray Enter never confirms. */}
-        <View style={styles.buttons}>
-          <Button label={cancelLabel} variant="neutral" onPress={onClose} />
+        <View style={[styles.buttons, flat && styles.flatButtons]}>
+          <Button
+            label={cancelLabel}
+            variant="neutral"
+            style={flat && styles.grow}
+            onPress={onClose}
+          />
           {[...actions].reverse().map((action) => (
-            <Button key={action.label} {...action} />
+            <Button key={action.label} {...action} style={flat && styles.grow} />
           ))}
         </View>
       </ScrollView>
@@ -66,4 +74,8 @@ const styles = StyleSheet.create({
   panel: { maxWidth: size.formWidth },
   body: { padding: space.xl, gap: space.md },
   buttons: { flexDirection: 'column-reverse', gap: space.sm, marginTop: space.sm },
+  // A phone on its side has no height for a stack of buttons.
+  flatPanel: { maxWidth: 640 },
+  flatButtons: { flexDirection: 'row', flexWrap: 'wrap' },
+  grow: { flexGrow: 1 },
 });

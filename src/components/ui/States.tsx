@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { radius, space, type Tone } from '../../constants/theme';
+import { radius, size, space, type Tone } from '../../constants/theme';
 import { useLayout } from '../../hooks/useLayout';
 import { useTheme } from '../../hooks/useTheme';
 import { Button } from './Button';
@@ -28,14 +28,14 @@ export function EmptyState({
   const { short } = useLayout();
   return (
     <View style={[styles.state, short && styles.low]}>
-      <View style={[styles.tile, { backgroundColor: tones[tone].wash }]}>
-        <Icon name={icon} size={30} tone={tone} />
+      <View style={[styles.tile, short && styles.lowTile, { backgroundColor: tones[tone].wash }]}>
+        <Icon name={icon} size={short ? 22 : 30} tone={tone} />
       </View>
       <Text variant="heading" level={2} center>
         {title}
       </Text>
       {message !== undefined && (
-        <Text color="inkSoft" center style={styles.message}>
+        <Text color="inkSoft" center style={short ? styles.lowMessage : styles.message}>
           {message}
         </Text>
       )}
@@ -96,6 +96,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  lowTile: { width: 40, height: 40, marginBottom: 0, borderRadius: radius.md },
+  lowMessage: { maxWidth: size.sheetWidth },
   message: { maxWidth: 340 },
   action: { marginTop: space.md, paddingHorizontal: space.xl },
 });

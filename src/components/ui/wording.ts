@@ -1,17 +1,33 @@
 import { differenceInCalendarDays, format } from 'date-fns';
 
-/** "1 question", "12 questions". */
-export function counted(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+const COUNT = new Intl.NumberFormat('en-US');
+
+export function formatCount(count: number): string {
+  return COUNT.format(count);
 }
 
-/** "Today", "Yesterday", "Monday", "Jan 3", and with its year once that is nearly a year ago. */
+/** "1 question", "12 questions". */
+export function counted(count: number, noun: string): string {
+  return `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** "7 of 13". */
+export function outOf(part: number, whole: number): string {
+  return `${formatCount(part)} of ${formatCount(whole)}`;
+}
+
+/** Nearly a year ago or more, when a date without its year would mislead. */
+export function isLongAgo(moment: number | string, now: number): boolean {
+  return differenceInCalendarDays(now, moment) >= 330;
+}
+
+/** "Today", "Yesterday", "Monday", "Jan 3" or "Jan 3, 2026". */
 export function formatDay(moment: number | string, now: number = Date.now()): string {
   const daysAgo = differenceInCalendarDays(now, moment);
   if (daysAgo <= 0) return 'Today';
   if (daysAgo === 1) return 'Yesterday';
   if (daysAgo < 7) return format(moment, 'EEEE');
-  return daysAgo < 330 ? format(moment, 'MMM d') : formatDate(moment);
+  return isLongAgo(moment, now) ? formatDate(moment) : format(moment, 'MMM d');
 }
 
 export function formatDate(moment: number | string): string {

@@ -5,7 +5,6 @@ import { radius, space } from '../../constants/theme';
 import { FONT_STEPS, readingSizes } from '../../constants/typography';
 import { themedStyles } from '../../hooks/useTheme';
 import { setPreferences, usePreferences } from '../../store/preferencesStore';
-import { Card } from '../ui/Card';
 import { Segmented } from '../ui/Segmented';
 import { Text } from '../ui/Text';
 
@@ -22,11 +21,11 @@ const SIZES = FONT_STEPS.map((step) => ({
   labelStyle: { fontSize: readingSizes[step].fontSize, lineHeight: 30 },
 }));
 
-export function AppearanceCard(): ReactElement {
+export function AppearanceFields(): ReactElement {
   const styles = useStyles();
   const { theme, fontStep } = usePreferences();
   return (
-    <Card label="Appearance">
+    <>
       <Text variant="strong">Theme</Text>
       <Segmented
         label="Theme"
@@ -47,7 +46,7 @@ export function AppearanceCard(): ReactElement {
           <Text style={[readingSizes[fontStep], styles.marked]}>activation energy</Text>.
         </Text>
       </View>
-    </Card>
+    </>
   );
 }
 
