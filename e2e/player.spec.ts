@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import { CHOICE_LETTERS } from '@stemlark/domain/blueprint';
+import { loadCatalog } from '../server/bank/queries';
 import { pullSet } from '../test/server/work';
 import { button, expectAccessible } from './support/controls';
 import {
@@ -176,6 +177,32 @@ test('a larger font keeps the reading place, and a new passage starts at its top
   await expect.poll(() => scrollTop(passage)).toBe(0);
 });
 
+test('the navigator opens on the current question, and Tab reaches no question but that one', async ({
+  phone,
+  server,
+  createSet,
+}) => {
+  const { entries } = await loadCatalog(server.db);
+  const set = await createSet({ mode: 'exam', questionIds: entries.map(({ id }) => id) });
+  const number = entries.length - 1;
+  await phone.setViewportSize({ width: 320, height: 568 });
+  await phone.goto(`/app/sets/${set.id}`);
+  await press(phone, `Question 1 of ${entries.length}`);
+  const cell = button(phone, `Question ${number}, unanswered`);
+  await expect(cell).not.toBeInViewport();
+  await cell.click();
+  await showQuestion(phone);
+  await press(phone, `Question ${number} of ${entries.length}`);
+  await expect(cell).toBeInViewport();
+  await press(phone, 'Close');
+
+  await expect(phone.getByRole('radiogroup', { includeHidden: true })).toHaveCount(3);
+  await button(phone, 'Strike out D').press('Tab');
+  await expect(button(phone, 'Previous')).toBeFocused();
+  await region(phone, 'Question').press('Shift+Tab');
+  await expect(phone.locator('[role=region] :focus, [role=region]:focus')).toHaveCount(0);
+});
+
 test('a double tap on Check answer stays on the explanation, whose evidence has a way back', async ({
   phone,
   createSet,
@@ -224,7 +251,7 @@ test('desktop continues a Tutor set without revealing anything, and says so', as
   await expect(choice(desktop, 0)).toBeChecked();
   await expect(region(desktop, 'Explanation')).toHaveCount(0);
   await press(desktop, 'More');
-  await expect(button(desktop, 'Pause')).toBeVisible();
+  await expect(button(desktop.getByRole('dialog'), 'Pause')).toBeVisible();
   await expect(desktop.getByRole('button', { name: 'Switch to' })).toHaveCount(0);
   await press(desktop, 'Close');
   await endSet(desktop);

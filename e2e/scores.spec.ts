@@ -2,7 +2,7 @@ import { SKILL_NAMES, skillKeyOf, topicName } from '@stemlark/domain/blueprint';
 import type { Question } from '@stemlark/domain/content';
 import { loadCatalog } from '../server/bank/queries';
 import { completeSet, push } from '../test/server/work';
-import { tab } from './support/controls';
+import { button, checkbox, tab } from './support/controls';
 import { choose, endSet, expectQuestion, press } from './support/player';
 import { expect, test } from './support/test';
 
@@ -101,6 +101,29 @@ test('every number on Results, Performance and Home follows from the answers giv
   for (const label of ['5 Used', '2 Incorrect', '1 Flagged', ': 60%, 3 of 5.'])
     await labeled(label);
   await expectBreakdown(questions.slice(0, 5));
+});
+
+test('a wide window shows every grouping at once, and each leads to the builder', async ({
+  desktop,
+  student,
+  createSet,
+}) => {
+  const question = (await createSet({ count: 1 })).questions[0]!;
+  const done = await completeSet(student, { [question.id]: question.correctIndex });
+  const groups = ['Bio/Biochem', topicName(question.topic), SKILL_NAMES[skillKeyOf(question)]];
+  for (const address of [`/app/sets/${done.id}/results`, '/app/performance']) {
+    await desktop.goto(address);
+    for (const name of groups)
+      await expect(button(desktop, `${name}, 1 of 1, 100%. Practice`)).toBeVisible();
+  }
+  await press(desktop, `${groups[1]}, 1 of 1, 100%. Practice`);
+  await expect(desktop.getByText('1 of 9 topics')).toBeVisible();
+
+  await desktop.goto('/app/home');
+  await button(desktop, /^Bio\/Biochem 1 of \d+ used/).click();
+  await expect(checkbox(desktop, /^Bio\/Biochem/)).toBeChecked();
+  await button(desktop, /^Full CARS/).click();
+  await expect(desktop.getByRole('checkbox', { checked: true })).toHaveAccessibleName(/^CARS/);
 });
 
 test('peer comparison appears at 30 other students, and not at 29', async ({

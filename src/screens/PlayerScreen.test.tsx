@@ -80,6 +80,19 @@ test('ticks, and the saves and syncs between them, redraw only the timer', async
   expect(drawn).not.toHaveBeenCalled();
 });
 
+test('the next question waits out of sight, and a move uncovers that very drawing', async () => {
+  await play();
+  const drawn = (text: string) => screen.queryByText(text, { includeHiddenElements: true });
+  const next = drawn('Stem 6');
+  expect(next).not.toBeVisible();
+  expect(drawn('Stem 7')).toBeNull();
+
+  await tap('Next');
+  expect(screen.getByText(/^Stem/) === next).toBe(true);
+  await tap('Next');
+  expect(drawn('Stem 5')).toBeNull();
+});
+
 test('pausing covers the question', async () => {
   await play(TIMED);
   await pick('Pause');

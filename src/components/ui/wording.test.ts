@@ -1,4 +1,4 @@
-import { formatBytes, formatDay } from './wording';
+import { counted, formatBytes, formatDay, outOf } from './wording';
 
 test.each([
   ['2027-01-07T00:01', 'Today'],
@@ -9,6 +9,14 @@ test.each([
   ['2026-01-20T12:00', 'Jan 20, 2026'],
 ])('on January 7, 2027, %s is "%s"', (moment, words) => {
   expect(formatDay(moment, Date.parse('2027-01-07T09:00'))).toBe(words);
+});
+
+test('large counts are grouped in thousands', () => {
+  expect([outOf(920, 1420), counted(50_000, 'question'), counted(1, 'question')]).toEqual([
+    '920 of 1,420',
+    '50,000 questions',
+    '1 question',
+  ]);
 });
 
 test('sizes round up, so a stored file never reads as nothing', () => {
