@@ -1,11 +1,10 @@
 /** Whether a student could score by a habit instead of by knowing. */
 import { CHOICE_LETTERS } from '@stemlark/domain/blueprint';
-import { plainText } from '@stemlark/domain/richText/text';
 import type { Wording } from './likeness';
+import { shownText } from './shownText';
 
 /** Fewer questions than this can be lopsided by chance. */
 const MIN_QUESTIONS = 8;
-const MAY_HOLD_MARKUP = /[\\*_$!]/;
 const CHANCE = 1 / CHOICE_LETTERS.length;
 
 /** What always picking each letter, the longest choice or the shortest would score, from 0 to 1. */
@@ -17,9 +16,7 @@ interface Balance {
 
 export function balanceOf(questions: readonly Wording[]): Balance {
   const measured = questions.map(({ choices, correctIndex }) => ({
-    lengths: choices.map(
-      (choice) => (MAY_HOLD_MARKUP.test(choice) ? plainText(choice) : choice).length,
-    ),
+    lengths: choices.map((choice) => shownText(choice).length),
     correctIndex,
   }));
   const scoreOf = (extreme: (...lengths: number[]) => number): number =>

@@ -7,7 +7,6 @@ import {
   TOPICS,
   type Section,
 } from '@stemlark/domain/blueprint';
-import { plainText } from '@stemlark/domain/richText/text';
 import { balanceOf, percent } from './balance';
 import type { CheckResult } from './checkBank';
 import { groupBy } from './collections';
@@ -15,6 +14,7 @@ import { explanationTexts, figureNames, passagesOf, type DraftQuestion } from '.
 import type { ImportResult } from './importBank';
 import { skillsOf } from './labels';
 import { describeProblem, hasErrors, someOf, type Problem } from './problems';
+import { shownText } from './shownText';
 
 export function counted(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
@@ -92,10 +92,10 @@ function plainQuestion(question: DraftQuestion): object {
     topic,
     reasoningSkill,
     passageId: question.passage?.id ?? null,
-    stem: plainText(question.stem),
-    choices: question.choices.map((choice) => plainText(choice)),
+    stem: shownText(question.stem),
+    choices: question.choices.map(shownText),
     correctIndex,
-    explanation: explanation.map((part) => plainText(part)).join('\n\n'),
+    explanation: explanation.map(shownText).join('\n\n'),
     explanationImages: figureNames(explanation),
   };
 }
@@ -116,7 +116,7 @@ export function* checkJsonLines({ questions, problems }: CheckResult): Generator
   yield* itemLines(passagesOf(questions), ({ id, section, body }) => ({
     id,
     section,
-    body: plainText(body),
+    body: shownText(body),
   }));
   yield '],"problems":[';
   yield* itemLines(problems, (problem) => problem);

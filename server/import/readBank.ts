@@ -8,7 +8,7 @@ import { readDelimited } from './outside/delimited';
 import { jsonRecords } from './outside/json';
 import { draftQuestions } from './outside/questions';
 import type { OutsideRecord } from './outside/record';
-import { sheetRecords } from './outside/sheet';
+import { sheetRecords, type Sheet } from './outside/sheet';
 import { hasErrors, InputError, type ProblemLog } from './problems';
 import { validate } from './validate';
 import { readYamlFile } from './yamlFile';
@@ -17,11 +17,8 @@ const ZIP_MARK = 'PK\x03\x04';
 /** Public sets also keep JSON in .txt files. */
 const JSON_OPENING = /^[\s[]*\{\s*"/;
 
-async function readRecords(
-  file: string,
-  options: ReadOptions,
-  log: ProblemLog,
-): Promise<OutsideRecord[]> {
+/** A workbook's sheets, or another file's text. The bytes aren't kept while that text is parsed. */
+async function readContent(file: string, encoding?: string): Promise<Sheet[] | string> {
   if (!/\.(xlsx|csv|tsv|txt|json|jsonl|ndjson)$/i.test(file)) {
     throw new InputError(
       'This kind of file cannot be read. Save it as XLSX, CSV, TSV, JSON, JSON Lines or YAML.',
@@ -31,12 +28,21 @@ async function readRecords(
   // People also "convert" a workbook by renaming it to .csv.
   if (/xlsx$/i.test(file) || bytes.toString('latin1', 0, ZIP_MARK.length) === ZIP_MARK) {
     const { readWorkbook } = await import('./outside/xlsx/workbook');
-    return sheetRecords(file, await readWorkbook(bytes), options, log);
+    return readWorkbook(bytes);
   }
-  const text = decode(bytes, options.encoding);
-  if (/jsonl?$/i.test(file) || JSON_OPENING.test(text))
-    return jsonRecords(file, text, options, log);
-  return sheetRecords(file, [readDelimited(text, options)], options, log);
+  return decode(bytes, encoding);
+}
+
+async function readRecords(
+  file: string,
+  options: ReadOptions,
+  log: ProblemLog,
+): Promise<OutsideRecord[]> {
+  const content = await readContent(file, options.encoding);
+  if (typeof content !== 'string') return sheetRecords(file, content, options, log);
+  if (/jsonl?$/i.test(file) || JSON_OPENING.test(content))
+    return jsonRecords(file, content, options, log);
+  return sheetRecords(file, [readDelimited(content, options)], options, log);
 }
 
 async function readQuestions(
