@@ -1,5 +1,5 @@
 import { create, isAxiosError, type AxiosInstance, type AxiosRequestConfig } from 'axios';
-import { toApiError } from './errors';
+import { toApiError, unreachable } from './errors';
 
 export interface Api {
   /** Resolves with the reply's body, or rejects with an ApiError. */
@@ -14,11 +14,13 @@ export function createHttp(baseURL: string, options: { cookies: boolean }): Axio
 export function openApi(http: AxiosInstance): Api {
   return {
     async request<T>(config: AxiosRequestConfig): Promise<T> {
-      try {
-        return (await http.request<T>(config)).data;
-      } catch (error) {
-        throw isAxiosError(error) ? toApiError(error) : error;
-      }
+      const askedAt = performance.now();
+      const { data } = await http.request<T>(config).catch((error: unknown) => {
+        throw isAxiosError(error) ? toApiError(error, performance.now() - askedAt) : error;
+      });
+      // Stemlark sends JSON, a picture or nothing. Text is a proxy's page, and acknowledges nothing.
+      if (typeof data === 'string' && data !== '') throw unreachable();
+      return data;
     },
   };
 }

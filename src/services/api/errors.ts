@@ -12,15 +12,29 @@ export class ApiError extends Error {
   }
 }
 
-export function toApiError(error: AxiosError<Partial<ErrorReply> | null>): ApiError {
+export function unreachable(): ApiError {
+  return new ApiError(
+    0,
+    'unreachable',
+    'Can’t reach Stemlark. Check your connection and try again.',
+  );
+}
+
+export function toApiError(
+  error: AxiosError<Partial<ErrorReply> | null>,
+  waitedMs: number,
+): ApiError {
   if (error.response) {
     const said = error.response.data?.error;
     const message = said?.message ?? 'Stemlark is having trouble. Try again in a moment.';
     return new ApiError(error.response.status, said?.code ?? 'internal', message);
   }
-  return error.code === AxiosError.ECONNABORTED
+  // React Native on Android reports a timeout as a plain network error.
+  const timedOut =
+    error.code === AxiosError.ECONNABORTED || waitedMs >= (error.config?.timeout || Infinity);
+  return timedOut
     ? new ApiError(0, 'timeout', 'Stemlark is taking too long to answer. Try again.')
-    : new ApiError(0, 'unreachable', 'Can’t reach Stemlark. Check your connection and try again.');
+    : unreachable();
 }
 
 export function hasStatus(error: unknown, status: number): boolean {
