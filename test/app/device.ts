@@ -7,7 +7,7 @@ import { startRuntime } from '../../src/services/runtime';
 import type { Services, Tokens } from '../../src/services/services';
 import { httpOver, type Transport } from './transport';
 
-export function createDevice(transport: Transport) {
+export function createDevice(transport: Transport, overrides: Partial<Services> = {}) {
   const sqlite = new Sqlite(':memory:');
   const files = new Map<string, Uint8Array>();
   let tokens: Tokens | null = null;
@@ -18,6 +18,7 @@ export function createDevice(transport: Transport) {
     online: true,
     freeBytes: 1e9,
     diskFull: false,
+    keychainBroken: false,
     /** The app is killed when it reaches this many more steps: statements, requests and files. */
     stepsToLive: Infinity,
     now: () => Date.now(),
@@ -34,6 +35,8 @@ export function createDevice(transport: Transport) {
       }
       const writing = <T>(work: () => T) =>
         step(() => (device.diskFull ? Promise.reject(new Error('The disk is full.')) : work()));
+      const inKeychain = async <T>(work: () => T) =>
+        device.keychainBroken ? Promise.reject(new Error('The keychain failed.')) : work();
 
       const sql: Sql = {
         execAsync: (source) => step(() => void sqlite.exec(source)),
@@ -48,8 +51,8 @@ export function createDevice(transport: Transport) {
         openDatabase: () => prepareDatabase(sql),
         tokens: {
           delivery: 'body',
-          load: async () => tokens,
-          save: (value) => step(() => void (tokens = value)),
+          load: () => inKeychain(() => tokens),
+          save: (value) => step(() => inKeychain(() => void (tokens = value))),
         },
         files: {
           list: async () => new Map([...files].map(([name, bytes]) => [name, bytes.length])),
@@ -62,6 +65,7 @@ export function createDevice(transport: Transport) {
         createBilling: null,
         newId: randomUUID,
         now: () => device.now(),
+        ...overrides,
       };
     },
 

@@ -68,7 +68,8 @@ export function createAccount(services: Services, session: SessionKeeper): Accou
     async signOut() {
       const { study } = session.store.getState();
       await study?.sync();
-      const data = { refreshToken: (await services.tokens.load())?.refreshToken };
+      const tokens = await services.tokens.load().catch(() => null);
+      const data = { refreshToken: tokens?.refreshToken };
       const told = await open
         .request({ method: 'POST', url: '/auth/signout', data, timeout: 5000 })
         .then(
@@ -81,12 +82,13 @@ export function createAccount(services: Services, session: SessionKeeper): Accou
         unsent && WORK_KEPT,
         !told && services.tokens.delivery === 'cookie' && COOKIE_KEPT,
       ];
-      await session.end(unsent ? 'keep' : 'erase', notices.filter(Boolean).join(' ') || null);
+      await session.end(notices.filter(Boolean).join(' ') || null, unsent ? null : study);
     },
 
     async deleteAccount() {
+      const { study } = session.store.getState();
       await signedIn().request({ method: 'DELETE', url: '/me' });
-      await session.end('erase', 'Your account and its history have been deleted.');
+      await session.end('Your account and its history have been deleted.', study);
     },
 
     listPasskeys: async () =>

@@ -6,7 +6,7 @@ import { readNote, writeNote } from '../../db/queries/notes';
 import { createSessionStore, type SessionStore } from '../../store/sessionStore';
 import { openApi } from '../api/api';
 import type { Services, Tokens } from '../services';
-import { openStudy } from '../study';
+import { openStudy, type Study } from '../study';
 import { sessionApi } from './sessionApi';
 
 /** Kept under no student's id, since it says which student to open. */
@@ -18,7 +18,8 @@ export interface SessionKeeper {
   store: SessionStore;
   begin(session: Session): Promise<void>;
   updateUser(user: User): Promise<void>;
-  end(data: 'keep' | 'erase', notice: string | null): Promise<void>;
+  /** Erases the data of `erasing`, if any. Rejects, still signed in, if the end can't be stored. */
+  end(notice: string | null, erasing: Study | null): Promise<void>;
 }
 
 /** Resolves once a stored session, if there is a valid one, has been opened. Needs no network. */
@@ -30,12 +31,19 @@ export async function restoreSession(
   let remembered = await database.read((sql) => readNote<Remembered>(sql, DEVICE, 'session'));
 
   async function remember(value: Remembered | null): Promise<void> {
+    const was = remembered;
     remembered = value;
-    await database.write((sql) => writeNote(sql, DEVICE, 'session', value));
+    try {
+      await database.write((sql) => writeNote(sql, DEVICE, 'session', value));
+    } catch (error) {
+      remembered = was;
+      throw error;
+    }
   }
 
   async function updateUser(user: User): Promise<void> {
-    if (remembered?.user.id !== user.id || shallow(remembered.user, user)) return;
+    if (!remembered || store.getState().user?.id !== user.id || shallow(remembered.user, user))
+      return;
     store.setState({ user });
     await remember({ ...remembered, user });
   }
@@ -43,17 +51,18 @@ export async function restoreSession(
   const saveTokens = ({ sessionToken, refreshToken }: Tokens): Promise<void> =>
     services.tokens.save({ sessionToken, refreshToken });
 
-  async function end(data: 'keep' | 'erase', notice: string | null): Promise<void> {
-    const { study } = store.getState();
-    study?.close();
-    await remember(null);
-    await services.tokens.save(null);
-    if (data === 'erase') await study?.erase();
+  async function close(notice: string | null, erasing: Study | null): Promise<void> {
+    store.getState().study?.close();
+    // Whatever a failing device keeps opens for nobody but its owner, so Sign-in shows regardless.
+    await Promise.allSettled([services.tokens.save(null), erasing?.erase()]);
     store.setState({ user: null, study: null, notice });
   }
 
-  const expire = (): Promise<void> =>
-    end('keep', 'Your session has ended. Sign in again; your work is safe on this device.');
+  async function expire(): Promise<void> {
+    // If this fails, the server refuses the session again at the next launch.
+    await remember(null).catch(() => undefined);
+    await close('Your session has ended. Sign in again; your work is safe on this device.', null);
+  }
 
   async function open(user: User, tokens: Tokens | null): Promise<void> {
     const api = sessionApi(openApi(services.http), user.id, tokens, {
@@ -67,7 +76,8 @@ export async function restoreSession(
   }
 
   if (remembered && Date.parse(remembered.sessionEndsAt) < services.now()) await expire();
-  else if (remembered) await open(remembered.user, await services.tokens.load());
+  // Android's keystore can fail for good. Without tokens, the first call leads to Sign-in.
+  else if (remembered) await open(remembered.user, await services.tokens.load().catch(() => null));
   else if (services.tokens.delivery === 'cookie') {
     // Only the server can remove the cookie, so a sign-out made offline has left it behind.
     services.http.post('/auth/signout', {}).catch(() => undefined);
@@ -76,8 +86,13 @@ export async function restoreSession(
   return {
     store,
     updateUser,
-    end,
+    async end(notice, erasing) {
+      await remember(null);
+      await close(notice, erasing);
+    },
     async begin(session) {
+      // In this order, no failure leaves one student remembered beside another's tokens.
+      await remember(null);
       await saveTokens(session);
       await remember({ user: session.user, sessionEndsAt: session.sessionEndsAt });
       await open(session.user, session);
