@@ -5,12 +5,16 @@ import type { Database } from './database';
 const NAME = 'stemlark.database';
 const PARKED = 'stemlark.parked';
 
+let holdsLock = false;
+
 /** Null in a tab that has just given the database up; calling it again takes it back. */
 export async function connectInThisTab(): Promise<Database | null> {
   if (sessionStorage.getItem(PARKED)) {
     sessionStorage.removeItem(PARKED);
     return null;
   }
+  // An earlier try failed. Only a new page frees the lock and gives SQLite a fresh worker.
+  if (holdsLock) return new Promise(() => location.reload());
 
   const channel = new BroadcastChannel(NAME);
   // Asking again covers a holder that was itself still opening when first asked.
@@ -18,6 +22,7 @@ export async function connectInThisTab(): Promise<Database | null> {
   await new Promise<void>((granted) => {
     void navigator.locks.request(NAME, () => new Promise(() => granted()));
   });
+  holdsLock = true;
   clearInterval(asking);
   await filesReleased(await navigator.storage.getDirectory());
 

@@ -16,7 +16,7 @@ export function probeReachabilityAt(serverUrl: string): void {
   });
 }
 
-/** Syncs now, after each change, on reconnecting and on coming to the front. Returns its stop. */
+/** Syncs now, after each change, on reconnecting, and on leaving or returning. Returns its stop. */
 export function startAutoSync(study: Study): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let dueSoon = false;
@@ -29,6 +29,7 @@ export function startAutoSync(study: Study): () => void {
   }
 
   async function run(): Promise<void> {
+    clearTimeout(timer);
     dueSoon = false;
     failures = (await study.sync()) ? 0 : failures + 1;
     if (failures > 0) {
@@ -46,7 +47,8 @@ export function startAutoSync(study: Study): () => void {
     if (connection !== undefined && now !== connection) runIn(0);
     connection = now;
   });
-  const foreground = AppState.addEventListener('change', () => runIn(0));
+  // Not by a timer: Android runs none in the background, and the last answer should leave now.
+  const foreground = AppState.addEventListener('change', () => void run());
   const stopWatchingQueue = study.store.subscribe(({ pending }, was) => {
     const newest = pending.at(-1);
     if (!newest || newest === was.pending.at(-1) || dueSoon) return;
