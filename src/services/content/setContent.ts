@@ -1,4 +1,4 @@
-import { contentVersionOf, type Passage, type Question } from '@stemlark/domain/content';
+import type { Passage, Question } from '@stemlark/domain/content';
 import type { PracticeSet } from '@stemlark/domain/sets';
 import type { Bundle, PeerReply } from '@stemlark/domain/sync';
 import { readBundle } from '../../db/queries/downloads';
@@ -57,21 +57,22 @@ export function createSetContentLoader({
     return (await downloaded(id)) ?? (holder ? downloaded(holder.setId) : null);
   }
 
+  /** A higher version is out of date too: the server was restored to a time before it. */
+  function isCurrent(questions: readonly Question[]): boolean {
+    const { entries } = store.getState();
+    return questions.every(({ id, version }) => version === (entries.get(id)?.version ?? version));
+  }
+
   return {
     peek,
 
     async load(set) {
-      const { entries } = store.getState();
       const held = peek(set.id);
-      const newest = contentVersionOf(set.questionIds.map((id) => entries.get(id)));
-      if (held && contentVersionOf(held.questions) >= newest) return held;
+      if (held && isCurrent(held.questions)) return held;
 
       const stored = await storedFor(set);
-      const current = stored?.questions.every(
-        ({ id, version }) => version >= (entries.get(id)?.version ?? 0),
-      );
       const source =
-        stored && current
+        stored && isCurrent(stored.questions)
           ? stored
           : await fetched(set).catch((error: unknown) => stored ?? Promise.reject(error));
       const questions = set.questionIds.flatMap(

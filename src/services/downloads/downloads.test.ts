@@ -129,3 +129,31 @@ test('a download that could not be refreshed gives way to the corrected question
     'Corrected',
   );
 });
+
+test('a disk too full even to record the failure still shows “Not enough space.”', async () => {
+  const { device, app } = await start();
+  device.online = false;
+  await download(app);
+  device.online = true;
+  await app.study().sync();
+  Object.assign(device, { diskFull: true, freeBytes: 0 });
+  await app.study().downloads.catchUp();
+  expect(app.state().downloads.get('s')).toMatchObject({
+    status: 'failed',
+    error: 'Not enough space.',
+  });
+});
+
+test('a download and an open set follow a bank that was restored to an earlier version', async () => {
+  const { api, device, app } = await start();
+  const stemShown = async ({ study, state }) =>
+    (await study().content.load(state().sets.get('s'))).questions[0].stem;
+  Object.assign(api.bank.questions[0], { version: 2, stem: 'Corrected' });
+  await download(app);
+  expect(await stemShown(app)).toBe('Corrected');
+
+  Object.assign(api.bank.questions[0], { version: 1, stem: 'Original' });
+  await settle(app);
+  device.online = false;
+  expect(await stemShown(app)).toBe('Original');
+});

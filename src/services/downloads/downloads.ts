@@ -34,6 +34,13 @@ const queued = (setId: string): Download => ({
   error: null,
 });
 
+function afterFailure(setId: string, error: unknown): Partial<Download> {
+  if (isUnreachable(error) || hasStatus(error, 401) || hasStatus(error, 402))
+    return { status: 'queued' };
+  const message = error instanceof OutOfSpace ? 'Not enough space.' : 'The download failed.';
+  return { ...queued(setId), status: 'failed', error: message };
+}
+
 export async function openDownloads(
   context: StudyContext,
   sync: () => Promise<boolean>,
@@ -55,6 +62,11 @@ export async function openDownloads(
   }
 
   /** Does nothing to a download that the student has removed in the meantime. */
+  function showChange(setId: string, fields: Partial<Download>): void {
+    const current = find(setId);
+    if (current) show({ ...current, ...fields });
+  }
+
   async function update(
     setId: string,
     fields: Partial<Download>,
@@ -63,7 +75,7 @@ export async function openDownloads(
     const current = find(setId);
     if (!current) return;
     await database.write((sql) => writeDownload(sql, userId, { ...current, ...fields }, bundle));
-    if (find(setId)) show({ ...current, ...fields });
+    showChange(setId, fields);
   }
 
   async function drop(setIds: readonly string[]): Promise<void> {
@@ -90,7 +102,7 @@ export async function openDownloads(
       return false;
     if (status !== 'ready') return status === 'queued';
     return (
-      contentVersion <
+      contentVersion !==
       contentVersionOf(sets.get(setId)?.questionIds.map((id) => entries.get(id)) ?? [])
     );
   }
@@ -99,9 +111,7 @@ export async function openDownloads(
   async function fetchOne(fileStore: FileStore, was: Download): Promise<void> {
     const { setId } = was;
     const showProgress = (progress: Partial<Download>): void => {
-      const current = find(setId);
-      if (current && was.status !== 'ready')
-        show({ ...current, status: 'downloading', ...progress });
+      if (was.status !== 'ready') showChange(setId, { status: 'downloading', ...progress });
     };
     // Once removed, its files are gone, even if the student queues the set again at once.
     let wanted = true;
@@ -117,11 +127,9 @@ export async function openDownloads(
       });
       await (wanted ? update(setId, download, bundle) : update(setId, queued(setId)));
     } catch (error) {
-      const later = isUnreachable(error) || hasStatus(error, 401) || hasStatus(error, 402);
-      const message = error instanceof OutOfSpace ? 'Not enough space.' : 'The download failed.';
-      if (wanted && was.status === 'ready') await update(setId, was);
-      else if (later) await update(setId, { status: 'queued' });
-      else await update(setId, { ...queued(setId), status: 'failed', error: message });
+      const fields = wanted && was.status === 'ready' ? was : afterFailure(setId, error);
+      // A full disk can't record even this.
+      await update(setId, fields).catch(() => showChange(setId, fields));
     } finally {
       stopWatching();
       await drop([]);
@@ -143,9 +151,7 @@ export async function openDownloads(
     async add(setId) {
       if (!files || (find(setId)?.status ?? 'failed') !== 'failed') return;
       show(queued(setId));
-      await update(setId, {}).catch(() =>
-        show({ ...queued(setId), status: 'failed', error: 'Not enough space.' }),
-      );
+      await update(setId, {}).catch(() => showChange(setId, afterFailure(setId, new OutOfSpace())));
       void sync();
     },
 
