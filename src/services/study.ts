@@ -37,10 +37,11 @@ export interface Study {
 
 interface Opening extends Omit<StudyContext, 'store'> {
   api: SessionApi;
+  justSignedIn: boolean;
   onUser(user: User): Promise<void>;
 }
 
-export async function openStudy({ onUser, ...opening }: Opening): Promise<Study> {
+export async function openStudy({ onUser, justSignedIn, ...opening }: Opening): Promise<Study> {
   const { database, api, userId } = opening;
   const store = createStudyStore();
   const context = { ...opening, store };
@@ -50,6 +51,8 @@ export async function openStudy({ onUser, ...opening }: Opening): Promise<Study>
   };
 
   const ledger = await openLedger(context);
+  // The last session may have ended because the server was restored from a backup.
+  if (justSignedIn) ledger.rewind();
   store.setState(catalogState(await cache.get<Catalog>('catalog')));
 
   const inTurn = oneAtATime();

@@ -5,12 +5,14 @@ import type { ChangeResult } from '@stemlark/domain/sync';
 
 /** One student's sets. */
 export function createFakeSets(grade: Grader) {
-  const rows = new Map<string, { set: PracticeSet; revision: number }>();
-  const writers = new Map<string, number>();
+  let rows = new Map<string, { set: PracticeSet; revision: number }>();
+  let writers = new Map<string, number>();
   let revision = 0;
+  /** Like the server's clock, it is not set back by a restore. */
+  let clock = 0;
 
   const get = (id: string) => rows.get(id)?.set;
-  const put = (set: PracticeSet) => void rows.set(set.id, { set, revision: ++revision });
+  const put = (set: PracticeSet) => void rows.set(set.id, { set, revision: (revision = ++clock) });
 
   function take(writerId: string, change: { clientSeq: number }): ChangeResult {
     const { clientSeq } = change;
@@ -31,8 +33,15 @@ export function createFakeSets(grade: Grader) {
     get,
     put,
     cursor: () => revision,
-    since: (cursor: number) =>
-      [...rows.values()].filter((row) => row.revision > cursor).map((row) => row.set),
+    since(cursor: number): PracticeSet[] {
+      const from = cursor > revision ? 0 : cursor;
+      return [...rows.values()].filter((row) => row.revision > from).map((row) => row.set);
+    },
+    /** Returns what restores the backup. */
+    backUp() {
+      const backup = { rows: new Map(rows), writers: new Map(writers), revision };
+      return () => void ({ rows, writers, revision } = backup);
+    },
     push(body: unknown): ChangeResult[] {
       const { writerId, changes } = batchSchema.parse(body);
       return changes.map((change) => take(writerId, change));

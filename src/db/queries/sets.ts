@@ -19,3 +19,7 @@ export async function writeSets(
     [userId, JSON.stringify(sets)],
   );
 }
+
+export async function deleteSet(sql: Sql, userId: string, id: string): Promise<void> {
+  await sql.runAsync('DELETE FROM sets WHERE user_id = ? AND id = ?', [userId, id]);
+}

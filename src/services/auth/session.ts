@@ -64,14 +64,25 @@ export async function restoreSession(
     await close('Your session has ended. Sign in again; your work is safe on this device.', null);
   }
 
-  async function open(user: User, tokens: Tokens | null): Promise<void> {
+  async function open(
+    user: User,
+    tokens: Tokens | null,
+    { justSignedIn = false } = {},
+  ): Promise<void> {
     const api = sessionApi(openApi(services.http), user.id, tokens, {
       onRefreshed: saveTokens,
       onEnded: expire,
       onPlanRequired: () =>
         updateUser({ ...(remembered?.user ?? user), subscriptionActive: false }),
     });
-    const study = await openStudy({ services, database, api, userId: user.id, onUser: updateUser });
+    const study = await openStudy({
+      services,
+      database,
+      api,
+      userId: user.id,
+      justSignedIn,
+      onUser: updateUser,
+    });
     store.setState({ user, study, notice: null });
   }
 
@@ -95,7 +106,7 @@ export async function restoreSession(
       await remember(null);
       await saveTokens(session);
       await remember({ user: session.user, sessionEndsAt: session.sessionEndsAt });
-      await open(session.user, session);
+      await open(session.user, session, { justSignedIn: true });
     },
   };
 }

@@ -11,20 +11,20 @@ import { pushHead } from './push';
 /** A first sync or a large catalog can take a while on a slow connection. */
 const PULL_TIMEOUT_MS = 45_000;
 
-/** One round with the server: push the queue, pull what changed, and follow the bank. */
-export async function exchange(context: StudyContext, ledger: Ledger): Promise<User> {
-  const { services, database, api, userId, store } = context;
-
-  const queue = await ledger.queued();
-  const sent: PendingChange[] = [];
-  while (sent.length < queue.length) sent.push(...(await pushHead(api, queue.slice(sent.length))));
-
+/** Returns the last page. */
+async function pull(
+  { services, api }: StudyContext,
+  ledger: Ledger,
+  sent: readonly PendingChange[],
+): Promise<PullReply> {
+  let unseen = new Set<string>();
   let reply: PullReply;
   do {
+    const since = ledger.mark().cursor;
     const askedAt = services.now();
     reply = await api.request<PullReply>({
       url: '/sets',
-      params: { since: ledger.mark().cursor },
+      params: { since },
       timeout: PULL_TIMEOUT_MS,
     });
     const lastSyncAt = services.now();
@@ -32,13 +32,32 @@ export async function exchange(context: StudyContext, ledger: Ledger): Promise<U
     // Moving no further than those bounds demand keeps a slow reply from spoiling a good offset.
     const [least, most] = [reply.serverTime - lastSyncAt, reply.serverTime - askedAt];
     const clockOffset = Math.min(Math.max(ledger.mark().clockOffset, least), most);
-    // Sent changes stay on screen from the queue until the last page is sure to include them.
-    await ledger.receive(reply.sets, reply.more ? [] : sent, {
-      cursor: reply.cursor,
-      clockOffset,
-      lastSyncAt,
+
+    // A server that is behind the cursor starts from the beginning unasked.
+    if (since === 0 || reply.cursor < since) unseen = new Set(ledger.confirmedIds());
+    for (const { id } of reply.sets) unseen.delete(id);
+    await ledger.receive({
+      pulled: reply.sets,
+      missing: reply.more ? [] : [...unseen],
+      // Sent changes stay on screen from the queue until the last page is sure to include them.
+      sent: reply.more ? [] : sent,
+      mark: { cursor: reply.cursor, clockOffset, lastSyncAt },
     });
   } while (reply.more);
+  return reply;
+}
+
+/** One round with the server: push the queue, pull what changed, and follow the bank. */
+export async function exchange(context: StudyContext, ledger: Ledger): Promise<User> {
+  const { database, api, userId, store } = context;
+
+  const queue = await ledger.queued();
+  const sent: PendingChange[] = [];
+  while (sent.length < queue.length) sent.push(...(await pushHead(api, queue.slice(sent.length))));
+
+  // The reason may be that the server has lost the set.
+  if (sent.some(({ refusal }) => refusal !== null)) ledger.rewind();
+  const reply = await pull(context, ledger, sent);
 
   if (reply.bankRevision !== store.getState().catalog?.revision) {
     const catalog = await api.request<Catalog>({ url: '/catalog', timeout: PULL_TIMEOUT_MS });

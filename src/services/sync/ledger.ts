@@ -1,8 +1,9 @@
 /** A student's sets on this device: what the server last said, plus what is still to be sent. */
-import type { Draft } from '@stemlark/domain/changes';
+import type { Change, Draft } from '@stemlark/domain/changes';
 import { buildHistory, questionsAffected, updateHistory } from '@stemlark/domain/history';
 import { applyChange } from '@stemlark/domain/merge';
-import { scoreOf, type PracticeSet } from '@stemlark/domain/sets';
+import { changesLost } from '@stemlark/domain/recovery';
+import type { PracticeSet } from '@stemlark/domain/sets';
 import { stampFor } from '@stemlark/domain/stamps';
 import { readNote, writeNote } from '../../db/queries/notes';
 import {
@@ -12,10 +13,10 @@ import {
   slotOf,
   type PendingChange,
 } from '../../db/queries/pendingChanges';
-import { readSets, writeSets } from '../../db/queries/sets';
-import { raiseAlert } from '../../store/studyStore';
+import { deleteSet, readSets, writeSets } from '../../db/queries/sets';
 import { oneAtATime } from '../oneAtATime';
 import type { StudyContext } from '../studyContext';
+import { tellIfScoreChanged, tellOfRefusal } from './news';
 
 /** Where this device stands with the server. */
 export interface SyncMark {
@@ -25,18 +26,28 @@ export interface SyncMark {
   lastSyncAt: number | null;
 }
 
+interface Delivery {
+  pulled: readonly PracticeSet[];
+  /** The ids of sets that the server once had, and has no longer. */
+  missing: readonly string[];
+  sent: readonly PendingChange[];
+  mark: SyncMark;
+}
+
 export interface Ledger {
   mark(): SyncMark;
+  /** Makes the next pull start from the beginning, which shows any set that is missing. */
+  rewind(): void;
+  confirmedIds(): string[];
   /** The queue, once every save already asked for is in it. */
   queued(): Promise<readonly PendingChange[]>;
   /** Stores the changes, all or none, and only then shows them. */
   save(drafts: readonly Draft[]): Promise<void>;
-  /** Stores pulled sets and the new mark, and dequeues what was sent, in one transaction. */
-  receive(
-    sets: readonly PracticeSet[],
-    sent: readonly PendingChange[],
-    mark: SyncMark,
-  ): Promise<void>;
+  /**
+   * In one transaction: stores pulled sets and the new mark, dequeues what was sent, and queues
+   * whatever the server has lost.
+   */
+  receive(delivery: Delivery): Promise<void>;
 }
 
 type Sets = Map<string, PracticeSet>;
@@ -87,18 +98,40 @@ export async function openLedger({
     store.setState({ sets, pending, history: updateHistory(was.history, sets.values(), affected) });
   }
 
-  function tellIfScoreChanged(was: PracticeSet | undefined, now: PracticeSet | undefined): void {
-    if (was?.status !== 'completed' || !now || now.deleted) return;
-    const [before, after] = [scoreOf(was), scoreOf(now)];
-    if (before.correct === after.correct) return;
-    raiseAlert(store, {
-      title: 'A score has changed',
-      message: `“${now.name}” is now ${after.correct} of ${after.total}, from ${before.correct}. Answers arrived from another device, or a question was corrected.`,
-    });
+  const numbered = (change: Change): PendingChange => ({
+    writerId,
+    clientSeq: ++clientSeq,
+    change,
+    refusal: null,
+  });
+
+  function lostFrom(id: string, server?: PracticeSet): Change[] {
+    const held = confirmed.get(id);
+    const isSuperseded = (slot: string | null): boolean =>
+      slot !== null && store.getState().pending.some(({ change }) => slotOf(change) === slot);
+    return held ? changesLost(held, server).filter((change) => !isSuperseded(slotOf(change))) : [];
+  }
+
+  /** Draws these sets anew: the server's copy, with the queue on top. */
+  function rebuild(touched: ReadonlySet<string>, pending: readonly PendingChange[]): void {
+    const was = store.getState().sets;
+    const sets = new Map(was);
+    for (const id of touched) {
+      const set = confirmed.get(id);
+      if (set) sets.set(id, set);
+      else sets.delete(id);
+    }
+    const onTop = pending.filter(({ change }) => touched.has(change.setId));
+    show(replay(sets, onTop), touched, pending);
+    for (const id of touched) tellIfScoreChanged(store, was.get(id), sets.get(id));
   }
 
   return {
     mark: () => mark,
+    rewind() {
+      mark = { ...mark, cursor: 0 };
+    },
+    confirmedIds: () => [...confirmed.keys()],
     queued: () => inTurn(async () => store.getState().pending),
 
     save: (drafts) =>
@@ -114,12 +147,7 @@ export async function openLedger({
           const updatedAt =
             reading?.change.updatedAt ??
             stampFor(draft, sets.get(draft.setId), history, services.now() + mark.clockOffset);
-          const item = {
-            writerId,
-            clientSeq: ++clientSeq,
-            change: { ...draft, updatedAt },
-            refusal: null,
-          };
+          const item = numbered({ ...draft, updatedAt });
           replay(sets, [item]);
           return item;
         });
@@ -130,52 +158,45 @@ export async function openLedger({
         show(sets, new Set(drafts.map((draft) => draft.setId)), [...kept, ...added]);
       }),
 
-    receive: (pulled, sent, newMark) =>
+    receive: ({ pulled, missing, sent, mark: reached }) =>
       inTurn(async () => {
+        const was = store.getState();
+        // Refused or not yet sent, the changes to a missing set go again, behind its new creation.
+        const isOrphan = ({ change }: PendingChange): boolean => missing.includes(change.setId);
+        const orphans = was.pending.filter(isOrphan);
+        const leaving = [...sent.filter((item) => !isOrphan(item)), ...orphans];
+        const again = [
+          ...pulled.flatMap((set) => lostFrom(set.id, set)),
+          ...missing.flatMap((id) => lostFrom(id)),
+          ...orphans.map(({ change }) => change),
+        ].map(numbered);
+        // A server that lost this much may have lost more, so the next pull starts over.
+        const newMark = again.length > 0 ? { ...reached, cursor: 0 } : reached;
+
         await database.write(async (sql) => {
           await writeSets(sql, userId, pulled);
-          await dequeue(sql, sent);
+          for (const id of missing) await deleteSet(sql, userId, id);
+          await dequeue(sql, leaving);
+          if (again.length > 0) await enqueue(sql, userId, again);
           await writeNote(sql, userId, 'sync', newMark);
         });
         mark = newMark;
         for (const set of pulled) confirmed.set(set.id, set);
+        for (const id of missing) confirmed.delete(id);
 
-        const was = store.getState();
-        const refused = sent.filter(({ refusal }) => refusal !== null);
-        store.setState({
-          lastSyncAt: mark.lastSyncAt,
-          setAside: refused.length > 0 ? [...was.setAside, ...refused] : was.setAside,
-        });
+        store.setState({ lastSyncAt: mark.lastSyncAt });
+        const refused = leaving.filter(({ refusal }) => refusal !== null);
         if (refused.length > 0) {
-          raiseAlert(store, {
-            title: 'A change was not accepted',
-            message:
-              'The server refused some of your work. It is kept on this device, and Settings says why.',
-          });
+          store.setState({ setAside: [...was.setAside, ...refused] });
+          tellOfRefusal(store);
         }
         const touched = new Set([
           ...pulled.map((set) => set.id),
-          ...sent.map(({ change }) => change.setId),
+          ...leaving.map(({ change }) => change.setId),
         ]);
-        if (touched.size === 0) return;
-
-        const gone = new Set(sent.map(keyOf));
-        const pending = was.pending.filter((item) => !gone.has(keyOf(item)));
-        const sets = new Map(was.sets);
-        for (const id of touched) {
-          const set = confirmed.get(id);
-          if (set) sets.set(id, set);
-          else sets.delete(id);
-        }
-        show(
-          replay(
-            sets,
-            pending.filter(({ change }) => touched.has(change.setId)),
-          ),
-          touched,
-          pending,
-        );
-        for (const id of touched) tellIfScoreChanged(was.sets.get(id), sets.get(id));
+        const gone = new Set(leaving.map(keyOf));
+        if (touched.size + again.length > 0)
+          rebuild(touched, [...was.pending.filter((item) => !gone.has(keyOf(item))), ...again]);
       }),
   };
 }
