@@ -62,6 +62,8 @@ export const editSchema = z.discriminatedUnion('entity', [
     entity: z.literal('strikes'),
     ...ofQuestion,
     struck: z.array(choice).max(4),
+    /** Absent when they are sent again from a stored set, which doesn't record it. */
+    questionVersion: count.optional(),
     updatedAt: stamp,
   }),
   z.object({

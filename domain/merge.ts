@@ -85,7 +85,9 @@ function fieldsChangedBy(set: PracticeSet, edit: Edit, grade?: Grader): Partial<
       );
     case 'strikes':
       return withResponse(set, edit.questionId, (was) =>
-        at > was.struckAt && !afterEnd ? { ...was, struck: edit.struck, struckAt: at } : was,
+        at > was.struckAt && !afterEnd
+          ? { ...was, struck: standingStrikes(edit, grade), struckAt: at }
+          : was,
       );
     case 'time':
       if (afterEnd) return {};
@@ -160,6 +162,19 @@ function withResponse(
     timeSpentSec: 0,
   };
   return { responses: [...set.responses, update(blank)] };
+}
+
+/** Strike-outs name places. In a newer version of the question, other choices may hold them. */
+function standingStrikes(
+  { questionId, struck, questionVersion }: Extract<Edit, { entity: 'strikes' }>,
+  grade?: Grader,
+): number[] {
+  if (!grade || questionVersion === undefined) return struck;
+  return struck.filter(
+    (chosenIndex) =>
+      grade(questionId, { ...NO_PICK, chosenIndex, questionVersion }).questionVersion ===
+      questionVersion,
+  );
 }
 
 function withPick(response: Response, pick: Pick): Pick[] {

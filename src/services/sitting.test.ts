@@ -144,3 +144,25 @@ test('another device adds its time, but does not move the question', async () =>
   await pass(2);
   expect(shown()).toMatchObject({ index: 0, elapsedSec: 52 });
 });
+
+test.each([
+  ['reorders', ['Second', 'First', 'Third', 'Fourth']],
+  ['rewrites', ['First', 'Quite another', 'Third', 'Fourth']],
+])('a strike-out made offline is dropped if a correction %s the choices', async (_, choices) => {
+  const { api, app, sitting, set } = await sit();
+  sitting.strike(1);
+  sitting.step(1);
+  sitting.strike(1);
+  await pass();
+  api.bank.questions[0] = { ...api.bank.questions[0], version: 2, choices };
+  await app.study().sync();
+  const struck = () => set().responses.map((response) => response.struck);
+  expect(struck()).toEqual([[], [1]]);
+
+  sitting.attend(api.bank.questions.slice(0, 4));
+  sitting.goTo(0);
+  sitting.strike(2);
+  await pass();
+  await app.study().sync();
+  expect(struck()).toEqual([[2], [1]]);
+});

@@ -133,7 +133,7 @@ export function openSitting(study: Study, opened: PracticeSet): Sitting {
       const { chosenIndex, struck } = change(was, choice);
       const drafts: Draft[] = [];
       if (struck.length !== was.struck.length)
-        drafts.push({ entity: 'strikes', setId, questionId, struck });
+        drafts.push({ entity: 'strikes', setId, questionId, struck, questionVersion: version });
       if (chosenIndex !== was.chosenIndex) {
         const isCorrect = chosenIndex === null ? null : chosenIndex === correctIndex;
         drafts.push({
