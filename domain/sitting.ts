@@ -24,7 +24,7 @@ export interface Selection {
 
 /** A question as the student may see it now. `verdict` is null while the key is hidden. */
 export interface Work extends Selection {
-  verdict: { isCorrect: boolean | null; seconds: number; answeredVersion: number } | null;
+  verdict: { isCorrect: boolean | null; seconds?: number; answeredVersion: number } | null;
 }
 
 /**

@@ -12,6 +12,8 @@ import {
   missOf,
   press,
   region,
+  scrollTop,
+  setFontStep,
   showQuestion,
 } from './support/player';
 import { expect, test } from './support/test';
@@ -19,7 +21,6 @@ import { expect, test } from './support/test';
 const PORTRAIT = { width: 390, height: 844 };
 const LANDSCAPE = { width: 844, height: 390 };
 
-const scrollTop = (pane: Locator) => pane.evaluate((node) => node.scrollTop);
 const shareRead = (pane: Locator) => pane.evaluate((node) => node.scrollTop / node.scrollHeight);
 const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
@@ -77,6 +78,7 @@ test('acceptance 9: when an Exam set runs out of time it is completed and Result
   await phone.goto(`/app/sets/${set.id}`);
 
   await expect(phone.getByRole('heading', { name: 'Results', exact: true })).toBeVisible();
+  await expect(phone.getByText('Time ran out')).toBeVisible();
   await expect
     .poll(() => pullSet(student, set.id))
     .toMatchObject({ status: 'completed', elapsedSec: 3 });
@@ -167,10 +169,7 @@ test('a larger font keeps the reading place, and a new passage starts at its top
   await scrollBy(desktop, passage, 300);
   const place = await shareRead(passage);
 
-  await press(desktop, 'More');
-  await press(desktop, 'Text size and theme');
-  await desktop.getByRole('radio', { name: 'Size 5' }).click();
-  await press(desktop, 'Close');
+  await setFontStep(desktop, 5);
   await expect.poll(() => shareRead(passage)).toBeCloseTo(place, 2);
 
   await press(desktop, 'Next');
@@ -194,6 +193,7 @@ test('the navigator opens on the current question, and Tab reaches no question b
   await showQuestion(phone);
   await press(phone, `Question ${number} of ${entries.length}`);
   await expect(cell).toBeInViewport();
+  await expect(cell).toBeFocused();
   await press(phone, 'Close');
 
   await expect(phone.getByRole('radiogroup', { includeHidden: true })).toHaveCount(3);

@@ -1,6 +1,6 @@
 import { completeSet, pullSet } from '../test/server/work';
-import { button, expectAccessible } from './support/controls';
-import { choose, missOf, press, region } from './support/player';
+import { button, expectAccessible, radio } from './support/controls';
+import { choose, missOf, press, region, scrollTop, setFontStep } from './support/player';
 import { expect, test } from './support/test';
 
 test('acceptance 7: with 3 wrong answers, the Incorrect filter shows exactly 3 questions', async ({
@@ -27,6 +27,52 @@ test('acceptance 7: with 3 wrong answers, the Incorrect filter shows exactly 3 q
     await press(phone, position < 2 ? 'Next' : 'Done');
   }
   await expect(phone).toHaveURL(/\/results$/);
+});
+
+test('a reload keeps the filter and the question, and the keys scroll the one in view', async ({
+  desktop,
+  student,
+  createSet,
+}) => {
+  const { questions } = await createSet({ count: 3 });
+  const set = await completeSet(
+    student,
+    Object.fromEntries(questions.map((one, index) => [one.id, index === 0 ? null : missOf(one)])),
+  );
+  await desktop.goto(`/app/sets/${set.id}/review`);
+  await radio(desktop, 'Incorrect 2').click();
+  await desktop.getByRole('heading', { name: 'Question 2', exact: true }).click();
+  await desktop.keyboard.press('ArrowRight');
+  await expect(desktop).toHaveURL(new RegExp(`questionId=${questions[2]!.id}`));
+  await desktop.keyboard.press('PageDown');
+  await expect.poll(() => scrollTop(region(desktop, 'Question'))).toBeGreaterThan(0);
+
+  await desktop.reload();
+  await expect(radio(desktop, 'Incorrect 2')).toBeChecked();
+  await expect(button(desktop, 'Question 2 of 2')).toBeVisible();
+});
+
+test('evidence is found again after a reflow, and a second try starts from the stem', async ({
+  phone,
+  student,
+  createSet,
+}) => {
+  const question = (await createSet({ section: 'CARS' })).questions[0]!;
+  const set = await completeSet(student, { [question.id]: missOf(question) });
+  const [quote] = question.explanation.evidence;
+  await phone.setViewportSize({ width: 844, height: 390 });
+  await phone.goto(`/app/sets/${set.id}/review`);
+  for (const step of [1, 5]) {
+    await setFontStep(phone, step);
+    await press(phone, 'Show the evidence');
+    await expect(region(phone, 'Passage').getByText(quote!, { exact: true })).toBeInViewport();
+  }
+
+  await press(phone, 'Hide answers');
+  await expect(phone.getByRole('heading', { name: /Second try/ })).toBeInViewport();
+  await choose(phone, question.correctIndex);
+  await press(phone, 'Check answer');
+  await expect(phone.getByText(/^Exam pace/)).toBeInViewport();
 });
 
 test('Review shows peer pick rates, and Hide answers gives a second try that changes no score', async ({

@@ -7,6 +7,7 @@ import {
   pickFromSetMenu,
   radio,
   setRow,
+  tab,
   textbox,
 } from './support/controls';
 import { expect, test } from './support/test';
@@ -145,6 +146,24 @@ test('a tap outside a menu closes it, and presses nothing beneath', async ({
   await phone.touchscreen.tap(x + 60, y + 30);
   await expect(phone.getByRole('dialog')).toBeHidden();
   await expect(phone).toHaveURL('/app/sets');
+});
+
+test('a dialog hands the focus back, and no menu outlives its screen', async ({
+  desktop,
+  createSet,
+}) => {
+  await createSet({ name: 'Enzymes' });
+  await desktop.reload();
+  await tab(desktop, 'Sets').click();
+  await pickFromSetMenu(desktop, 'Enzymes', 'Rename');
+  await button(desktop, 'Cancel').click();
+  await expect(button(desktop, 'More for Enzymes')).toBeFocused();
+
+  await desktop.keyboard.press('Enter');
+  await expect(button(desktop, 'Rename')).toBeVisible();
+  await desktop.goBack();
+  await expect(desktop.getByText('Recommended for you')).toBeVisible();
+  await expect(desktop.getByRole('dialog')).toBeHidden();
 });
 
 test('a long list draws only the rows near the screen', async ({ phone, student, createSet }) => {

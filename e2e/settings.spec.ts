@@ -76,6 +76,18 @@ test('a display name that could not be saved is kept for another try', async ({
   expect((await student.call('GET', '/me')).body).toMatchObject({ displayName: 'Zoë' });
 });
 
+test('signing out with unsent work says so first', async ({ phone, createSet }) => {
+  await createSet({ name: 'Enzymes' });
+  await phone.goto('/app/sets');
+  await pickFromSetMenu(phone, 'Enzymes', 'Delete');
+  await setOffline(phone, true);
+  await button(phone, 'Delete set').click();
+  await expect(phone.getByText('Saved offline — will sync.')).toBeVisible();
+  await tab(phone, 'Settings').click();
+  await button(phone, 'Sign out').click();
+  await expect(phone.getByRole('dialog')).toContainText('has not been sent yet');
+});
+
 test('the Tab key stays out of the tabs that are not showing', async ({ desktop }) => {
   await tab(desktop, 'Settings').click();
   await expect(radio(desktop, 'System')).toBeVisible();
@@ -85,7 +97,7 @@ test('the Tab key stays out of the tabs that are not showing', async ({ desktop 
   await expect(button(desktop, 'Change display name')).toBeFocused();
 });
 
-test('on small phones every segment is wide enough to tap, and none breaks a word', async ({
+test('on small phones every segment is wide enough to tap, none breaks a word, and the page fits', async ({
   phone,
 }) => {
   await tab(phone, 'Settings').click();
@@ -101,5 +113,6 @@ test('on small phones every segment is wide enough to tap, and none breaks a wor
   for (const width of [320, 360, 375]) {
     await phone.setViewportSize({ width, height: 568 });
     await expect.poll(misfits).toEqual([]);
+    await expect.poll(() => phone.evaluate(() => document.body.scrollWidth)).toBe(width);
   }
 });

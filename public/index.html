@@ -21,6 +21,10 @@
       #root {
         display: flex;
       }
+      /* Scrolling areas. Controls color their own ring. */
+      :where([tabindex]:focus-visible) {
+        outline-color: #655bf7;
+      }
     </style>
     <script src="/theme.js"></script>
   </head>

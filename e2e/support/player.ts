@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { Question } from '@stemlark/domain/content';
-import { button } from './controls';
+import { button, radio } from './controls';
 
 export const press = (within: Page | Locator, name: string): Promise<void> =>
   button(within, name).click();
@@ -10,6 +10,9 @@ export const region = (page: Page, name: 'Passage' | 'Question' | 'Explanation')
 
 export const choice = (page: Page, index: number): Locator =>
   page.getByRole('radiogroup', { name: 'Choices' }).getByRole('radio').nth(index);
+
+export const scrollTop = (pane: Locator): Promise<number> =>
+  pane.evaluate((node) => node.scrollTop);
 
 export const missOf = ({ correctIndex }: Question): number => (correctIndex + 1) % 4;
 
@@ -27,6 +30,13 @@ export async function choose(page: Page, index: number): Promise<void> {
   await showQuestion(page);
   await choice(page, index).click();
   await expect(choice(page, index)).toBeChecked();
+}
+
+export async function setFontStep(page: Page, step: number): Promise<void> {
+  await press(page, 'More');
+  await press(page, 'Text size and theme');
+  await radio(page, `Size ${step}`).click();
+  await press(page, 'Close');
 }
 
 export async function endSet(page: Page): Promise<void> {

@@ -1,9 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Question } from '@stemlark/domain/content';
 import { filtersFor, matching, type ReviewFilter } from '@stemlark/domain/review';
 import { progressOf, type Progress } from '@stemlark/domain/sitting';
-import { useState } from 'react';
-import type { RootParams } from '../navigation/routes';
+import { useEffect, useState } from 'react';
+import type { RootParams, RootScreenProps } from '../navigation/routes';
 import { useSetView } from './useOpenSet';
+
+/** Keeps a move quick, and a run of them within Safari's limit on changes of address. */
+const ADDRESS_DELAY_MS = 300;
 
 interface Place {
   filter: ReviewFilter;
@@ -20,7 +24,7 @@ export interface Review extends Place {
   step(by: 1 | -1): void;
 }
 
-/** The student's way through a completed set. */
+/** The student's way through a completed set. The address follows, so a reload keeps the place. */
 export function useReview(start: RootParams['Review'], questions: readonly Question[]): Review {
   const progress = useSetView(start.setId, progressOf);
 
@@ -35,6 +39,14 @@ export function useReview(start: RootParams['Review'], questions: readonly Quest
       start.questionId,
     ),
   );
+
+  const navigation = useNavigation<RootScreenProps<'Review'>['navigation']>();
+  useEffect(() => {
+    const { filter, shown, position } = place;
+    const questionId = questions[shown[position] ?? -1]?.id;
+    const timer = setTimeout(() => navigation.setParams({ filter, questionId }), ADDRESS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [navigation, place, questions]);
 
   function moveTo(position: number): void {
     if (position in place.shown) setPlace({ ...place, position });

@@ -37,8 +37,7 @@ export function useSecondTry(question: Question, stored: Work): SecondTry {
     reveal() {
       if (work.chosenIndex === null) return;
       const isCorrect = work.chosenIndex === question.correctIndex;
-      const seconds = stored.verdict?.seconds ?? 0;
-      update({ verdict: { isCorrect, seconds, answeredVersion: question.version } });
+      update({ verdict: { isCorrect, answeredVersion: question.version } });
     },
   };
 }

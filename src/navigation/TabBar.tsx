@@ -46,7 +46,10 @@ export function TabBar(props: BottomTabBarProps): ReactElement {
                 color={color}
                 center
                 maxFontSizeMultiplier={1.1}
-                style={[!short && styles.label, narrow && styles.smallLabel]}
+                style={[
+                  !short && name === 'Performance' && styles.longLabel,
+                  narrow && styles.smallLabel,
+                ]}
               >
                 {name}
               </Text>
@@ -78,7 +81,7 @@ const useStyles = themedStyles(({ colors }) => ({
     gap: 6,
   },
   // "Performance" is wider than a fifth of a small phone, and borrows from its neighbors.
-  label: { alignSelf: 'stretch', marginHorizontal: -space.md, pointerEvents: 'none' },
+  longLabel: { alignSelf: 'stretch', marginHorizontal: -space.md, pointerEvents: 'none' },
   smallLabel: { fontSize: 11 },
   disc: {
     width: DISC,

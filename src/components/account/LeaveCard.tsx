@@ -14,6 +14,7 @@ import { counted } from '../ui/wording';
 export function LeaveCard(): ReactElement {
   const { signOut, deleteAccount } = useAccount();
   const downloads = useStudy((state) => state.downloads.size);
+  const unsent = useStudy((state) => state.syncError !== null && state.pending.length > 0);
   const [asking, setAsking] = useState<'sign-out' | 'delete' | null>(null);
   const leaving = useTask();
   const close = (): void => setAsking(null);
@@ -24,7 +25,7 @@ export function LeaveCard(): ReactElement {
         icon="log-out-outline"
         label={leaving.busy ? 'Signing out…' : 'Sign out'}
         disabled={leaving.busy}
-        onPress={() => (downloads > 0 ? setAsking('sign-out') : leaving.run(signOut))}
+        onPress={() => (unsent || downloads > 0 ? setAsking('sign-out') : leaving.run(signOut))}
       />
       {leaving.error !== null && <Notice tone="bad" message={leaving.error} />}
       <ListRow
@@ -36,7 +37,11 @@ export function LeaveCard(): ReactElement {
       {asking === 'sign-out' && (
         <ConfirmDialog
           title="Sign out?"
-          message={`This removes ${counted(downloads, 'download')} from this phone. Your sets and answers stay in your account.`}
+          message={
+            unsent
+              ? 'Some of your work has not been sent yet. It stays on this device, and is sent when you next sign in here.'
+              : `This removes ${counted(downloads, 'download')} from this phone. Your sets and answers stay in your account.`
+          }
           confirmLabel="Sign out"
           onConfirm={signOut}
           onClose={close}

@@ -16,7 +16,8 @@ interface Props {
   question: Question;
   chosenIndex: number | null;
   isCorrect: boolean | null;
-  seconds: number;
+  /** A second try isn't timed. */
+  seconds: number | undefined;
   /** The share of peers who got it right, from 0 to 100, where there are enough of them. */
   peerPercent?: number | null;
   skillRecord: SkillRecord;

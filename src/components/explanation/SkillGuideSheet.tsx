@@ -14,7 +14,7 @@ interface Props {
 export function SkillGuideSheet({ skill, onClose }: Props): ReactElement {
   const { asks, cues, steps, trap } = SKILL_GUIDES[skill];
   return (
-    <Sheet visible title={SKILL_NAMES[skill]} onClose={onClose}>
+    <Sheet textOnly visible title={SKILL_NAMES[skill]} onClose={onClose}>
       <Card label="What it asks" tone="brand">
         <RichText text={asks} assets={NO_ASSETS} />
       </Card>

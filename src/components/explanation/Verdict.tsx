@@ -17,7 +17,7 @@ const LOOKS = {
 interface Props {
   question: Question;
   outcome: Outcome;
-  seconds: number;
+  seconds: number | undefined;
   peerPercent: number | null;
   announce: boolean;
 }
@@ -34,7 +34,8 @@ export function Verdict({
     outcome === 'correct'
       ? word
       : `${word} The answer is ${CHOICE_LETTERS[question.correctIndex]}.`;
-  const pace = `Your time ${formatClock(seconds)} · Exam pace ${formatClock(question.baseSeconds)}`;
+  const taken = seconds === undefined ? '' : `Your time ${formatClock(seconds)} · `;
+  const pace = `${taken}Exam pace ${formatClock(question.baseSeconds)}`;
 
   // Phones need the call. Browsers ignore it, and speak the alert instead.
   useEffect(() => {

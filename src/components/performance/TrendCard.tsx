@@ -37,8 +37,9 @@ export function TrendCard({ firstTries, tall }: Props): ReactElement {
         <>
           <TrendChart points={points} tone={section ?? 'brand'} height={tall ? 282 : 150} />
           <Text variant="caption">
-            First tries, {setsPerPoint === 1 ? 'set by set' : `${setsPerPoint} sets to a point`}.
-            Latest: {percentOf(latest)}% ({outOf(latest.correct, latest.total)}).
+            First tries, {setsPerPoint === 1 ? 'set by set' : `${setsPerPoint} sets to a point`},
+            without omitted questions. Latest: {percentOf(latest)}% (
+            {outOf(latest.correct, latest.total)}).
             {points.length === 1 && ' Your next set starts the line.'}
           </Text>
         </>

@@ -1,8 +1,9 @@
 import type { Question } from '@stemlark/domain/content';
 import { isInRun, runsOf, type Progress } from '@stemlark/domain/sitting';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import { radius, size, space, type Tone } from '../../constants/theme';
+import { focusOn } from '../../hooks/useKeyboardFocus';
 import { useLayout } from '../../hooks/useLayout';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { Badge } from '../ui/Badge';
@@ -48,7 +49,12 @@ export function NavigatorSheet({
   const [runTop, setRunTop] = useState(0);
   const [cellTop, setCellTop] = useState(0);
   const measureRun = (event: LayoutChangeEvent): void => setRunTop(event.nativeEvent.layout.y);
-  const measureCell = (event: LayoutChangeEvent): void => setCellTop(event.nativeEvent.layout.y);
+  const currentCell = useRef<View>(null);
+
+  function findCell(event: LayoutChangeEvent): void {
+    setCellTop(event.nativeEvent.layout.y);
+    focusOn(currentCell.current);
+  }
 
   const legend = Object.entries(LOOKS).map(([name, look]) => {
     const count = cells.filter((cell) =>
@@ -71,7 +77,7 @@ export function NavigatorSheet({
           { backgroundColor: tones[tone].wash },
           index === current && styles.current,
         ]}
-        onLayout={index === current ? measureCell : undefined}
+        {...(index === current && { ref: currentCell, onLayout: findCell })}
         onPress={() => {
           onClose();
           onPick(index);

@@ -1,9 +1,10 @@
 import type { Question } from '@stemlark/domain/content';
 import type { HighlightTool } from '@stemlark/domain/richText/highlights';
 import { isInRun, runsOf, type Run, type Work } from '@stemlark/domain/sitting';
-import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { space } from '../../constants/theme';
+import { useStrayFocus } from '../../hooks/useKeyboardFocus';
 import { useSetPeers } from '../../hooks/useSetPeers';
 import { themedStyles } from '../../hooks/useTheme';
 import type { SetContent } from '../../services/content/setContent';
@@ -79,6 +80,8 @@ export function Panes({
   const { peers } = useSetPeers(setId);
   const runs = useMemo(() => runsOf(questions), [questions]);
   const near = useNearby(index, route);
+  const inView = useRef<View>(null);
+  useStrayFocus(inView, `${index} ${visit.questionHidden}`);
 
   function passageLayer(run: Run): ReactElement | null {
     const passage = passages.get(questions[run.first]?.passageId ?? '');
@@ -102,10 +105,13 @@ export function Panes({
     const open = place === index;
     const shown = open && !visit.questionHidden;
     if (!shown && !near.includes(place)) return null;
+    const secondTry = tryOn?.(question);
     const hasPassage = question.passageId !== null;
     return (
       <Layer
-        key={question.id}
+        // A second try starts over, from the stem.
+        key={secondTry ? `again ${question.id}` : question.id}
+        ref={shown ? inView : undefined}
         hidden={!shown}
         style={visit.sideBySide && hasPassage && styles.right}
       >
@@ -114,7 +120,7 @@ export function Panes({
           setId={setId}
           question={question}
           title={titleOf?.(place)}
-          secondTry={tryOn?.(question)}
+          secondTry={secondTry}
           tool={open ? tool : null}
           peerStat={peers?.stats.find((stat) => stat.questionId === question.id)}
           justRevealed={open && visit.justRevealed}

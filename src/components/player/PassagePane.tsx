@@ -27,16 +27,16 @@ export const PassagePane = memo(function PassagePane({
   const pane = useRef<PaneHandle>(null);
   const evidenceAt = useRef<number | null>(null);
 
-  const scrollToEvidence = useCallback((y: number) => {
-    evidenceAt.current = y;
-    pane.current?.scrollTo(y - space.xxl);
+  const noteEvidence = useCallback((y: number) => {
+    if (evidenceAt.current === null) pane.current?.scrollTo(y - space.xxl);
+    evidenceAt.current = y - space.xxl;
   }, []);
 
-  // RichText reports the place once, but the student may scroll away and ask again.
+  // The student may scroll away and ask again, which lays nothing out.
   useEffect(() => {
     if (!evidence) evidenceAt.current = null;
-    else if (evidenceAt.current !== null) scrollToEvidence(evidenceAt.current);
-  }, [evidence, scrollToEvidence]);
+    else if (evidenceAt.current !== null) pane.current?.scrollTo(evidenceAt.current);
+  }, [evidence]);
 
   return (
     <Pane ref={pane} label="Passage">
@@ -49,7 +49,7 @@ export const PassagePane = memo(function PassagePane({
         assets={passage}
         tool={tool}
         evidence={evidence}
-        onEvidenceShown={scrollToEvidence}
+        onEvidenceShown={noteEvidence}
       />
     </Pane>
   );

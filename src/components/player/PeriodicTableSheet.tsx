@@ -39,7 +39,7 @@ export function PeriodicTableSheet({ onClose }: { onClose(): void }): ReactEleme
   );
 
   return (
-    <Sheet visible title="Periodic table" maxWidth={size.pageWidth} onClose={onClose}>
+    <Sheet textOnly visible title="Periodic table" maxWidth={size.pageWidth} onClose={onClose}>
       {width < minWidth && <Text variant="small">Scroll sideways for the rest of the table.</Text>}
       <ScrollView horizontal tabIndex={0} contentContainerStyle={[styles.table, { minWidth }]}>
         {PERIODS.map(rowOf)}

@@ -20,7 +20,7 @@ const SHARED: KeyList = [
 export function ShortcutsSheet({ own, onClose }: { own: KeyList; onClose(): void }): ReactElement {
   const styles = useStyles();
   return (
-    <Sheet visible title="Keyboard shortcuts" maxWidth={size.formWidth} onClose={onClose}>
+    <Sheet textOnly visible title="Keyboard shortcuts" maxWidth={size.formWidth} onClose={onClose}>
       {[...SHARED, ...own, ['Show these shortcuts', '?']].map(([does, ...keys]) => (
         <Row key={does} gap={space.xs}>
           <Text style={styles.does}>{does}</Text>

@@ -1,4 +1,5 @@
 import { scoreOf, type PracticeSet } from '@stemlark/domain/sets';
+import { timeStateOf } from '@stemlark/domain/sitting';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { size } from '../../constants/theme';
@@ -10,6 +11,7 @@ import { BreakdownCard, GroupingCard } from '../charts/BreakdownCard';
 import { CountTiles } from '../charts/CountTiles';
 import { Button } from '../ui/Button';
 import { Columns } from '../ui/Columns';
+import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Row';
 import { Screen } from '../ui/Screen';
 import { OUTCOMES } from './outcomes';
@@ -26,6 +28,7 @@ export function SetResults({ set, navigation }: Props): ReactElement {
   const redoMisses = useRedoMisses(set, answers);
   const redoing = useTask();
   const score = scoreOf(set);
+  const timedOut = set.mode === 'exam' && timeStateOf(set.timeLimitSec, set.elapsedSec) === 'up';
   const setId = set.id;
 
   async function redo(): Promise<void> {
@@ -61,6 +64,7 @@ export function SetResults({ set, navigation }: Props): ReactElement {
         </Row>
       }
     >
+      {timedOut && <Notice icon="alarm-outline" message="Time ran out, which ended this set." />}
       <Columns
         left={
           <>

@@ -1,5 +1,5 @@
 import { overlaps, type Block } from '@stemlark/domain/richText/document';
-import { use, useRef, type ReactElement, type ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import { RichTextContext } from './context';
 
@@ -33,12 +33,9 @@ export function EvidenceFinder({
 /** `share` is how far through the block the evidence starts: a paragraph can outgrow the screen. */
 function Measured({ share, children }: { share: number; children: ReactNode }): ReactElement {
   const { onEvidenceShown } = use(RichTextContext);
-  const reported = useRef(false);
 
   function report({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (reported.current || layout.height === 0) return;
-    reported.current = true;
-    onEvidenceShown?.(layout.y + layout.height * share);
+    if (layout.height > 0) onEvidenceShown?.(layout.y + layout.height * share);
   }
 
   return <View onLayout={report}>{children}</View>;

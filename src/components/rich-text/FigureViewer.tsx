@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fitContainer, ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
 import { space } from '../../constants/theme';
 import { useLayout } from '../../hooks/useLayout';
+import { useOnLeave } from '../../hooks/useOnLeave';
 import { themedStyles } from '../../hooks/useTheme';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
@@ -31,6 +32,7 @@ export function FigureViewer({ figure, onClose }: Props): ReactElement {
   const { landscape } = useLayout();
   const zoomer = useRef<ResumableZoomRefType>(null);
   const [stage, setStage] = useState<LayoutRectangle | null>(null);
+  useOnLeave(onClose);
 
   const zoomBy = (factor: number): void =>
     zoomer.current?.zoom(zoomer.current.getState().scale * factor);

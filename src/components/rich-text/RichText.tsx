@@ -27,7 +27,7 @@ interface Props {
   onHighlight?: (edit: HighlightEdit) => void;
   /** Quotes, or labels such as "Table 1", to light up. */
   evidence?: readonly string[];
-  /** Says how far down the first evidence is, once it is laid out. */
+  /** Says how far down the first evidence is, each time that it is laid out. */
   onEvidenceShown?: (y: number) => void;
 }
 

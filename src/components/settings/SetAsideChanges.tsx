@@ -38,7 +38,7 @@ export function SetAsideChanges(): ReactElement | null {
         message={`${counted(setAside.length, 'change')} could not be synced.`}
         action={{ label: 'Details', onPress: () => setOpen(true) }}
       />
-      <Sheet visible={open} title="Changes set aside" onClose={() => setOpen(false)}>
+      <Sheet textOnly visible={open} title="Changes set aside" onClose={() => setOpen(false)}>
         <Text color="inkSoft">
           These were refused and won’t be sent again. The rest of your work is not affected.
         </Text>

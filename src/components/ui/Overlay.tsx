@@ -10,6 +10,8 @@ import {
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '../../constants/theme';
+import { useFocusReturn } from '../../hooks/useKeyboardFocus';
+import { useOnLeave } from '../../hooks/useOnLeave';
 import { themedStyles } from '../../hooks/useTheme';
 import { TopLayerSlot } from './TopLayer';
 
@@ -57,6 +59,8 @@ function Panel({ docked, sticky, style, children, onClose }: PanelProps): ReactE
   const drop = useSharedValue<number>(docked ? 160 : space.lg);
   const rising = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }), [drop]);
   useEffect(() => drop.set(withSpring(0, { duration: 200, dampingRatio: 1 })), [drop]);
+  useOnLeave(onClose);
+  useFocusReturn();
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.scrim}>

@@ -17,6 +17,8 @@ interface Props {
   footer?: ReactNode;
   /** Keeps one height, for content that grows and shrinks as the student filters it. */
   tall?: boolean;
+  /** The children hold no control, so the keyboard needs a stop from which to scroll them. */
+  textOnly?: boolean;
   maxWidth?: number;
   /** Scrolls the children this far down, whenever the number changes. */
   scrollTo?: number;
@@ -34,6 +36,7 @@ export function Sheet({
   header,
   footer,
   tall,
+  textOnly,
   maxWidth = size.sheetWidth,
   scrollTo,
 }: Props): ReactElement {
@@ -62,7 +65,7 @@ export function Sheet({
       {header && pinned ? <View style={styles.header}>{header}</View> : null}
       <ScrollView
         ref={body}
-        tabIndex={0}
+        tabIndex={textOnly ? 0 : undefined}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.body}
       >
