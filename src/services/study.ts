@@ -38,10 +38,11 @@ export interface Study {
 interface Opening extends Omit<StudyContext, 'store'> {
   api: SessionApi;
   justSignedIn: boolean;
-  onUser(user: User): Promise<void>;
+  /** Called as a sync begins. What it returns takes the account that the sync brings. */
+  expectUser(): (user: User) => Promise<void>;
 }
 
-export async function openStudy({ onUser, justSignedIn, ...opening }: Opening): Promise<Study> {
+export async function openStudy({ expectUser, justSignedIn, ...opening }: Opening): Promise<Study> {
   const { database, api, userId } = opening;
   const store = createStudyStore();
   const context = { ...opening, store };
@@ -61,6 +62,7 @@ export async function openStudy({ onUser, justSignedIn, ...opening }: Opening): 
     waiting ??= inTurn(async () => {
       waiting = null;
       try {
+        const onUser = expectUser();
         const user = await exchange(context, ledger);
         await onUser(user);
         store.setState({ online: true, syncError: null });

@@ -21,6 +21,25 @@ test('an expired token is refreshed without the student noticing', async () => {
   expect(answeredCount(api.setsOf(first).get('s'))).toBe(5);
 });
 
+test('a slow sync does not undo a plan that was renewed while it ran', async () => {
+  const api = createFakeApi();
+  const user = api.accounts.add('first@example.com');
+  let meanwhile = async () => undefined;
+  const { app } = await signedInDevice(api, user.email, async (request) => {
+    const reply = structuredClone(await api.send(request));
+    if (request.url.startsWith('/sets')) await meanwhile();
+    return reply;
+  });
+  user.subscriptionActive = false;
+  await app.study().sync();
+  meanwhile = () => {
+    user.subscriptionActive = true;
+    return app.account.refreshUser();
+  };
+  await app.study().sync();
+  expect(app.session.getState().user.subscriptionActive).toBe(true);
+});
+
 test('unsent work waits for its owner while another student uses the device', async () => {
   const { api, app, first, second } = await withFiveQueued();
   api.accounts.endSessions();

@@ -48,6 +48,14 @@ export async function restoreSession(
     await remember({ ...remembered, user });
   }
 
+  /** A slow sync must not undo a new name or a renewed plan that arrived while it ran. */
+  function expectUser(): (user: User) => Promise<void> {
+    const before = store.getState().user;
+    return async (user) => {
+      if (store.getState().user === before) await updateUser(user);
+    };
+  }
+
   const saveTokens = ({ sessionToken, refreshToken }: Tokens): Promise<void> =>
     services.tokens.save({ sessionToken, refreshToken });
 
@@ -81,7 +89,7 @@ export async function restoreSession(
       api,
       userId: user.id,
       justSignedIn,
-      onUser: updateUser,
+      expectUser,
     });
     store.setState({ user, study, notice: null });
   }
