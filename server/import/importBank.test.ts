@@ -5,7 +5,7 @@ import { parse } from 'csv-parse/sync';
 import { sql } from 'drizzle-orm';
 import { fixture, freshPath, saved } from '../../test/server/questionFiles';
 import { startTestServer } from '../../test/server/testServer';
-import { completeSet, pullSet } from '../../test/server/work';
+import { completeSet, postSet, pullSet, push } from '../../test/server/work';
 import { figureFiles } from '../db/schema/bank';
 import { reports } from '../db/schema/study';
 import { exportBank } from './exportBank';
@@ -86,6 +86,34 @@ it('regrades students when a key is corrected, and keeps their choice', async ()
   const [{ chosenIndex, isCorrect }] = (await pullSet(student, set.id)).responses;
   const [{ version, keyCorrectedIn }] = (await get('/questions?ids=cart-2')).questions;
   assert.deepEqual([chosenIndex, isCorrect, version, keyCorrectedIn], [1, true, 2, 2]);
+});
+
+it('drops strike-outs, stored or arriving late, when the choices are reordered', async () => {
+  await run(saved('q.yaml', yaml));
+  const { id: setId } = await postSet(student, ['cart-2']);
+  const strike = (questionVersion) =>
+    push(student, [
+      { entity: 'strikes', setId, questionId: 'cart-2', struck: [1], questionVersion },
+    ]);
+  const struck = async () => (await pullSet(student, setId)).responses[0].struck;
+  await strike(1);
+  await run(saved('q.yaml', yaml.replace('B: Friction, C: Drag', 'B: Drag, C: Friction')));
+  assert.deepEqual(await struck(), []);
+  await strike(1);
+  assert.deepEqual(await struck(), []);
+  await strike(2);
+  assert.deepEqual(await struck(), [1]);
+});
+
+it('reuses no revision after the database is restored from a backup', async () => {
+  await run(saved('q.yaml', yaml));
+  const backedUp = (await get('/catalog')).revision;
+  await setRetired(db, ['cart-1'], true);
+  const lost = (await get('/catalog')).revision;
+  await db.execute(sql`update bank_state set revision = ${backedUp}`);
+  await setRetired(db, ['cart-2'], true);
+  assert.ok((await get('/catalog')).revision > lost);
+  assert.ok(lost > backedUp);
 });
 
 it('raises the versions of all of a changed passage’s questions, and follows a new order', async () => {
@@ -170,7 +198,6 @@ it('retires a question, which stays readable and stays retired through a correct
   const retired = async () => (await get('/catalog')).entries.map((entry) => entry.retired);
   await assert.rejects(setRetired(db, ['cart-1', 'cart-9'], true), /cart-9/);
   await setRetired(db, ['cart-2'], true);
-  assert.equal((await get('/catalog')).revision, 2);
   await run(saved('q.yaml', yaml.replace('Which force', 'What force')));
   assert.deepEqual(await retired(), [false, true]);
   assert.match((await get('/questions?ids=cart-2')).questions[0].stem, /^What force/);

@@ -1,6 +1,7 @@
 /** What an import needs to know of the bank as it stands. */
 import { sql } from 'drizzle-orm';
 import type { Db } from '../db/connection';
+import { revisionAfter } from '../db/revision';
 import { bankState, passages, questions } from '../db/schema/bank';
 
 export type StoredQuestion = Pick<
@@ -32,10 +33,10 @@ export async function lockBank(tx: Db): Promise<void> {
 export async function raiseRevision(tx: Db): Promise<void> {
   await tx
     .insert(bankState)
-    .values({ revision: 1 })
+    .values({ revision: revisionAfter(0) })
     .onConflictDoUpdate({
       target: bankState.id,
-      set: { revision: sql`${bankState.revision} + 1` },
+      set: { revision: revisionAfter(bankState.revision) },
     });
 }
 

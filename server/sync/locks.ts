@@ -4,6 +4,7 @@
  */
 import { eq, sql } from 'drizzle-orm';
 import type { Db } from '../db/connection';
+import { revisionAfter } from '../db/revision';
 import { users } from '../db/schema/accounts';
 import { signedOutError } from '../http/errors';
 
@@ -11,9 +12,6 @@ const GRADING = sql.raw(`hashtext('stemlark grading')`);
 
 /** A machine that loses power closes no socket. Its locks would stall other students for hours. */
 const LIMIT_SILENCE = sql.raw(`set_config('idle_in_transaction_session_timeout', '10s', true)`);
-
-/** It keeps up with the clock, so a restored database never reuses a cursor that a device holds. */
-export const NEXT_REVISION = sql`greatest(${users.revision} + 1, (extract(epoch from now()) * 1000)::bigint)`;
 
 /** A transaction on one student's work. Their writes take turns, each with the next revision. */
 export function writeAsStudent<Result>(
@@ -25,7 +23,7 @@ export function writeAsStudent<Result>(
     await tx.execute(sql`select ${LIMIT_SILENCE}, pg_advisory_xact_lock_shared(${GRADING})`);
     const [user] = await tx
       .update(users)
-      .set({ revision: NEXT_REVISION })
+      .set({ revision: revisionAfter(users.revision) })
       .where(eq(users.id, userId))
       .returning({ revision: users.revision });
     if (!user) throw signedOutError();

@@ -46,10 +46,11 @@ function receive(ledger: Ledger, { clientSeq, parsed }: Received, grade: Grader)
   return { clientSeq, outcome: 'conflict', response };
 }
 
-/** The questions whose standing pick an edit may settle anew. */
+/** The questions whose standing pick or strike-outs an edit may settle anew. */
 function questionsToGrade(edit: Edit, set: PracticeSet | undefined): string[] {
   if (edit.entity === 'end') return set?.questionIds ?? [];
-  return edit.entity === 'answer' || edit.entity === 'reveal' ? [edit.questionId] : [];
+  const graded = edit.entity === 'answer' || edit.entity === 'reveal' || edit.entity === 'strikes';
+  return graded ? [edit.questionId] : [];
 }
 
 /** Applies a device's changes in order, in one transaction, and says what became of each. */

@@ -3,11 +3,12 @@ import type { Response } from '@stemlark/domain/sets';
 import { inArray } from 'drizzle-orm';
 import { isAnyOf } from '../db/bulk';
 import type { Db } from '../db/connection';
+import { revisionAfter } from '../db/revision';
 import { users } from '../db/schema/accounts';
 import { responses } from '../db/schema/study';
 import { shiftPeerCounts } from '../peers/counts';
 import { loadGrader } from './grader';
-import { NEXT_REVISION, pauseGrading } from './locks';
+import { pauseGrading } from './locks';
 import { loadHistorySets, saveSets } from './setStore';
 
 /**
@@ -24,7 +25,7 @@ export async function regradeResponses(tx: Db, questionIds: readonly string[]): 
     .where(isAnyOf(responses.questionId, questionIds));
   const students = await tx
     .update(users)
-    .set({ revision: NEXT_REVISION })
+    .set({ revision: revisionAfter(users.revision) })
     .where(inArray(users.id, answerers))
     .returning({ id: users.id, revision: users.revision });
 

@@ -2,6 +2,7 @@
 import type { Section } from '@stemlark/domain/blueprint';
 import type { Explanation, RichAssets } from '@stemlark/domain/content';
 import {
+  bigint,
   boolean,
   customType,
   index,
@@ -85,5 +86,5 @@ export const figureDrawings = pgTable('figure_drawings', {
 /** At most one row; a bank that was never imported into has none, and revision 0. */
 export const bankState = pgTable('bank_state', {
   id: boolean('id').primaryKey().default(true),
-  revision: integer('revision').notNull(),
+  revision: bigint('revision', { mode: 'number' }).notNull(),
 });
