@@ -87,7 +87,8 @@ class DocumentBuilder {
   private open(content: BlockContent, start = this.document.text.length): void {
     const siblings = this.parents.at(-1)?.children ?? this.document.blocks;
     const key = `${content.type}${siblings.length}`;
-    const block: Block = { ...content, key, start, end: start, children: [] };
+    // With the spread first, V8 takes far more memory for each block of a large import.
+    const block: Block = { key, start, end: start, children: [], ...content };
     siblings.push(block);
     this.parents.push(block);
   }
