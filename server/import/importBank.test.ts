@@ -159,6 +159,12 @@ it('recognizes a corrected file without ids, and warns wherever it cannot be sur
   assert.match(alone.said, /may be a duplicate of q-/);
 });
 
+it('makes no duplicate of a question whose accents are stored the other way', async () => {
+  const row = ',Whose principle?,Le Châtelier,Ampère,Ångström,Hückel,A,Why,On équilibre';
+  await run(sheet(row));
+  assert.deepEqual((await run(sheet(row.normalize('NFD')))).tally, [0, 1, 0]);
+});
+
 it('keeps the id of a corrected passage that came without one', async () => {
   await run(sheet(',Why?,w,x,y,z,A,Why,The cells were grown at 37 degres for a day.'));
   const [{ passageId }] = (await get('/catalog')).entries;

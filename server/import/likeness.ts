@@ -17,10 +17,12 @@ export function choiceSet({ choices }: Wording): string {
   return choices.map(evenSpaces).sort().join('\n');
 }
 
-/** Equal for questions that differ at most in spacing, order of choices, key and explanation. */
+/** Equal for questions that differ at most in spacing, accents' encoding, order of choices, key and explanation. */
 export function fingerprint(question: Wording, passageBody = ''): string {
   return sha256(
-    [evenSpaces(passageBody), evenSpaces(question.stem), choiceSet(question)].join('\n'),
+    [evenSpaces(passageBody), evenSpaces(question.stem), choiceSet(question)]
+      .join('\n')
+      .normalize(),
   );
 }
 

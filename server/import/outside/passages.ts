@@ -34,7 +34,7 @@ export function gatherPassages(
 
   function passageOf(record: OutsideRecord, text: string): DraftPassage {
     const { passageId, passageImage, passageFigureData } = record.fields;
-    const words = evenSpaces(text);
+    const words = evenSpaces(text).normalize();
     const known = passageId ? byId.get(passageId) : byText.get(words);
     if (known && wording.get(known) !== words) {
       throw new InputError(
