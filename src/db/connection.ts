@@ -3,7 +3,8 @@ import { prepareDatabase, type Database } from './database';
 
 export async function connect(): Promise<Database> {
   const sqlite = await openDatabaseAsync('stemlark.db');
-  // Gives the space of a removed download back to the device. It has effect only on a new file.
-  await sqlite.execAsync('PRAGMA auto_vacuum = FULL');
+  // Both have effect only on a new file. A set takes more than a default page, so larger pages speed
+  // up a first sync. Vacuuming gives the space of a removed download back to the device.
+  await sqlite.execAsync('PRAGMA page_size = 16384; PRAGMA auto_vacuum = FULL');
   return prepareDatabase(sqlite);
 }
