@@ -30,7 +30,12 @@ export function fingerprint(question: Wording, passageBody = ''): string {
 export function isAlike(first: string, second: string): boolean {
   if (first === second) return true;
   const wordsOf = (text: string): Set<string> =>
-    new Set(text.toLowerCase().match(/[\p{L}\p{N}]+/gu));
+    new Set(
+      text
+        .normalize()
+        .toLowerCase()
+        .match(/[\p{L}\p{N}]+/gu),
+    );
   const [a, b] = [wordsOf(first), wordsOf(second)];
   return (2 * [...a].filter((word) => b.has(word)).length) / (a.size + b.size) >= ALIKE_SHARE;
 }
