@@ -13,16 +13,19 @@ export function evenSpaces(text: string): string {
   return text.replace(/(?:\\\n|\s)+/g, ' ').trim();
 }
 
-export function choiceSet({ choices }: Wording): string {
-  return choices.map(evenSpaces).sort().join('\n');
+/** The same for texts that differ only in spacing, or in how their accents are stored. */
+export function comparable(text: string): string {
+  return evenSpaces(text).normalize();
 }
 
-/** Equal for questions that differ at most in spacing, accents' encoding, order of choices, key and explanation. */
+export function choiceSet({ choices }: Wording): string {
+  return choices.map(comparable).sort().join('\n');
+}
+
+/** Equal for questions that differ at most in spacing, order of choices, key and explanation. */
 export function fingerprint(question: Wording, passageBody = ''): string {
   return sha256(
-    [evenSpaces(passageBody), evenSpaces(question.stem), choiceSet(question)]
-      .join('\n')
-      .normalize(),
+    [comparable(passageBody), comparable(question.stem), choiceSet(question)].join('\n'),
   );
 }
 
@@ -31,8 +34,7 @@ export function isAlike(first: string, second: string): boolean {
   if (first === second) return true;
   const wordsOf = (text: string): Set<string> =>
     new Set(
-      text
-        .normalize()
+      comparable(text)
         .toLowerCase()
         .match(/[\p{L}\p{N}]+/gu),
     );
@@ -46,7 +48,7 @@ function sharedChoices(a: Wording, b: Wording): number {
 
 /** One reads like a small correction of the other: in its stem, or in a choice or two. */
 export function isRewording(a: Wording, b: Wording): boolean {
-  if (evenSpaces(a.stem) === evenSpaces(b.stem)) return sharedChoices(a, b) >= 2;
+  if (comparable(a.stem) === comparable(b.stem)) return sharedChoices(a, b) >= 2;
   const sameKey = a.choices[a.correctIndex] === b.choices[b.correctIndex];
   return sameKey && choiceSet(a) === choiceSet(b) && isAlike(a.stem, b.stem);
 }

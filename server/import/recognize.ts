@@ -6,7 +6,7 @@ import path from 'node:path';
 import { groupBy } from './collections';
 import { passagesOf, type DraftQuestion } from './drafts';
 import { isYaml } from './files';
-import { choiceSet, evenSpaces, fingerprint, isAlike, isRewording, isUnrelated } from './likeness';
+import { choiceSet, comparable, fingerprint, isAlike, isRewording, isUnrelated } from './likeness';
 import { quoted, someOf, type ProblemLog } from './problems';
 import type { StoredBank, StoredQuestion } from './stored';
 
@@ -101,10 +101,10 @@ class Recognizer {
 
   private rewordingFinder(among: readonly StoredQuestion[]): Recognizer['rewordingInBank'] {
     const open = among.filter(({ id, retired }) => !retired && !this.claimed.has(id));
-    const byStem = groupBy(open, ({ stem }) => evenSpaces(stem));
+    const byStem = groupBy(open, ({ stem }) => comparable(stem));
     const byChoices = groupBy(open, choiceSet);
     return (draft) =>
-      [byStem.get(evenSpaces(draft.stem)), byChoices.get(choiceSet(draft))]
+      [byStem.get(comparable(draft.stem)), byChoices.get(choiceSet(draft))]
         .flatMap((group) => group?.slice(0, MAX_COMPARED) ?? [])
         .find((stored) => isRewording(draft, stored) && this.couldBe(draft, stored));
   }

@@ -1,6 +1,6 @@
 /** Gathers a file's passages, whether each row repeats one or names it by id. */
 import { sha256, type DraftPassage } from '../drafts';
-import { evenSpaces } from '../likeness';
+import { comparable } from '../likeness';
 import type { ReadOptions } from '../options';
 import { InputError, quoted, type ProblemLog } from '../problems';
 import { ID } from '../validate';
@@ -34,7 +34,7 @@ export function gatherPassages(
 
   function passageOf(record: OutsideRecord, text: string): DraftPassage {
     const { passageId, passageImage, passageFigureData } = record.fields;
-    const words = evenSpaces(text).normalize();
+    const words = comparable(text);
     const known = passageId ? byId.get(passageId) : byText.get(words);
     if (known && wording.get(known) !== words) {
       throw new InputError(
