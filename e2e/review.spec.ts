@@ -73,6 +73,10 @@ test('evidence is found again after a reflow, and a second try starts from the s
   await choose(phone, question.correctIndex);
   await press(phone, 'Check answer');
   await expect(phone.getByText(/^Exam pace/)).toBeInViewport();
+
+  await press(phone, 'Show: All 1');
+  await press(phone, 'Flagged 0');
+  await expect(phone.getByText('Nothing flagged')).toBeVisible();
 });
 
 test('Review shows peer pick rates, and Hide answers gives a second try that changes no score', async ({

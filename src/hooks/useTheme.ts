@@ -1,7 +1,7 @@
 import { Appearance, StyleSheet } from 'react-native';
 import { create } from 'zustand';
 import { themes, type Scheme, type Theme } from '../constants/theme';
-import { readingSizes, type ReadingSize } from '../constants/typography';
+import { readingSizes, textVariants, type ReadingSize } from '../constants/typography';
 import { usePreferences } from '../store/preferencesStore';
 
 function currentScheme(): Scheme {
@@ -22,6 +22,12 @@ export function useTheme(): Theme {
 
 export function useReadingSize(): ReadingSize {
   return usePreferences((preferences) => readingSizes[preferences.fontStep]);
+}
+
+/** For a heading among reading text, which must not be the smaller of the two. */
+export function useReadingHeading(): ReadingSize | null {
+  const reading = useReadingSize();
+  return reading.fontSize > textVariants.heading.fontSize ? reading : null;
 }
 
 /** Makes a hook for a style sheet that is built once per theme and shared by every instance. */

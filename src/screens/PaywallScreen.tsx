@@ -20,7 +20,7 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>): React
       headline={returning ? 'Your plan has ended' : 'Activate your plan'}
       lead={
         returning
-          ? 'Your answers and scores are safe. Renew to pick up where you left off.'
+          ? 'Your answers and scores are safe. With an active plan, you pick up where you left off.'
           : 'One plan opens the whole question bank, on your phone and on desktop.'
       }
       aside={

@@ -28,8 +28,8 @@ export function CodeStep({ signIn, sent }: Props): ReactElement {
         Check your email
       </Text>
       <Text color="inkSoft">
-        If <Text variant="strong">{sent.to}</Text> has an account, a code of {CODE_LENGTH} digits is
-        on its way. It works for {CODE_LIFETIME_MINUTES} minutes.
+        If <Text variant="strong">{sent.to}</Text> has an account, a {CODE_LENGTH}&#8209;digit code
+        is on its way. It works for {CODE_LIFETIME_MINUTES} minutes.
       </Text>
       <TextField
         label="Code"

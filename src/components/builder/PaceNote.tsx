@@ -7,7 +7,7 @@ import { Text } from '../ui/Text';
 export function PaceNote({ builder: { plan, drawn } }: { builder: Builder }): ReactElement | null {
   if (drawn.length === 0) return null;
   const limit = timeLimitSec(drawn, plan.timing);
-  const atZero = plan.mode === 'exam' ? 'The set ends at zero.' : 'The timer only warns.';
+  const atZero = plan.mode === 'exam' ? 'The set ends at zero.' : 'You can run over.';
   return (
     <Text variant="small">
       {limit === null

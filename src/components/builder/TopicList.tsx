@@ -92,7 +92,7 @@ function isFound({ code, name, section }: Topic, query: string): boolean {
 function standingOf(section: Section, filters: Filters): string {
   if (!sectionsIn(filters).includes(section)) return 'Not included';
   const picked = topicsIn(filters, section).filter((code) => filters.topics.includes(code));
-  return picked.length > 0 ? `${picked.length} picked` : 'All included';
+  return picked.length > 0 ? `${picked.length} picked` : 'All, until you choose';
 }
 
 const styles = StyleSheet.create({

@@ -2,8 +2,10 @@ import { SECTIONS } from '@stemlark/domain/blueprint';
 import { sectionsIn } from '@stemlark/domain/builder/plan';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { size, space } from '../../constants/theme';
 import type { Builder } from '../../hooks/useBuilder';
 import { Button } from '../ui/Button';
+import { Columns } from '../ui/Columns';
 import { Row } from '../ui/Row';
 import { Segmented } from '../ui/Segmented';
 import { Sheet } from '../ui/Sheet';
@@ -36,21 +38,33 @@ export function TopicSheet({ builder, onClose }: Props): ReactElement {
       title="Topics and skills"
       onClose={onClose}
       header={
-        <>
-          <Segmented tabs label="Kind of filter" options={PAGES} value={page} onChange={setPage} />
-          {page === 'topics' && (
-            <TextField
-              label="Search topics"
-              hideLabel
-              placeholder="Search topics"
-              icon="search"
-              inputMode="search"
-              autoCorrect={false}
-              value={query}
-              onChangeText={setQuery}
+        <Columns
+          gap={space.sm}
+          left={
+            <Segmented
+              tabs
+              label="Kind of filter"
+              options={PAGES}
+              value={page}
+              onChange={setPage}
+              style={styles.pages}
             />
-          )}
-        </>
+          }
+          right={
+            page === 'topics' && (
+              <TextField
+                label="Search topics"
+                hideLabel
+                placeholder="Search topics"
+                icon="search"
+                inputMode="search"
+                autoCorrect={false}
+                value={query}
+                onChangeText={setQuery}
+              />
+            )
+          }
+        />
       }
       footer={
         <Row>
@@ -77,6 +91,7 @@ export function TopicSheet({ builder, onClose }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  pages: { minHeight: size.button, alignContent: 'stretch' },
   count: { flex: 1 },
   done: { minWidth: 88 },
 });

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { SECTION_FACTS } from '@stemlark/domain/blueprint';
 import { percentOf, type Group } from '@stemlark/domain/breakdown';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,15 +14,35 @@ import { outOf } from '../ui/wording';
 
 const BAR = { height: 6, rx: 3 };
 
+/** Names the section where a run of its topics or skills begins. */
+function headingOf({ key, section }: Group, previous: Group | undefined): string | null {
+  if (key === section || section === previous?.section) return null;
+  return section ? SECTION_FACTS[section].name : 'Science sections';
+}
+
 /** Each bar opens the builder on more of the same. */
 export function AccuracyBars({ groups }: { groups: readonly Group[] }): ReactElement {
   const navigation = useNavigation();
   const { colors, tones } = useTheme();
   return (
     <View>
-      {groups.map((group) => {
+      {groups.flatMap((group, index) => {
+        const heading = headingOf(group, groups[index - 1]);
+        const tone = group.section ?? 'brand';
         const [count, percent] = [outOf(group.correct, group.total), `${percentOf(group)}%`];
-        return (
+        return [
+          heading !== null && (
+            <Text
+              key={`${group.key} heading`}
+              variant="small"
+              weight="heavy"
+              tone={tone}
+              level={3}
+              style={index > 0 && styles.heading}
+            >
+              {heading}
+            </Text>
+          ),
           <Tappable
             key={group.key}
             aria-label={`${group.name}, ${count}, ${percent}. Practice`}
@@ -39,10 +60,10 @@ export function AccuracyBars({ groups }: { groups: readonly Group[] }): ReactEle
             </Row>
             <Svg aria-hidden width="100%" height={BAR.height}>
               <Rect {...BAR} width="100%" fill={colors.hairline} />
-              <Rect {...BAR} width={percent} fill={tones[group.section ?? 'brand'].ink} />
+              <Rect {...BAR} width={percent} fill={tones[tone].ink} />
             </Svg>
-          </Tappable>
-        );
+          </Tappable>,
+        ];
       })}
     </View>
   );
@@ -56,6 +77,7 @@ const styles = StyleSheet.create({
     marginHorizontal: -space.sm,
     borderRadius: radius.sm,
   },
+  heading: { marginTop: space.md },
   name: { flex: 1 },
   percent: { minWidth: 42, textAlign: 'right' },
 });

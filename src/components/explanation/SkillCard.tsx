@@ -2,6 +2,7 @@ import { SKILL_NAMES, skillKeyOf, topicName } from '@stemlark/domain/blueprint';
 import type { Question } from '@stemlark/domain/content';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useReadingHeading } from '../../hooks/useTheme';
 import { RichText } from '../rich-text/RichText';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
@@ -25,6 +26,7 @@ interface Props {
 
 export function SkillCard({ question, record, onPractice }: Props): ReactElement {
   const [guideOpen, setGuideOpen] = useState(false);
+  const heading = useReadingHeading();
   const skill = skillKeyOf(question);
   const { skillNote } = question.explanation;
 
@@ -33,7 +35,9 @@ export function SkillCard({ question, record, onPractice }: Props): ReactElement
       label={`Reasoning skill ${question.reasoningSkill}`}
       aside={<Badge label={topicName(question.topic)} tone={question.section} />}
     >
-      <Text variant="heading">{SKILL_NAMES[skill]}</Text>
+      <Text variant="heading" style={heading}>
+        {SKILL_NAMES[skill]}
+      </Text>
       {skillNote !== null && <RichText text={skillNote} assets={question} variant="note" />}
       {record.total > 0 ? (
         <Row>

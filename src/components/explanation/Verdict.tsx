@@ -4,6 +4,7 @@ import type { Outcome } from '@stemlark/domain/sets';
 import { formatClock } from '@stemlark/domain/timing';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useReadingHeading } from '../../hooks/useTheme';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
@@ -29,6 +30,7 @@ export function Verdict({
   peerPercent,
   announce,
 }: Props): ReactElement {
+  const heading = useReadingHeading();
   const { word, icon, tone } = LOOKS[outcome];
   const verdict =
     outcome === 'correct'
@@ -46,7 +48,7 @@ export function Verdict({
     <Row role={announce ? 'alert' : undefined}>
       <Icon name={icon} size={30} tone={tone} />
       <View style={styles.words}>
-        <Text variant="heading" level={2}>
+        <Text variant="heading" level={2} style={heading}>
           {verdict}
         </Text>
         <Text variant="small">{pace}</Text>

@@ -3,6 +3,7 @@ import { percentOf } from '@stemlark/domain/breakdown';
 import { scoreOf, type PracticeSet } from '@stemlark/domain/sets';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { ScoreRing } from '../charts/ScoreRing';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -11,9 +12,13 @@ import { formatDay } from '../ui/wording';
 
 export function LastScore({ set }: { set: PracticeSet }): ReactElement {
   const navigation = useNavigation();
+  const { twoColumns } = useLayout();
   const score = scoreOf(set);
   return (
-    <Card onPress={() => navigation.navigate('Results', { setId: set.id })} style={styles.card}>
+    <Card
+      onPress={() => navigation.navigate('Results', { setId: set.id })}
+      style={[styles.card, twoColumns && styles.tall]}
+    >
       <ScoreRing percent={percentOf(score)} size={64} />
       <View style={styles.words}>
         <Text variant="label">Last score</Text>
@@ -29,5 +34,6 @@ export function LastScore({ set }: { set: PracticeSet }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center' },
+  tall: { flexGrow: 1 },
   words: { flex: 1, gap: 1 },
 });

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { answeredCount, type PracticeSet } from '@stemlark/domain/sets';
-import { formatClock, MODE_NAMES } from '@stemlark/domain/timing';
+import { MODE_NAMES } from '@stemlark/domain/timing';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { space } from '../../constants/theme';
 import { useServices } from '../../hooks/useRuntime';
 import { useOfflineCopy } from '../../hooks/useSetList';
+import { describeTime } from '../sets/describeSet';
 import { DownloadBadge } from '../sets/DownloadBadge';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
@@ -17,11 +18,6 @@ const ORIGINS = {
   desktop: { label: 'Started on desktop', icon: 'desktop-outline' },
   mobile: { label: 'Started on phone', icon: 'phone-portrait-outline' },
 } as const;
-
-function describeTime({ timeLimitSec, elapsedSec }: PracticeSet): string {
-  if (timeLimitSec === null) return `${formatClock(elapsedSec)} so far`;
-  return `${formatClock(Math.abs(timeLimitSec - elapsedSec))} ${elapsedSec > timeLimitSec ? 'over' : 'left'}`;
-}
 
 export function ResumeCard({ set }: { set: PracticeSet }): ReactElement {
   const navigation = useNavigation();

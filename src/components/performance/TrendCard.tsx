@@ -35,7 +35,7 @@ export function TrendCard({ firstTries, tall }: Props): ReactElement {
     >
       {latest ? (
         <>
-          <TrendChart points={points} tone={section ?? 'brand'} height={tall ? 282 : 150} />
+          <TrendChart points={points} tone={section ?? 'brand'} height={tall ? 332 : 150} />
           <Text variant="caption">
             First tries, {setsPerPoint === 1 ? 'set by set' : `${setsPerPoint} sets to a point`},
             without omitted questions. Latest: {percentOf(latest)}% (

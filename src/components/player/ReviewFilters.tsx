@@ -1,9 +1,10 @@
 import { filtersFor, matching, type ReviewFilter } from '@stemlark/domain/review';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '../../constants/theme';
 import type { Review } from '../../hooks/useReview';
 import { Chip } from '../ui/Chip';
+import { Menu } from '../ui/Menu';
 
 const NAMES: Record<ReviewFilter, string> = {
   all: 'All',
@@ -11,6 +12,35 @@ const NAMES: Record<ReviewFilter, string> = {
   flagged: 'Flagged',
   omitted: 'Omitted',
 };
+
+function labelOf(filter: ReviewFilter, { progress }: Review): string {
+  return `${NAMES[filter]} ${matching(progress, filter).length}`;
+}
+
+/** The filters behind one chip, for a header that also holds the actions. */
+export function ReviewFilterMenu({ review }: { review: Review }): ReactElement {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Chip
+        label={`Show: ${labelOf(review.filter, review)}`}
+        icon="chevron-down"
+        onPress={() => setOpen(true)}
+      />
+      <Menu
+        visible={open}
+        title="Show"
+        items={filtersFor(review.progress).map((filter) => ({
+          label: labelOf(filter, review),
+          icon: filter === review.filter ? 'radio-button-on' : 'radio-button-off',
+          iconTone: 'brand',
+          onPress: () => review.setFilter(filter),
+        }))}
+        onClose={() => setOpen(false)}
+      />
+    </>
+  );
+}
 
 export function ReviewFilters({ review }: { review: Review }): ReactElement {
   return (
@@ -26,7 +56,7 @@ export function ReviewFilters({ review }: { review: Review }): ReactElement {
         <Chip
           key={filter}
           role="radio"
-          label={`${NAMES[filter]} ${matching(review.progress, filter).length}`}
+          label={labelOf(filter, review)}
           selected={filter === review.filter}
           onPress={() => review.setFilter(filter)}
         />

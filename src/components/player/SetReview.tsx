@@ -17,7 +17,7 @@ import { MoreMenu } from './MoreMenu';
 import { keysOf, type Turn } from './moves';
 import { NavigatorSheet } from './NavigatorSheet';
 import { Panes } from './Panes';
-import { ReviewFilters } from './ReviewFilters';
+import { ReviewFilterMenu, ReviewFilters } from './ReviewFilters';
 import type { KeyList } from './ShortcutsSheet';
 import { FlagTool, Tool } from './Tool';
 import { useChrome } from './useChrome';
@@ -37,6 +37,13 @@ const NO_MISSES = {
   tone: 'good',
   title: 'No incorrect answers',
   message: 'Nothing you answered in this set was wrong.',
+} as const;
+
+const ONLY_OMISSIONS = {
+  icon: 'remove-circle-outline',
+  tone: 'neutral',
+  title: 'No incorrect answers',
+  message: 'The questions that you left unanswered are under Omitted.',
 } as const;
 
 interface Props {
@@ -83,13 +90,15 @@ export function SetReview({ start, content }: Props): ReactElement {
     empty ? {} : { ...keysOf(turn), ...sheets.keys, f: toggleFlag, h: secondTry.toggle },
   );
 
-  const filters = <ReviewFilters review={review} />;
-  const oneLine = wide || (actionsInHeader && !tight);
+  const folded = actionsInHeader && !tight;
+  const filters = folded ? <ReviewFilterMenu review={review} /> : <ReviewFilters review={review} />;
+  const oneLine = wide || folded;
   const heading = (empty || !tight) && (
     <Text variant="strong" level={1} numberOfLines={1}>
       Review
     </Text>
   );
+  const noMisses = progress.some(({ state }) => state === 'omitted') ? ONLY_OMISSIONS : NO_MISSES;
   const cells = progress.filter((cell) => shown.includes(cell.index));
   const tools = (
     <>
@@ -120,7 +129,7 @@ export function SetReview({ start, content }: Props): ReactElement {
     >
       {empty ? (
         <EmptyState
-          {...(review.filter === 'flagged' ? NO_FLAGS : NO_MISSES)}
+          {...(review.filter === 'flagged' ? NO_FLAGS : noMisses)}
           action={{ label: 'Show all questions', onPress: () => review.setFilter('all') }}
         />
       ) : (

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '../../constants/theme';
-import { useLayout } from '../../hooks/useLayout';
 import { useServices } from '../../hooks/useRuntime';
 import type { SetFilter } from '../../hooks/useSetList';
 import { Chip } from '../ui/Chip';
@@ -17,7 +16,6 @@ interface Props {
 
 export function SetFilterBar({ filter, onChange }: Props): ReactElement {
   const { surface } = useServices();
-  const { twoColumns } = useLayout();
   return (
     <ScrollView
       horizontal
@@ -25,15 +23,6 @@ export function SetFilterBar({ filter, onChange }: Props): ReactElement {
       style={styles.bar}
       contentContainerStyle={styles.chips}
     >
-      {surface === 'mobile' && (
-        <Chip
-          label="Downloaded"
-          hideLabel={!filter.downloaded && !twoColumns}
-          icon="arrow-down-circle"
-          selected={filter.downloaded}
-          onPress={() => onChange({ ...filter, downloaded: !filter.downloaded })}
-        />
-      )}
       <Row role="radiogroup" aria-label="Status">
         {STATUSES.map((status) => (
           <Chip
@@ -45,6 +34,14 @@ export function SetFilterBar({ filter, onChange }: Props): ReactElement {
           />
         ))}
       </Row>
+      {surface === 'mobile' && (
+        <Chip
+          label="Downloaded"
+          icon="arrow-down-circle"
+          selected={filter.downloaded}
+          onPress={() => onChange({ ...filter, downloaded: !filter.downloaded })}
+        />
+      )}
     </ScrollView>
   );
 }

@@ -33,8 +33,15 @@ function factsOf(set: PracticeSet): string[] {
   return [
     size,
     `${MODE_NAMES[set.mode]}\u00a0${timingName(set.timing)}`,
-    formatClock(set.timeLimitSec),
+    set.status === 'in_progress'
+      ? describeTime(set).replace(' ', '\u00a0')
+      : formatClock(set.timeLimitSec),
   ];
+}
+
+export function describeTime({ timeLimitSec, elapsedSec }: PracticeSet): string {
+  if (timeLimitSec === null) return `${formatClock(elapsedSec)} so far`;
+  return `${formatClock(Math.abs(timeLimitSec - elapsedSec))} ${elapsedSec > timeLimitSec ? 'over' : 'left'}`;
 }
 
 export function describeDeletion(set: PracticeSet): string {

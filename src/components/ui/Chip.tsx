@@ -13,8 +13,6 @@ interface Props {
   /** A chip that can be selected is a checkbox, unless it says that it is one radio of a group. */
   role?: 'button' | 'checkbox' | 'radio';
   icon?: IconName;
-  /** Shows the icon alone. */
-  hideLabel?: boolean;
   disabled?: boolean;
   'aria-label'?: string;
 }
@@ -24,7 +22,6 @@ export function Chip({
   selected,
   role = selected === undefined ? 'button' : 'checkbox',
   icon,
-  hideLabel,
   disabled,
   ...rest
 }: Props): ReactElement {
@@ -32,7 +29,6 @@ export function Chip({
   const color = selected ? 'brandInk' : 'inkSoft';
   return (
     <Tappable
-      aria-label={hideLabel ? label : undefined}
       {...rest}
       role={role}
       aria-checked={role === 'button' ? undefined : selected === true}
@@ -40,12 +36,11 @@ export function Chip({
       style={[styles.target, disabled && styles.disabled]}
     >
       <View style={[styles.pill, selected && styles.selected]}>
-        {icon && <Icon name={icon} size={hideLabel ? 18 : 15} color={color} />}
-        {!hideLabel && (
-          <Text variant="small" weight="semibold" color={color} style={styles.label}>
-            {label}
-          </Text>
-        )}
+        {icon && <Icon name={icon} size={15} color={color} />}
+
+        <Text variant="small" weight="semibold" color={color} style={styles.label}>
+          {label}
+        </Text>
       </View>
     </Tappable>
   );

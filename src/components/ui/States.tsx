@@ -7,6 +7,8 @@ import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
+const ROOMY_FROM = 600;
+
 interface EmptyProps {
   icon: IconName;
   title: string;
@@ -25,7 +27,7 @@ export function EmptyState({
   children,
 }: EmptyProps): ReactElement {
   const { tones } = useTheme();
-  const { short } = useLayout();
+  const short = useLayout().height < ROOMY_FROM;
   return (
     <View style={[styles.state, short && styles.low]}>
       <View style={[styles.tile, short && styles.lowTile, { backgroundColor: tones[tone].wash }]}>
