@@ -40,6 +40,20 @@ test('Sign-in corrects a bad address and a wrong code, resends, and takes a past
   await expect(page).toHaveURL('/app/home');
 });
 
+test('the development panel offers only the code just sent', async ({
+  openDevice,
+  server,
+  student,
+}) => {
+  const { email } = student.user;
+  await server.call('POST', '/auth/code', { email });
+  const page = await openDevice('desktop');
+  await textbox(page, 'Email').fill(email);
+  await button(page, 'Send code').click();
+  await button(page, /^Use mailed/).click();
+  await expect(page).toHaveURL(/\/app\/home/);
+});
+
 test('with no connection, Sign-in says so and keeps the address', async ({
   openDevice,
   server,

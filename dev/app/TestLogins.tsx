@@ -7,31 +7,24 @@ import { Text } from '../../src/components/ui/Text';
 import { useServices } from '../../src/hooks/useRuntime';
 import type { SignInAsideProps } from '../../src/services/services';
 
-const POLL_MS = 1000;
-
-function usePolled<T>(url: string): T | undefined {
+function useReply<T>(url: string): T | undefined {
   const { http } = useServices();
   const [reply, setReply] = useState<{ url: string; data: T }>();
   useEffect(() => {
-    const ask = (): void =>
-      void http.get<T>(url).then(
-        ({ data }) => setReply({ url, data }),
-        () => undefined,
-      );
-    ask();
-    const timer = setInterval(ask, POLL_MS);
-    return () => clearInterval(timer);
+    http.get<T>(url).then(
+      ({ data }) => setReply({ url, data }),
+      () => undefined,
+    );
   }, [http, url]);
   return reply?.url === url ? reply.data : undefined;
 }
 
 /** Lets a newcomer in with the browser alone: the seeded accounts, and the local mailbox's code. */
-export function TestLogins({ email, onEmail, onCode }: SignInAsideProps): ReactElement {
-  const logins = usePolled<{ logins: { email: string; label: string }[] }>('/dev/logins')?.logins;
-  const address = email.trim().toLowerCase();
-  const mail = usePolled<{ latest: { to: string; code: string } | null }>(
-    `/dev/mailbox?to=${encodeURIComponent(address)}`,
-  )?.latest;
+export function TestLogins({ sent, onEmail, onCode }: SignInAsideProps): ReactElement {
+  const logins = useReply<{ logins: { email: string; label: string }[] }>('/dev/logins')?.logins;
+  // Each sending has a URL of its own, so that a spent code is never offered.
+  const query = new URLSearchParams({ to: sent?.to ?? '', at: String(sent?.at) });
+  const mail = useReply<{ latest: { code: string } | null }>(`/dev/mailbox?${query}`)?.latest;
 
   return (
     <Card label="Test logins (development only)">
@@ -40,7 +33,7 @@ export function TestLogins({ email, onEmail, onCode }: SignInAsideProps): ReactE
           <Chip key={login.email} label={login.label} onPress={() => onEmail(login.email)} />
         ))}
       </Row>
-      {mail?.to === address ? (
+      {sent && mail ? (
         <Button
           compact
           variant="secondary"

@@ -24,7 +24,7 @@ export function SignInScreen(): ReactElement {
         <EmailStep signIn={signIn} />
       )}
       {SignInAside && (
-        <SignInAside email={signIn.email} onEmail={signIn.typeEmail} onCode={signIn.typeCode} />
+        <SignInAside sent={signIn.sent} onEmail={signIn.typeEmail} onCode={signIn.typeCode} />
       )}
     </Doorway>
   );

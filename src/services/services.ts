@@ -42,7 +42,8 @@ export interface Billing {
 export type Passkeys = Pick<typeof import('react-native-passkeys'), 'create' | 'get'>;
 
 export interface SignInAsideProps {
-  email: string;
+  /** Where and when the last code went; null until one is asked for. */
+  sent: { to: string; at: number } | null;
   onEmail(email: string): void;
   onCode(code: string): void;
 }
