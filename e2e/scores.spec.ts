@@ -101,6 +101,13 @@ test('every number on Results, Performance and Home follows from the answers giv
   for (const label of ['5 Used', '2 Incorrect', '1 Flagged', ': 60%, 3 of 5.'])
     await labeled(label);
   await expectBreakdown(questions.slice(0, 5));
+
+  await press(phone, 'All sections');
+  await press(phone, 'CARS');
+  await shown('Finish a set with CARS questions to start this line.');
+  await press(phone, 'CARS');
+  await press(phone, 'Bio/Biochem');
+  await labeled(': 60%, 3 of 5.');
 });
 
 test('a wide window shows every grouping at once, and each leads to the builder', async ({

@@ -4,14 +4,19 @@ import { trendOf, type FirstTry } from '@stemlark/domain/performance';
 import { useMemo, useState, type ReactElement } from 'react';
 import { space } from '../../constants/theme';
 import { Card } from '../ui/Card';
-import { Chip } from '../ui/Chip';
-import { Menu } from '../ui/Menu';
+import { ChipMenu } from '../ui/ChipMenu';
 import { Text } from '../ui/Text';
 import { outOf } from '../ui/wording';
 import { TrendChart } from './TrendChart';
 
 const nameOf = (section: Section | null): string =>
   section ? SECTION_FACTS[section].name : 'All sections';
+
+const SCOPES = [null, ...SECTIONS].map((value) => ({
+  value,
+  label: nameOf(value),
+  tone: value ?? undefined,
+}));
 
 interface Props {
   firstTries: readonly FirstTry[];
@@ -20,7 +25,6 @@ interface Props {
 
 export function TrendCard({ firstTries, tall }: Props): ReactElement {
   const [section, setSection] = useState<Section | null>(null);
-  const [choosing, setChoosing] = useState(false);
   const { points, setsPerPoint } = useMemo(
     () => trendOf(firstTries, section),
     [firstTries, section],
@@ -30,7 +34,15 @@ export function TrendCard({ firstTries, tall }: Props): ReactElement {
   return (
     <Card
       label="Score trend"
-      aside={<Chip label={nameOf(section)} icon="chevron-down" onPress={() => setChoosing(true)} />}
+      aside={
+        <ChipMenu
+          label={nameOf(section)}
+          title="Show the trend for"
+          options={SCOPES}
+          value={section}
+          onChange={setSection}
+        />
+      }
       style={{ paddingTop: space.sm, gap: space.xs }}
     >
       {latest ? (
@@ -48,17 +60,6 @@ export function TrendCard({ firstTries, tall }: Props): ReactElement {
           Finish a set with {nameOf(section)} questions to start this line.
         </Text>
       )}
-      <Menu
-        visible={choosing}
-        title="Show the trend for"
-        items={[null, ...SECTIONS].map((option) => ({
-          label: nameOf(option),
-          icon: option === section ? 'radio-button-on' : 'radio-button-off',
-          iconTone: option ?? 'brand',
-          onPress: () => setSection(option),
-        }))}
-        onClose={() => setChoosing(false)}
-      />
     </Card>
   );
 }

@@ -1,10 +1,10 @@
 import { filtersFor, matching, type ReviewFilter } from '@stemlark/domain/review';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '../../constants/theme';
 import type { Review } from '../../hooks/useReview';
 import { Chip } from '../ui/Chip';
-import { Menu } from '../ui/Menu';
+import { ChipMenu } from '../ui/ChipMenu';
 
 const NAMES: Record<ReviewFilter, string> = {
   all: 'All',
@@ -19,26 +19,17 @@ function labelOf(filter: ReviewFilter, { progress }: Review): string {
 
 /** The filters behind one chip, for a header that also holds the actions. */
 export function ReviewFilterMenu({ review }: { review: Review }): ReactElement {
-  const [open, setOpen] = useState(false);
   return (
-    <>
-      <Chip
-        label={`Show: ${labelOf(review.filter, review)}`}
-        icon="chevron-down"
-        onPress={() => setOpen(true)}
-      />
-      <Menu
-        visible={open}
-        title="Show"
-        items={filtersFor(review.progress).map((filter) => ({
-          label: labelOf(filter, review),
-          icon: filter === review.filter ? 'radio-button-on' : 'radio-button-off',
-          iconTone: 'brand',
-          onPress: () => review.setFilter(filter),
-        }))}
-        onClose={() => setOpen(false)}
-      />
-    </>
+    <ChipMenu
+      label={`Show: ${labelOf(review.filter, review)}`}
+      title="Show"
+      options={filtersFor(review.progress).map((value) => ({
+        value,
+        label: labelOf(value, review),
+      }))}
+      value={review.filter}
+      onChange={review.setFilter}
+    />
   );
 }
 
